@@ -1,0 +1,37 @@
+/** The engine reports the same names; see `engine/core/error.hpp`. */
+export const ERROR_CODES = [
+  'cancelled',
+  'noOverlap',
+  'notEnoughStorage',
+  'fileNotFound',
+  'emptyFile',
+  'damagedFile',
+  'unsupportedFormat',
+  'imageTooLarge',
+  'tooManyFrames',
+  'unsupportedLens',
+  'projectionUnavailable',
+  'formatLimitExceeded',
+  'writeFailed',
+  'invalidRequest',
+  'permissionDenied',
+  'cameraFailed',
+  'internal',
+] as const;
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+export interface ErrorDescription {
+  code: ErrorCode;
+  /** Technical English for logs; the user's message is chosen by `code`. */
+  message: string;
+}
+
+export class AppError extends Error implements ErrorDescription {
+  constructor(readonly code: ErrorCode, message: string) {
+    super(message);
+    this.name = 'AppError';
+  }
+}
+
+export const getErrorCode = (error: unknown): ErrorCode =>
+  error instanceof AppError ? error.code : 'internal';

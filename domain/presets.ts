@@ -1,0 +1,45 @@
+export const EXPORT_FORMATS = ['jpeg', 'heic', 'tiff16', 'png'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export interface ExportPreset {
+  id: string;
+  name: string;
+  format: ExportFormat;
+  /** 0–100; lossless formats ignore it. */
+  quality: number;
+  /** In pixels; null keeps the full resolution. */
+  maxLongEdge: number | null;
+}
+
+export const FILE_EXTENSIONS: Record<ExportFormat, string> = {
+  jpeg: 'jpg',
+  heic: 'heic',
+  tiff16: 'tif',
+  png: 'png',
+};
+
+export const BUILT_IN_PRESETS: ExportPreset[] = [
+  {
+    id: 'jpeg-full',
+    name: 'JPEG, full size',
+    format: 'jpeg',
+    quality: 92,
+    maxLongEdge: null,
+  },
+  {
+    id: 'jpeg-share',
+    name: 'JPEG for sharing',
+    format: 'jpeg',
+    quality: 88,
+    maxLongEdge: 8192,
+  },
+  {id: 'heic', name: 'HEIC', format: 'heic', quality: 80, maxLongEdge: null},
+  {id: 'png', name: 'PNG', format: 'png', quality: 100, maxLongEdge: null},
+  {
+    id: 'tiff16',
+    name: 'TIFF 16-bit',
+    format: 'tiff16',
+    quality: 100,
+    maxLongEdge: null,
+  },
+];
