@@ -1,0 +1,41 @@
+# The engine on the development machine: the host process, desktop codecs, the simulation and the tests.
+cmake_minimum_required(VERSION 3.22)
+project(CycloraDevelopment LANGUAGES C CXX)
+
+if(NOT CMAKE_BUILD_TYPE)
+  set(CMAKE_BUILD_TYPE Release)
+endif()
+set(CMAKE_EXPORT_COMPILE_COMMANDS ON)
+set(CMAKE_CXX_EXTENSIONS OFF)
+set(ENGINE_DIRECTORY ${CMAKE_CURRENT_SOURCE_DIR}/../../engine)
+
+add_subdirectory(${ENGINE_DIRECTORY} engine)
+
+find_package(GTest REQUIRED)
+find_package(PkgConfig REQUIRED)
+pkg_check_modules(LibHeif REQUIRED IMPORTED_TARGET libheif)
+
+file(GLOB_RECURSE SUPPORT_SOURCES CONFIGURE_DEPENDS codecs/*.cpp simulation/*.cpp)
+add_library(cyclora_development STATIC ${SUPPORT_SOURCES})
+target_include_directories(cyclora_development PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
+target_link_libraries(cyclora_development PUBLIC cyclora_engine PRIVATE PkgConfig::LibHeif)
+
+file(GLOB HOST_SOURCES CONFIGURE_DEPENDS host/*.cpp)
+add_executable(cyclora_host ${HOST_SOURCES})
+target_link_libraries(cyclora_host PRIVATE cyclora_development)
+
+# One test executable a directory of engine/tests, such as io_tests; the target engine_tests builds all.
+enable_testing()
+file(GLOB TEST_SUPPORT_SOURCES CONFIGURE_DEPENDS ${ENGINE_DIRECTORY}/tests/support/*.cpp)
+add_library(cyclora_test_support STATIC EXCLUDE_FROM_ALL ${TEST_SUPPORT_SOURCES})
+target_link_libraries(cyclora_test_support PUBLIC cyclora_development GTest::gtest GTest::gmock)
+add_custom_target(engine_tests)
+foreach(AREA analysis api compositing core io registration)
+  file(GLOB TEST_SOURCES CONFIGURE_DEPENDS ${ENGINE_DIRECTORY}/tests/${AREA}/*.cpp)
+  if(TEST_SOURCES)
+    add_executable(${AREA}_tests EXCLUDE_FROM_ALL ${TEST_SOURCES})
+    target_link_libraries(${AREA}_tests PRIVATE cyclora_test_support GTest::gtest_main)
+    add_dependencies(engine_tests ${AREA}_tests)
+    add_test(NAME ${AREA} COMMAND ${AREA}_tests)
+  endif()
+endforeach()

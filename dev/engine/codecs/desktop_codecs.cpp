@@ -1,0 +1,7 @@
+#include "codecs/desktop_codecs.hpp"
+
+namespace cyclora {
+
+std::shared_ptr<SystemCodecs> createDesktopCodecs() { return nullptr; }
+
+}  // namespace cyclora

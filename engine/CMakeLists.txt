@@ -1,0 +1,31 @@
+cmake_minimum_required(VERSION 3.22)
+project(CycloraEngine LANGUAGES C CXX)
+
+find_package(Threads REQUIRED)
+find_package(OpenCV 4.6 REQUIRED COMPONENTS core imgproc features2d calib3d flann)
+find_package(Ceres 2.1 REQUIRED)
+find_package(JPEG REQUIRED)
+find_package(PNG REQUIRED)
+find_package(TIFF REQUIRED)
+find_package(ZLIB REQUIRED)
+find_package(hwy REQUIRED)
+find_package(nlohmann_json 3.11 REQUIRED)
+find_package(pugixml REQUIRED)
+find_package(PkgConfig REQUIRED)
+pkg_check_modules(LibRaw REQUIRED IMPORTED_TARGET libraw_r)
+pkg_check_modules(LittleCms REQUIRED IMPORTED_TARGET lcms2)
+
+file(GLOB_RECURSE ENGINE_SOURCES CONFIGURE_DEPENDS
+  analysis/*.cpp api/*.cpp compositing/*.cpp core/*.cpp io/*.cpp registration/*.cpp)
+
+add_library(cyclora_engine STATIC ${ENGINE_SOURCES})
+set_target_properties(cyclora_engine PROPERTIES POSITION_INDEPENDENT_CODE ON)
+target_compile_features(cyclora_engine PUBLIC cxx_std_20)
+# OpenCV 4.6's headers mix enumeration types in a way that C++20 deprecates.
+target_compile_options(cyclora_engine PUBLIC -Wall -Wextra -Wno-missing-field-initializers
+  -Wno-deprecated-enum-enum-conversion -fno-math-errno -fno-trapping-math)
+target_include_directories(cyclora_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
+target_link_libraries(cyclora_engine
+  PUBLIC opencv_core opencv_imgproc nlohmann_json::nlohmann_json Threads::Threads
+  PRIVATE opencv_features2d opencv_calib3d opencv_flann Ceres::ceres JPEG::JPEG PNG::PNG TIFF::TIFF ZLIB::ZLIB
+          hwy::hwy pugixml::pugixml PkgConfig::LibRaw PkgConfig::LittleCms)

@@ -1,0 +1,7 @@
+#include "api/request_handlers.hpp"
+
+namespace cyclora {
+
+RequestHandlers getRegistrationHandlers() { return {}; }
+
+}  // namespace cyclora

@@ -1,0 +1,23 @@
+#pragma once
+
+#include <functional>
+#include <limits>
+
+#include "core/job_context.hpp"
+
+namespace cyclora {
+
+struct ParallelOptions {
+  // Lowers the environment's thread count, for work whose memory use is per thread.
+  int maxThreadCount = std::numeric_limits<int>::max();
+  // Reports the finished share of the items as the context's progress.
+  bool reportsProgress = false;
+};
+
+// Calls `processItem(index)` for 0 <= index < itemCount, starting items in ascending order.
+// Checks for interruption before each item, and rethrows the first exception once all threads have stopped.
+// A call from inside `processItem` runs on the calling thread alone.
+void runInParallel(const JobContext& context, int itemCount, const std::function<void(int)>& processItem,
+                   const ParallelOptions& options = {});
+
+}  // namespace cyclora
