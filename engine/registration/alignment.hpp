@@ -7,28 +7,16 @@
 
 #include "core/job_context.hpp"
 #include "io/image_reader.hpp"
+#include "registration/frame_camera.hpp"
 
 namespace cyclora {
 
 enum class MotionModel { Rotation, Translation };
 
-// Maps world directions to the upright frame at full resolution. Pixel centres are integers.
-// A Translation model's world is the surface z = 1.
-struct FrameCamera {
-  cv::Size size;
-  // A rotation, or a homography for a Translation model.
-  cv::Matx33d worldToCamera = cv::Matx33d::eye();
-  double focalPx = 1;
-};
-
-// Returns the pixel that shows `direction`, through the lens model and the parallax correction.
-// The result continues smoothly beyond the frame's border, and is empty far outside it.
-std::optional<cv::Point2d> projectDirection(const FrameCamera& camera, const cv::Vec3d& direction);
-// Inverse of projectDirection; the result is not normalised.
-cv::Vec3d unprojectPixel(const FrameCamera& camera, cv::Point2d pixel);
-
 struct AlignedFrame {
   std::filesystem::path path;
+  // For loadProxy; inside the model directory, decoded with Alignment::decodeOptions.
+  std::filesystem::path proxyPath;
   int orientation = 1;
   int bitDepth = 8;
   FrameCamera camera;

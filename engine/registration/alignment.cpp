@@ -1,0 +1,139 @@
+#include "registration/alignment.hpp"
+
+#include <cstring>
+#include <fstream>
+#include <nlohmann/json.hpp>
+
+#include "core/error.hpp"
+
+namespace cyclora {
+namespace {
+
+using nlohmann::json;
+
+constexpr int kFormatVersion = 1;
+constexpr const char* kFileName = "alignment.cbor";
+
+template <int RowCount, int ColumnCount>
+json serializeMatrix(const cv::Matx<double, RowCount, ColumnCount>& matrix) {
+  return matrix.val;
+}
+
+template <typename Matrix>
+Matrix parseMatrix(const json& value) {
+  return Matrix(value.get<std::array<double, Matrix::channels>>().data());
+}
+
+std::optional<double> parseOptionalNumber(const json& object, const char* key) {
+  return object.contains(key) ? std::optional(object[key].get<double>()) : std::nullopt;
+}
+
+json serializeCamera(const FrameCamera& camera) {
+  const cv::Mat2f& grid = camera.parallaxGrid;
+  json result = {{"width", camera.size.width},
+                 {"height", camera.size.height},
+                 {"worldToCamera", serializeMatrix(camera.worldToCamera)},
+                 {"focalPx", camera.focalPx},
+                 {"lensType", camera.lensType},
+                 {"distortion", serializeMatrix(camera.distortion)},
+                 {"axisOffsetPx", serializeMatrix(cv::Vec2d(camera.axisOffsetPx))}};
+  if (camera.imageCircleRadiusPx) result["imageCircleRadiusPx"] = *camera.imageCircleRadiusPx;
+  if (!grid.empty()) {
+    result["gridRowCount"] = grid.rows;
+    result["grid"] = json::binary(Bytes(grid.datastart, grid.dataend));
+  }
+  return result;
+}
+
+FrameCamera parseCamera(const json& value) {
+  FrameCamera camera{.size = {value.at("width").get<int>(), value.at("height").get<int>()},
+                     .worldToCamera = parseMatrix<cv::Matx33d>(value.at("worldToCamera")),
+                     .focalPx = value.at("focalPx"),
+                     .lensType = value.at("lensType"),
+                     .distortion = parseMatrix<cv::Vec2d>(value.at("distortion")),
+                     .axisOffsetPx = parseMatrix<cv::Vec2d>(value.at("axisOffsetPx")),
+                     .imageCircleRadiusPx = parseOptionalNumber(value, "imageCircleRadiusPx")};
+  if (value.contains("grid")) {
+    const Bytes& bytes = value["grid"].get_binary();
+    const int rowCount = value.at("gridRowCount");
+    camera.parallaxGrid.create(rowCount, static_cast<int>(bytes.size() / sizeof(cv::Vec2f)) / rowCount);
+    std::memcpy(camera.parallaxGrid.data, bytes.data(), camera.parallaxGrid.total() * sizeof(cv::Vec2f));
+  }
+  return camera;
+}
+
+json serializeFrame(const AlignedFrame& frame, const JobContext& context) {
+  json result = {
+      {"path", context.getStoredPath(frame.path)}, {"proxyName", frame.proxyPath.filename().string()},
+      {"orientation", frame.orientation},          {"bitDepth", frame.bitDepth},
+      {"camera", serializeCamera(frame.camera)},   {"bracketEv", frame.bracketEv}};
+  if (frame.exposureEv) result["exposureEv"] = *frame.exposureEv;
+  return result;
+}
+
+AlignedFrame parseFrame(const json& value, const std::filesystem::path& modelDirectory,
+                        const JobContext& context) {
+  return {.path = context.resolvePath(value.at("path")),
+          .proxyPath = modelDirectory / value.at("proxyName").get<std::string>(),
+          .orientation = value.at("orientation"),
+          .bitDepth = value.at("bitDepth"),
+          .camera = parseCamera(value.at("camera")),
+          .bracketEv = value.at("bracketEv"),
+          .exposureEv = parseOptionalNumber(value, "exposureEv")};
+}
+
+Alignment parseAlignment(const json& value, const std::filesystem::path& modelDirectory,
+                         const JobContext& context) {
+  Alignment alignment{.motionModel = value.at("motionModel"),
+                      .decodeOptions = {.colorSpace = value.at("colorSpace")},
+                      .pixelsPerUnit = value.at("pixelsPerUnit")};
+  if (value.contains("rawWhiteBalance")) {
+    alignment.decodeOptions.rawWhiteBalance = parseMatrix<cv::Vec3d>(value["rawWhiteBalance"]);
+  }
+  for (const json& frames : value.at("stacks")) {
+    FrameStack& stack = alignment.stacks.emplace_back();
+    for (const json& frame : frames) stack.frames.push_back(parseFrame(frame, modelDirectory, context));
+  }
+  return alignment;
+}
+
+}  // namespace
+
+void saveAlignment(const std::filesystem::path& modelDirectory, const Alignment& alignment,
+                   const JobContext& context) {
+  json value = {{"formatVersion", kFormatVersion},
+                {"motionModel", alignment.motionModel},
+                {"colorSpace", alignment.decodeOptions.colorSpace},
+                {"pixelsPerUnit", alignment.pixelsPerUnit},
+                {"stacks", json::array()}};
+  if (const auto& whiteBalance = alignment.decodeOptions.rawWhiteBalance) {
+    value["rawWhiteBalance"] = serializeMatrix(*whiteBalance);
+  }
+  for (const FrameStack& stack : alignment.stacks) {
+    json& frames = value["stacks"].emplace_back(json::array());
+    for (const AlignedFrame& frame : stack.frames) frames.push_back(serializeFrame(frame, context));
+  }
+
+  std::ofstream file(modelDirectory / kFileName, std::ios::binary);
+  json::to_cbor(value, file);
+  file.close();
+  if (!file)
+    throw EngineError(ErrorCode::WriteFailed, "cannot write alignment in " + modelDirectory.string());
+}
+
+Alignment loadAlignment(const std::filesystem::path& modelDirectory, const JobContext& context) {
+  std::ifstream file(modelDirectory / kFileName, std::ios::binary);
+  if (!file) throw EngineError(ErrorCode::FileNotFound, "no alignment in " + modelDirectory.string());
+  const json value = json::from_cbor(file, /*strict=*/true, /*allow_exceptions=*/false);
+  if (!value.is_object()) {
+    throw EngineError(ErrorCode::DamagedFile, "alignment is damaged in " + modelDirectory.string());
+  }
+  if (value.value("formatVersion", 0) != kFormatVersion) {
+    throw EngineError(ErrorCode::UnsupportedFormat, "alignment in " + modelDirectory.string() +
+                                                        " does not have formatVersion " +
+                                                        std::to_string(kFormatVersion));
+  }
+  return parseAlignment(value, modelDirectory, context);
+}
+
+}  // namespace cyclora
