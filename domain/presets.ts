@@ -1,3 +1,5 @@
+import {number, object, string, type ObjectSchema} from 'yup';
+
 export const EXPORT_FORMATS = ['jpeg', 'heic', 'tiff16', 'png'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
@@ -43,3 +45,28 @@ export const BUILT_IN_PRESETS: ExportPreset[] = [
     maxLongEdge: null,
   },
 ];
+
+export const PRESET_LIMITS = {
+  maxNameLength: 60,
+  minLongEdgePx: 512,
+  maxLongEdgePx: 1_000_000,
+};
+
+export const presetSchema: ObjectSchema<ExportPreset> = object({
+  id: string().required(),
+  name: string().trim().required().max(PRESET_LIMITS.maxNameLength),
+  format: string().required().oneOf(EXPORT_FORMATS),
+  quality: number().required().integer().min(0).max(100),
+  maxLongEdge: number()
+    .defined()
+    .nullable()
+    .integer()
+    .min(PRESET_LIMITS.minLongEdgePx)
+    .max(PRESET_LIMITS.maxLongEdgePx),
+});
+
+export const isLossyFormat = (format: ExportFormat): boolean =>
+  format === 'jpeg' || format === 'heic';
+
+export const findBuiltInPreset = (presetId: string): ExportPreset | undefined =>
+  BUILT_IN_PRESETS.find(({id}) => id === presetId);

@@ -1,0 +1,66 @@
+import type {ErrorCode} from '../domain/errors';
+import {defineMessages} from './defineMessages';
+
+export const commonMessages = defineMessages('common', {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  keepEditing: 'Keep editing',
+  openSettings: 'Open Settings',
+  save: 'Save',
+  tryAgain: 'Try again',
+});
+
+export const tabMessages = defineMessages('tab', {
+  capture: 'Capture',
+  projects: 'Projects',
+  viewer: 'Viewer',
+  settings: 'Settings',
+});
+
+export const captureModeMessages = defineMessages('captureMode', {
+  spherical: 'Spherical',
+  planar: 'Planar',
+  rig: 'Rig Guide',
+});
+
+export const unitMessages = defineMessages('unit', {
+  kilobytes: '{value}\u00a0KB',
+  megabytes: '{value}\u00a0MB',
+  gigabytes: '{value}\u00a0GB',
+  megapixels: '{value}\u00a0MP',
+  percent: '{value}\u00a0%',
+});
+
+/** The names of the built-in export presets, by id. */
+export const presetMessages = defineMessages<string>('preset', {
+  'jpeg-full': 'JPEG, full size',
+  'jpeg-share': 'JPEG for sharing',
+  heic: 'HEIC',
+  png: 'PNG',
+  tiff16: 'TIFF 16-bit',
+});
+
+/** The cause of each error, in the user's words. */
+export const errorMessages = defineMessages<ErrorCode>('error', {
+  cancelled: 'Cancelled',
+  noOverlap: "Frames don't overlap",
+  notEnoughStorage: 'Not enough storage',
+  fileNotFound: 'The file is missing',
+  emptyFile: 'The file is empty',
+  damagedFile: 'The file is damaged or incomplete',
+  unsupportedFormat: "This file format isn't supported",
+  imageTooLarge: 'The image is too large',
+  tooManyFrames: 'Too many frames',
+  unsupportedLens: "Photos from this lens can't be stitched",
+  projectionUnavailable: "This projection can't hold the panorama",
+  formatLimitExceeded: 'The panorama is too large for this format',
+  writeFailed: "The file couldn't be saved",
+  invalidRequest: "These options aren't valid",
+  permissionDenied: 'Access is turned off',
+  cameraFailed: "The camera isn't responding",
+  internal: 'Something went wrong',
+});
