@@ -1,0 +1,47 @@
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {SPACING} from '../../helpers/theme';
+import {Text} from '../Text';
+
+export interface RowProps {
+  label: string;
+  hint?: string;
+  value?: string;
+}
+
+/** A row of a `FormSection`. `children` stand at its right end, after `value`. */
+export const Row: FC<PropsWithChildren<RowProps>> = ({
+  label,
+  hint,
+  value,
+  children,
+}) => (
+  <View style={styles.row}>
+    <View style={styles.labels}>
+      <Text>{label}</Text>
+      {!!hint && (
+        <Text variant="secondary" color="secondaryText">
+          {hint}
+        </Text>
+      )}
+    </View>
+    {!!value && (
+      <Text color="secondaryText" numberOfLines={2} style={styles.value}>
+        {value}
+      </Text>
+    )}
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+    paddingVertical: SPACING.s,
+  },
+  labels: {flex: 1},
+  value: {maxWidth: '55%', textAlign: 'right'},
+});

@@ -1,0 +1,111 @@
+import type {FC, PropsWithChildren} from 'react';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTranslate} from '../../helpers/locale';
+import {createThemedStyles, DURATIONS_MS, SPACING} from '../../helpers/theme';
+import {commonMessages} from '../../i18n/messages';
+import {IconButton} from '../icons/IconButton';
+import {Text} from '../Text';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  /** Called once the sheet has left the screen; iOS presents nothing else before that. */
+  onHidden?: () => void;
+}
+
+/** A card that slides up over the screen. */
+export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
+  isVisible,
+  title,
+  onClose,
+  onHidden,
+  children,
+}) => {
+  const styles = useStyles();
+  const translate = useTranslate(commonMessages);
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      isVisible={isVisible}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalHide={onHidden}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={DURATIONS_MS.fade}
+      animationOutTiming={DURATIONS_MS.fade}
+      avoidKeyboard
+      backdropOpacity={0.6}
+      deviceWidth={window.width}
+      deviceHeight={window.height}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      style={[
+        styles.modal,
+        {
+          marginTop: insets.top + SPACING.s,
+          marginBottom: Math.max(insets.bottom, SPACING.s),
+        },
+      ]}>
+      <View style={styles.card} onAccessibilityEscape={onClose}>
+        <View style={styles.header}>
+          <Text
+            role="heading"
+            variant="emphasis"
+            numberOfLines={3}
+            style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            variant="plain"
+            accessibilityLabel={translate('close')}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+};
+
+const useStyles = createThemedStyles(({colors}) => ({
+  modal: {
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    marginHorizontal: SPACING.s,
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: 24,
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.l,
+    paddingRight: SPACING.xs,
+    paddingTop: SPACING.s,
+  },
+  title: {flex: 1},
+  content: {
+    gap: SPACING.s,
+    paddingHorizontal: SPACING.l,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.l,
+  },
+}));

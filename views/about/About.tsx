@@ -1,0 +1,5 @@
+import type {FC} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import type {ScreenParams} from '../../services/navigation';
+
+export const About: FC<ScreenParams['about']> = () => <Screen />;

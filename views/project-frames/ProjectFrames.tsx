@@ -1,0 +1,7 @@
+import type {FC} from 'react';
+import {Screen} from '../../components/layout/Screen';
+import type {ScreenParams} from '../../services/navigation';
+
+export const ProjectFrames: FC<ScreenParams['projectFrames']> = () => (
+  <Screen />
+);
