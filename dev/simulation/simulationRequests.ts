@@ -10,7 +10,7 @@ export interface SimulatedView {
   pose: Pose;
   /** Horizontal field of view of the upright frame. */
   hfovDeg: number;
-  /** Null shows the scene as a sphere; otherwise the camera moves along a flat surface that shows it. */
+  /** Null shows the scene as a sphere; otherwise the camera moves along the flat mural of `renderMural`. */
   surface: {
     /** The pose of a camera that faces the surface squarely. */
     facingPose: Pose;
@@ -51,6 +51,14 @@ export interface SimulationRequests {
       bounds: {left: number; top: number; width: number; height: number} | null;
     };
     result: Record<string, never>;
+  };
+  /**
+   * Writes the mural as a square JPEG. It covers ±`halfExtent` in x (right)
+   * and y (down) of the surface z = 1, and is the same for every scene.
+   */
+  renderMural: {
+    params: {outputPath: string; widthPx: number};
+    result: {halfExtent: number};
   };
   /** Writes a hand-held H.264 pan at 30 frames a second, with some blurred frames. */
   renderPanVideo: {

@@ -23,4 +23,14 @@ nlohmann::json serializeGeometry(const PanoramaGeometry& geometry) {
   return result;
 }
 
+nlohmann::json serializeTilePyramid(const TilePyramid& pyramid, const JobContext& context) {
+  nlohmann::json levels = nlohmann::json::array();
+  for (const cv::Size size : pyramid.levels) levels.push_back(serializeSize(size));
+  return {{"directory", context.getStoredPath(pyramid.directory)},
+          {"geometry", serializeGeometry(pyramid.geometry)},
+          {"baseSize", serializeSize(pyramid.baseSize)},
+          {"tileSizePx", pyramid.tileSizePx},
+          {"levels", levels}};
+}
+
 }  // namespace cyclora

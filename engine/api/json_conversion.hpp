@@ -3,6 +3,7 @@
 #include <nlohmann/json.hpp>
 #include <optional>
 
+#include "analysis/tile_pyramid.hpp"
 #include "core/error.hpp"
 #include "core/job_context.hpp"
 #include "core/panorama_geometry.hpp"
@@ -44,6 +45,7 @@ nlohmann::json serializeError(const EngineError& error);
 nlohmann::json serializeSize(cv::Size size);
 nlohmann::json serializeRect(const cv::Rect2d& rect);
 nlohmann::json serializeGeometry(const PanoramaGeometry& geometry);
+nlohmann::json serializeTilePyramid(const TilePyramid& pyramid, const JobContext& context);
 
 template <typename Value>
 nlohmann::json serializeOptional(const std::optional<Value>& value) {

@@ -6,6 +6,7 @@
 #include <vector>
 
 #include "core/parallel.hpp"
+#include "core/srgb.hpp"
 #include "io/image_info.hpp"
 #include "simulation/scene_sampler.hpp"
 
@@ -16,14 +17,6 @@ constexpr int kStripRowCount = 32;
 constexpr int kDecodeStepsPerLevel = 16;
 constexpr int kEncodeStepCount = 1 << 15;
 constexpr int kNoiseOffsetCount = 1 << 16;
-
-double decodeSrgb(double value) {
-  return value <= 0.04045 ? value / 12.92 : std::pow((value + 0.055) / 1.055, 2.4);
-}
-
-double encodeSrgb(double value) {
-  return value <= 0.0031308 ? value * 12.92 : 1.055 * std::pow(value, 1 / 2.4) - 0.055;
-}
 
 // Linear light by sRGB level times kDecodeStepsPerLevel.
 std::vector<float> buildDecodeTable(bool hasHighDynamicRange) {
@@ -51,12 +44,14 @@ class FrameRenderer {
  public:
   FrameRenderer(const Scene& scene, const FrameOptions& options)
       : options_(options),
-        storedSize_(options.orientation >= 5 ? cv::Size(options.size.height, options.size.width) : options.size),
+        storedSize_(options.orientation >= 5 ? cv::Size(options.size.height, options.size.width)
+                                             : options.size),
         sampler_(scene, (scene.isMural ? 1 - options.position[2] : 1) / options.focalPx),
         decodeTable_(buildDecodeTable(options.hasHighDynamicRange)),
         noise_(1, kNoiseOffsetCount + storedSize_.width) {
     const cv::Matx23d toStored = getUprightToStoredTransform(storedSize_, options.orientation);
-    const cv::Matx33d toUpright(toStored(0, 0), toStored(1, 0), 0, toStored(0, 1), toStored(1, 1), 0, 0, 0, 1);
+    const cv::Matx33d toUpright(toStored(0, 0), toStored(1, 0), 0, toStored(0, 1), toStored(1, 1), 0, 0, 0,
+                                1);
     storedToWorld_ = buildRotation(options.pose) * toUpright;
     cv::RNG(options.noiseSeed).fill(noise_, cv::RNG::NORMAL, 0, options.noiseLevel);
   }
@@ -112,7 +107,8 @@ class FrameRenderer {
   void addNoise(int row, cv::Vec3f* colors) const {
     cv::RNG random(0x9E3779B97F4A7C15ULL * (row + 1) + options_.noiseSeed);
     const float* noise = noise_[0] + random.uniform(0, kNoiseOffsetCount);
-    for (int column = 0; column < storedSize_.width; ++column) colors[column] += cv::Vec3f::all(noise[column]);
+    for (int column = 0; column < storedSize_.width; ++column)
+      colors[column] += cv::Vec3f::all(noise[column]);
   }
 
   const FrameOptions options_;

@@ -24,8 +24,8 @@ constexpr int kMaxPhotoFaceSizePx = 2560;
 constexpr std::array kFaceFileNames{"posx.jpg", "negx.jpg", "posy.jpg", "negy.jpg", "posz.jpg", "negz.jpg"};
 
 std::vector<cv::Scalar> createPalette(double detailStrength) {
-  return {{205, 192, 168, detailStrength}, {196, 98, 66, detailStrength},  {208, 160, 72, detailStrength},
-          {52, 118, 124, detailStrength},  {44, 62, 92, detailStrength},   {128, 156, 128, detailStrength},
+  return {{205, 192, 168, detailStrength}, {196, 98, 66, detailStrength}, {208, 160, 72, detailStrength},
+          {52, 118, 124, detailStrength},  {44, 62, 92, detailStrength},  {128, 156, 128, detailStrength},
           {200, 146, 128, detailStrength}, {104, 62, 70, detailStrength}};
 }
 
@@ -72,8 +72,9 @@ ScenePointer createProceduralSphere(const ProceduralSphereOptions& options) {
 
 ScenePointer createMural() {
   cv::Mat texture(kMuralSizePx, kMuralSizePx, CV_8UC4);
-  drawRandomShapes(texture,
-                   {.minRadiusPx = 6, .maxRadiusPx = 96, .palette = createPalette(160), .brightnessSpread = 0.15});
+  drawRandomShapes(
+      texture,
+      {.minRadiusPx = 6, .maxRadiusPx = 96, .palette = createPalette(160), .brightnessSpread = 0.15});
   return createScene(true, texture);
 }
 
@@ -164,8 +165,9 @@ ScenePointer createPhotoSphere(const std::filesystem::path& path, const JobConte
   const SpherePhoto photo = std::filesystem::is_directory(path) ? readCubePhoto(path, context)
                                                                 : readEquirectangularPhoto(path, context);
   constexpr int kSizeStepPx = 1 << kMipReductionCount;
-  const int faceSize = std::clamp(cvRound(2 * kFaceHalfExtent * photo.pixelsPerRadian / kSizeStepPx) * kSizeStepPx,
-                                  kMinPhotoFaceSizePx, kMaxPhotoFaceSizePx);
+  const int faceSize =
+      std::clamp(cvRound(2 * kFaceHalfExtent * photo.pixelsPerRadian / kSizeStepPx) * kSizeStepPx,
+                 kMinPhotoFaceSizePx, kMaxPhotoFaceSizePx);
   const cv::Mat faces(faceSize * kFaceCount, faceSize, CV_8UC4);
   runInParallel(context, kFaceCount, [&](int faceIndex) {
     const cv::Mat colors = resampleFace(photo, faceIndex, faceSize);

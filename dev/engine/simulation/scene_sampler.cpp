@@ -25,8 +25,8 @@ constexpr double kMaxTexelsPerPixel = 1.3;
 const std::vector<cv::Mat>& getDetailMipLevels() {
   static const std::vector<cv::Mat> levels = [] {
     cv::Mat texture(kDetailSizePx, kDetailSizePx, CV_8U);
-    drawRandomShapes(texture,
-                     {.minRadiusPx = 1.5, .maxRadiusPx = 6, .palette = {{kDetailMean}}, .brightnessSpread = 1});
+    drawRandomShapes(
+        texture, {.minRadiusPx = 1.5, .maxRadiusPx = 6, .palette = {{kDetailMean}}, .brightnessSpread = 1});
     texture.convertTo(texture, CV_32F, 1 / kDetailMean, -1);
     return buildMipLevels(texture, kDetailReductionCount);
   }();
@@ -51,7 +51,8 @@ cv::v_float32x4 interpolate(const cv::v_float32x4& first, const cv::v_float32x4&
 SceneSampler::SceneSampler(const Scene& scene, double pixelSize) : isMural_(scene.isMural) {
   const double extent = 2 * (isMural_ ? kMuralHalfExtent : kFaceHalfExtent);
   const int lastLevel = static_cast<int>(scene.mipLevels.size()) - 1;
-  texture_ = scene.mipLevels[std::min(lastLevel, chooseMipLevel(scene.mipLevels[0].cols / extent * pixelSize))];
+  texture_ =
+      scene.mipLevels[std::min(lastLevel, chooseMipLevel(scene.mipLevels[0].cols / extent * pixelSize))];
   texelsPerUnit_ = static_cast<float>(texture_.cols / extent);
 
   double angle = 0;
@@ -85,9 +86,9 @@ cv::Vec4f SceneSampler::sampleTexture(const FacePoint& point) const {
   const std::uint8_t* lower = upper + texture_.step[0];
   const float weightX = x - static_cast<float>(column);
   cv::Vec4f texel;
-  cv::v_store(texel.val,
-              interpolate(interpolate(loadTexel(upper), loadTexel(upper + 4), weightX),
-                          interpolate(loadTexel(lower), loadTexel(lower + 4), weightX), y - static_cast<float>(row)));
+  cv::v_store(texel.val, interpolate(interpolate(loadTexel(upper), loadTexel(upper + 4), weightX),
+                                     interpolate(loadTexel(lower), loadTexel(lower + 4), weightX),
+                                     y - static_cast<float>(row)));
   return texel;
 }
 

@@ -43,7 +43,8 @@ void drawRandomShapes(cv::Mat& image, const ShapeTextureOptions& options) {
     const int shapeCount = cvRound(coverage * static_cast<double>(image.total()) / (maxRadius * maxRadius));
     for (int index = 0; index < shapeCount; ++index) {
       const cv::Point2d centre{random.uniform(0.0, 1.0) * image.cols, random.uniform(0.0, 1.0) * image.rows};
-      const std::vector<cv::Point> outline = createOutline(centre, maxRadius * random.uniform(0.5, 1.0), random);
+      const std::vector<cv::Point> outline =
+          createOutline(centre, maxRadius * random.uniform(0.5, 1.0), random);
       cv::fillConvexPoly(image, outline, chooseColor(options, random), cv::LINE_8, kSubpixelBitCount);
     }
     coverage = kOctaveCoverage;
