@@ -1,15 +1,26 @@
-import type {CaptureMode, CaptureSettings, GridTarget} from './capture/model';
+import {
+  CAPTURE_MODES,
+  type CaptureSettings,
+  type GridTarget,
+} from './capture/model';
 import type {PixelSize, Pose} from './geometry';
+import type {Alignment, Panorama, StitchJob} from './stitching';
 
-export type ProjectMode = CaptureMode | 'imported' | 'video';
+export const PROJECT_MODES = [...CAPTURE_MODES, 'imported', 'video'] as const;
+export type ProjectMode = (typeof PROJECT_MODES)[number];
 
-export type ProjectStatus =
-  | 'draft'
-  | 'capturing'
-  | 'ready'
-  | 'stitching'
-  | 'stitched'
-  | 'failed';
+export const PROJECT_STATUSES = [
+  'draft',
+  'capturing',
+  'ready',
+  'stitching',
+  'stitched',
+  'failed',
+] as const;
+/** `draft` is a Rig Guide project that waits for its photos. */
+export type ProjectStatus = (typeof PROJECT_STATUSES)[number];
+
+export const MAX_PROJECT_NAME_LENGTH = 80;
 
 export interface Project {
   id: string;
@@ -19,6 +30,7 @@ export interface Project {
   mode: ProjectMode;
   status: ProjectStatus;
   captureSettingsId: string | null;
+  /** Technical English; the user's message follows the failed job's error code. */
   errorMessage: string | null;
 }
 
@@ -40,6 +52,8 @@ export interface Frame extends PixelSize {
   groupId: string | null;
   source: FrameSource;
   isExcluded: boolean;
+  /** The name that an imported photo had in the library. */
+  originalName?: string;
 }
 
 /** The content of a project's `project.json`. */
@@ -48,4 +62,26 @@ export interface ProjectDocument {
   captureSettings: CaptureSettings | null;
   targets: GridTarget[];
   frames: Frame[];
+  /** Null until the frames have been registered. */
+  alignment: Alignment | null;
+  /** The jobs of the latest stitch. */
+  jobs: StitchJob[];
+  panoramas: Panorama[];
+}
+
+export interface PanoramaSummary extends PixelSize {
+  id: string;
+  thumbnailPath: string;
+  hfovDeg: number;
+  vfovDeg: number;
+}
+
+/** What a list shows of a project. */
+export interface ProjectSummary
+  extends Pick<Project, 'id' | 'name' | 'createdAt' | 'mode' | 'status'> {
+  frameCount: number;
+  isHdr: boolean;
+  /** Up to three frames that stand in until there is a panorama. */
+  frameThumbnailPaths: string[];
+  panoramas: PanoramaSummary[];
 }

@@ -2,10 +2,21 @@ import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../services/system';
 import {persistSlice} from './persistence';
 import {presetsPersistence, presetsSlice} from './presets';
+import {
+  projectDocumentsSlice,
+  projectIndexPersistence,
+  projectIndexSlice,
+} from './projects/slices';
 import {settingsPersistence, settingsSlice} from './settings';
 
 export const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
     presets: persistSlice(presetsSlice.reducer, presetsPersistence, storage),
+    projectDocuments: projectDocumentsSlice.reducer,
+    projectIndex: persistSlice(
+      projectIndexSlice.reducer,
+      projectIndexPersistence,
+      storage,
+    ),
     settings: persistSlice(settingsSlice.reducer, settingsPersistence, storage),
   });

@@ -1,4 +1,3 @@
-import type {Pose} from '../../domain/geometry';
 import type {
   BitDepth,
   PanoramaEdit,
@@ -7,34 +6,16 @@ import type {
   Projection,
   TilePyramid,
 } from '../../domain/panorama';
-import type {ExportPreset} from '../../domain/presets';
+import type {
+  AlignmentDescription,
+  OutputEncoding,
+} from '../../domain/stitching';
 
 /** Selects a picture from a model. */
 export interface ModelView {
   modelDirectory: string;
   projection: Projection;
   edit: PanoramaEdit;
-}
-
-export type OutputEncoding = Pick<
-  ExportPreset,
-  'format' | 'quality' | 'maxLongEdge'
->;
-
-export type ProjectionLimit =
-  /** A plane cannot hold the horizontal or vertical span. */
-  | 'tooWideForPlane'
-  /** The content reaches too near a pole. */
-  | 'tooTallForCylinder'
-  /** A flat mosaic is planar only. */
-  | 'flatMosaic';
-
-export interface AlignmentDescription {
-  recommendedProjection: Projection;
-  /** Null where the projection can hold the panorama. */
-  projectionLimits: Record<Projection, ProjectionLimit | null>;
-  /** Direction of each empty region that content surrounds. */
-  gaps: Pick<Pose, 'yawDeg' | 'pitchDeg'>[];
 }
 
 export interface OutputEstimate {

@@ -1,0 +1,102 @@
+import {AppError} from '../domain/errors';
+import type {ProjectDocument} from '../domain/project';
+import {
+  parseProjectDocument,
+  serializeProjectDocument,
+} from '../domain/projectFormat';
+import {getProjectPaths, listReferencedPaths} from '../domain/projectPaths';
+import {TEMPORARY_DIRECTORY, type Files} from './files';
+
+/** Holds an entry for each project that was written since the launch, whose index entry may be stale. */
+export const INDEX_JOURNAL_DIRECTORY = 'index-journal';
+
+const journalProject = (files: Files, projectId: string): Promise<void> =>
+  files.makeDirectory(`${INDEX_JOURNAL_DIRECTORY}/${projectId}`);
+
+export const readProjectDocument = async (
+  files: Files,
+  projectId: string,
+): Promise<ProjectDocument> => {
+  const {documentPath} = getProjectPaths(projectId);
+  if (!(await files.exists(documentPath))) {
+    throw new AppError('fileNotFound', `${documentPath} does not exist`);
+  }
+  const document = parseProjectDocument(await files.readText(documentPath));
+  if (document.project.id !== projectId) {
+    throw new AppError(
+      'damagedFile',
+      `${documentPath} has project id ${document.project.id}`,
+    );
+  }
+  return document;
+};
+
+export const writeProjectDocument = async (
+  files: Files,
+  document: ProjectDocument,
+): Promise<void> => {
+  const {id} = document.project;
+  await journalProject(files, id);
+  await files.writeText(
+    getProjectPaths(id).documentPath,
+    serializeProjectDocument(document),
+  );
+};
+
+export const createProjectDirectories = async (
+  files: Files,
+  projectId: string,
+): Promise<void> => {
+  const {framesDirectory, thumbnailsDirectory} = getProjectPaths(projectId);
+  await files.makeDirectory(framesDirectory);
+  await files.makeDirectory(thumbnailsDirectory);
+};
+
+/** Moves the directory away first, so that an interruption leaves no partial project. */
+export const removeProjectDirectory = async (
+  files: Files,
+  projectId: string,
+): Promise<void> => {
+  const {directory} = getProjectPaths(projectId);
+  if (await files.exists(directory)) {
+    const removedDirectory = `${TEMPORARY_DIRECTORY}/deleted-${projectId}`;
+    await files.makeDirectory(TEMPORARY_DIRECTORY);
+    await files.move(directory, removedDirectory);
+    await files.remove(removedDirectory);
+  }
+};
+
+/** Removes the project's files that `previous` refers to and `current` does not. */
+export const removeReleasedFiles = async (
+  files: Files,
+  previous: ProjectDocument,
+  current: ProjectDocument,
+): Promise<void> => {
+  const {directory} = getProjectPaths(current.project.id);
+  const keptPaths = listReferencedPaths(current);
+  const releasedPaths = [...listReferencedPaths(previous)].filter(
+    path =>
+      !keptPaths.has(path) &&
+      path.startsWith(`${directory}/`) &&
+      !path.includes('..'),
+  );
+  await Promise.all(releasedPaths.map(path => files.remove(path)));
+};
+
+/** Removes the alignments and renders that an interrupted job left. Frames are never removed this way. */
+export const removeOrphanedOutputs = async (
+  files: Files,
+  document: ProjectDocument,
+): Promise<void> => {
+  const {alignmentsDirectory, rendersDirectory} = getProjectPaths(
+    document.project.id,
+  );
+  const keptPaths = listReferencedPaths(document);
+  for (const directory of [alignmentsDirectory, rendersDirectory]) {
+    for (const name of await files.listDirectory(directory)) {
+      if (!keptPaths.has(`${directory}/${name}`)) {
+        await files.remove(`${directory}/${name}`);
+      }
+    }
+  }
+};
