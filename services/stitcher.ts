@@ -18,7 +18,7 @@ export interface Stitcher {
   ): Task<RequestResult<Type>>;
 }
 
-const parseResponse = <Result>(responseJson: string): Result => {
+export const parseResponse = <Result>(responseJson: string): Result => {
   const response: EngineResponse<Result> = JSON.parse(responseJson);
   if ('error' in response) {
     throw new AppError(response.error.code, response.error.message);

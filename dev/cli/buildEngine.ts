@@ -1,0 +1,5 @@
+// Usage: npm run build:engine [-- FURTHER_CMAKE_TARGET...]
+import {buildEngineTargets} from '../node/engineBuild';
+import {runMain} from '../node/runMain';
+
+runMain(() => buildEngineTargets(process.argv.slice(2)));
