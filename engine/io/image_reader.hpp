@@ -38,6 +38,9 @@ std::unique_ptr<RowReader> openRowReader(const std::filesystem::path& path, cons
 cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,
                         const JobContext& context);
 
+// Returns CV_8UC1 luma in the stored orientation, without colour management. A JPEG skips its chroma.
+cv::Mat readStoredLuma(const std::filesystem::path& path, int reduction, const JobContext& context);
+
 // Returns `storedImage` turned upright by its EXIF `orientation`.
 cv::Mat applyOrientation(const cv::Mat& storedImage, int orientation);
 

@@ -1,0 +1,76 @@
+#include "io/bytes.hpp"
+
+#include <algorithm>
+#include <cstring>
+#include <string>
+
+#include "core/error.hpp"
+
+namespace cyclora {
+namespace {
+
+int getBitShift(int byteIndex, int byteCount, ByteOrder order) {
+  return 8 * (order == ByteOrder::LittleEndian ? byteIndex : byteCount - 1 - byteIndex);
+}
+
+}  // namespace
+
+ByteSpan ByteReader::readBytes(std::uint64_t byteCount) {
+  if (byteCount > remainingBytes_.size()) {
+    throw EngineError(ErrorCode::DamagedFile, "expected " + std::to_string(byteCount) + " bytes, found " +
+                                                  std::to_string(remainingBytes_.size()));
+  }
+  const ByteSpan bytes = remainingBytes_.first(byteCount);
+  remainingBytes_ = remainingBytes_.subspan(byteCount);
+  return bytes;
+}
+
+std::uint64_t ByteReader::readUnsigned(int byteCount) {
+  const ByteSpan bytes = readBytes(byteCount);
+  std::uint64_t value = 0;
+  for (int index = 0; index < byteCount; ++index) {
+    value |= std::uint64_t{bytes[index]} << getBitShift(index, byteCount, order_);
+  }
+  return value;
+}
+
+float ByteReader::readFloat() {
+  const auto bits = static_cast<std::uint32_t>(readUnsigned(4));
+  float value = 0;
+  std::memcpy(&value, &bits, sizeof value);
+  return value;
+}
+
+double ByteReader::readDouble() {
+  const std::uint64_t bits = readUnsigned(8);
+  double value = 0;
+  std::memcpy(&value, &bits, sizeof value);
+  return value;
+}
+
+std::string_view ByteReader::readText() {
+  const std::string_view remainingText = viewAsText(remainingBytes_);
+  const std::string_view text = remainingText.substr(0, remainingText.find('\0'));
+  readBytes(std::min(text.size() + 1, remainingText.size()));
+  return text;
+}
+
+ByteSpan viewAsBytes(std::string_view text) {
+  return {reinterpret_cast<const std::uint8_t*>(text.data()), text.size()};
+}
+
+std::string_view viewAsText(ByteSpan bytes) {
+  return {reinterpret_cast<const char*>(bytes.data()), bytes.size()};
+}
+
+void appendBytes(Bytes& output, ByteSpan bytes) { output.insert(output.end(), bytes.begin(), bytes.end()); }
+
+void appendText(Bytes& output, std::string_view text) { appendBytes(output, viewAsBytes(text)); }
+
+void appendUnsigned(Bytes& output, std::uint64_t value, int byteCount, ByteOrder order) {
+  for (int index = 0; index < byteCount; ++index) {
+    output.push_back(static_cast<std::uint8_t>(value >> getBitShift(index, byteCount, order)));
+  }
+}
+
+}  // namespace cyclora

@@ -1,0 +1,85 @@
+#include "io/image_reader.hpp"
+
+#include <opencv2/imgproc.hpp>
+
+#include "core/error.hpp"
+#include "io/byte_source.hpp"
+#include "io/image_limits.hpp"
+#include "io/jpeg/jpeg_format.hpp"
+#include "io/png/png_format.hpp"
+#include "io/row_readers.hpp"
+#include "io/tiff/tiff_format.hpp"
+
+namespace cyclora {
+namespace {
+
+void checkReduction(int reduction) {
+  if (reduction == 1 || reduction == 2 || reduction == 4 || reduction == 8) return;
+  throw EngineError(ErrorCode::InvalidRequest,
+                    "reduction " + std::to_string(reduction) + " is not 1, 2, 4 or 8");
+}
+
+// Returns reduced rows in the colour space of `info.iccProfile`.
+std::unique_ptr<RowReader> openFormatReader(const std::filesystem::path& path, const ImageInfo& info,
+                                            int reduction, const JobContext& context) {
+  const auto file = std::make_shared<InputFile>(path);
+  switch (info.format) {
+    case ImageFormat::Jpeg:
+      return openJpegReader(file, reduction, JpegChannels::Color, context);
+    case ImageFormat::Png:
+      return addReduction(openPngReader(file, context), reduction, context);
+    default:
+      return addReduction(openTiffReader(path, context), reduction, context);
+  }
+}
+
+cv::Mat readAllRows(RowReader& reader) {
+  checkBufferSize(reader.getSize(), CV_ELEM_SIZE(reader.getType()));
+  cv::Mat image(reader.getSize(), reader.getType());
+  reader.readRows(image);
+  return image;
+}
+
+}  // namespace
+
+std::unique_ptr<RowReader> openRowReader(const std::filesystem::path& path, const DecodeOptions& options,
+                                         const JobContext& context) {
+  checkReduction(options.reduction);
+  const ImageInfo info = readImageInfo(path, context);
+  return addColorTransform(openFormatReader(path, info, options.reduction, context), info.iccProfile,
+                           options.colorSpace, context);
+}
+
+cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,
+                        const JobContext& context) {
+  return readAllRows(*openRowReader(path, options, context));
+}
+
+cv::Mat readStoredLuma(const std::filesystem::path& path, int reduction, const JobContext& context) {
+  checkReduction(reduction);
+  const ImageInfo info = readImageInfo(path, context);
+  if (info.format == ImageFormat::Jpeg) {
+    const auto reader =
+        openJpegReader(std::make_shared<InputFile>(path), reduction, JpegChannels::Luma, context);
+    if (reader->getType() == CV_8UC1) return readAllRows(*reader);
+  }
+  cv::Mat luma;
+  cv::cvtColor(readStoredImage(path, {.reduction = reduction, .colorSpace = info.colorSpace}, context), luma,
+               cv::COLOR_RGB2GRAY);
+  luma.convertTo(luma, CV_8U, info.bitDepth == 16 ? 255.0 / 65535 : 1);
+  return luma;
+}
+
+cv::Mat applyOrientation(const cv::Mat& storedImage, int orientation) {
+  const cv::Matx23d uprightToStored = getUprightToStoredTransform(storedImage.size(), orientation);
+  const bool isTransposed = uprightToStored(0, 0) == 0;
+  const bool isFlippedX = uprightToStored(0, 0) + uprightToStored(1, 0) < 0;
+  const bool isFlippedY = uprightToStored(0, 1) + uprightToStored(1, 1) < 0;
+  const cv::Mat image = isTransposed ? cv::Mat(storedImage.t()) : storedImage;
+  if (!isFlippedX && !isFlippedY) return image;
+  cv::Mat flippedImage;
+  cv::flip(image, flippedImage, isFlippedX && isFlippedY ? -1 : isFlippedX);
+  return flippedImage;
+}
+
+}  // namespace cyclora
