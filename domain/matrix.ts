@@ -20,6 +20,12 @@ export const multiplyMatrices = (first: Matrix3, second: Matrix3): Matrix3 => {
   });
 };
 
+export const getDeterminant = (matrix: Matrix3): number => {
+  'worklet';
+  const [a, b, c, d, e, f, g, h, i] = matrix;
+  return a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g);
+};
+
 export const invertMatrix = (matrix: Matrix3): Matrix3 => {
   'worklet';
   const [a, b, c, d, e, f, g, h, i] = matrix;
@@ -29,7 +35,7 @@ export const invertMatrix = (matrix: Matrix3): Matrix3 => {
     f * g - d * i, a * i - c * g, c * d - a * f,
     d * h - e * g, b * g - a * h, a * e - b * d,
   ];
-  const determinant = a * adjugate[0] + b * adjugate[3] + c * adjugate[6];
+  const determinant = getDeterminant(matrix);
   return adjugate.map(value => value / determinant);
 };
 

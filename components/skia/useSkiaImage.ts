@@ -21,7 +21,7 @@ export const useSkiaImage = (path: string | null): SkiaImageState => {
       return;
     }
     let isCurrent = true;
-    const loading = loadSkiaImage(files.getUri(path));
+    const loading = loadSkiaImage(files, path);
     loading.then(
       image => isCurrent && setState({image, hasFailed: false}),
       () => isCurrent && setState({image: null, hasFailed: true}),
