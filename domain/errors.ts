@@ -35,3 +35,15 @@ export class AppError extends Error implements ErrorDescription {
 
 export const getErrorCode = (error: unknown): ErrorCode =>
   error instanceof AppError ? error.code : 'internal';
+
+const FILE_ERROR_CODES: ErrorCode[] = [
+  'fileNotFound',
+  'emptyFile',
+  'damagedFile',
+  'unsupportedFormat',
+  'imageTooLarge',
+];
+
+/** True if the cause lies in one input file. */
+export const isFileErrorCode = (code: ErrorCode): boolean =>
+  FILE_ERROR_CODES.includes(code);

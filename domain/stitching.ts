@@ -65,6 +65,14 @@ export interface StitchOptions extends ModelOptions {
   scalesToFit: boolean;
 }
 
+export const DEFAULT_STITCH_OPTIONS: Omit<StitchOptions, 'presetId'> = {
+  projection: null,
+  deghost: true,
+  exposureMatch: true,
+  autoCrop: false,
+  scalesToFit: false,
+};
+
 export const JOB_STATES = [
   'queued',
   'running',
@@ -82,6 +90,8 @@ export interface StitchJob extends StitchOptions {
   groupId: string | null;
   state: JobState;
   errorCode: ErrorCode | null;
+  /** Above 1 if the job was resumed after the process ended. */
+  startCount: number;
 }
 
 /** One rendering of a model: the full-size file and its viewer tiles. */
@@ -114,3 +124,21 @@ export interface Panorama {
 
 export const isJobActive = ({state}: StitchJob): boolean =>
   state === 'queued' || state === 'running';
+
+const FREE_SPACE_FACTOR = 3;
+
+/** Three times a JPEG file can be less than its temporary tiles. */
+export const getRequiredBytes = ({
+  fileBytes,
+  temporaryBytes,
+}: {
+  fileBytes: number;
+  temporaryBytes: number;
+}): number =>
+  Math.max(FREE_SPACE_FACTOR * fileBytes, fileBytes + temporaryBytes);
+
+export const getEncoding = ({
+  format,
+  quality,
+  maxLongEdge,
+}: ExportPreset): OutputEncoding => ({format, quality, maxLongEdge});

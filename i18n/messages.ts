@@ -1,4 +1,6 @@
 import type {ErrorCode} from '../domain/errors';
+import type {Projection} from '../domain/panorama';
+import type {ProjectionLimit} from '../domain/stitching';
 import {defineMessages} from './defineMessages';
 
 export const commonMessages = defineMessages('common', {
@@ -64,3 +66,30 @@ export const errorMessages = defineMessages<ErrorCode>('error', {
   cameraFailed: "The camera isn't responding",
   internal: 'Something went wrong',
 });
+
+/** One for each `EngineStage`. */
+export const stageMessages = defineMessages('stage', {
+  reading: 'Reading frames',
+  matching: 'Matching frames',
+  aligning: 'Aligning',
+  fusing: 'Balancing exposures',
+  seaming: 'Finding seams',
+  blending: 'Blending',
+  saving: 'Saving',
+});
+
+export const projectionMessages = defineMessages<Projection>('projection', {
+  planar: 'Planar',
+  cylindrical: 'Cylindrical',
+  equirectangular: 'Spherical',
+});
+
+export const projectionLimitMessages = defineMessages<ProjectionLimit>(
+  'projectionLimit',
+  {
+    tooWideForPlane: 'The panorama is too wide for a planar projection.',
+    tooTallForCylinder:
+      'The panorama reaches too far up or down for a cylindrical projection.',
+    flatMosaic: 'A mosaic of a flat surface can only be planar.',
+  },
+);

@@ -1,0 +1,198 @@
+import {nanoid} from '@reduxjs/toolkit';
+import type {ErrorCode} from '../domain/errors';
+import type {Projection} from '../domain/panorama';
+import {
+  DEFAULT_STITCH_OPTIONS,
+  getEncoding,
+  type Alignment,
+} from '../domain/stitching';
+import {errorMessages, stageMessages} from '../i18n/messages';
+import type {EngineProgress} from '../services/engine/protocol';
+import {TEMPORARY_DIRECTORY} from '../services/files';
+import {
+  splitProgress,
+  throttleProgress,
+  type PipelineContext,
+} from '../services/stitching/context';
+import {alignFrames, STEP_COSTS} from '../services/stitching/pipeline';
+import {
+  createTaskControl,
+  type CancellableTask,
+} from '../services/stitching/taskControl';
+import type {App} from '../store/launchApp';
+import {selectDefaultPreset} from '../store/presets';
+import {
+  AutomationError,
+  convertToAutomationError,
+  translateMessage,
+} from './errors';
+import {requirePreset} from './presets';
+import {
+  convertToPath,
+  describeFileError,
+  extractVideoFrames,
+  listPhotoFrames,
+  listSourcePaths,
+  type InputFile,
+  type SourcedFrame,
+} from './stitchInput';
+import {renderGroups, type StitchedPanorama} from './stitchOutput';
+
+export interface StitchRequest {
+  /** Photos, or one video. */
+  files: InputFile[];
+  /** A path or a `file://` URI; created if it is missing. */
+  outputDirectory: string;
+  /** Defaults to the projection that fits each panorama. */
+  projection?: Projection;
+  /** Defaults to the `defaultPresetId` setting. */
+  presetId?: string;
+  deghost?: boolean;
+  autoCrop?: boolean;
+}
+
+export interface StitchProgress extends EngineProgress {
+  /** `stage` in the user's words. */
+  stageName: string;
+}
+
+export interface SkippedFile {
+  path: string;
+  code: ErrorCode;
+  /** The file's name and the cause, in the user's words. */
+  message: string;
+}
+
+export interface StitchResult {
+  panoramas: StitchedPanorama[];
+  /** Every frame that is in no panorama, including the skipped files. */
+  unusedFramePaths: string[];
+  skippedFiles: SkippedFile[];
+}
+
+/** Decoding a video takes about as long as stitching its frames. */
+const VIDEO_EXTRACTION_COST = 1;
+
+const listSkippedFiles = (
+  app: App,
+  frames: SourcedFrame[],
+  {unreadableFrames}: Alignment,
+): SkippedFile[] =>
+  unreadableFrames.map(({frameId, error: {code}}) => {
+    const [path] = listSourcePaths(frames, [frameId]);
+    return {path, code, message: describeFileError(app, path, code)};
+  });
+
+const createNoPanoramaError = (
+  app: App,
+  frameCount: number,
+  skippedFiles: SkippedFile[],
+): AutomationError => {
+  const fileMessages = skippedFiles.map(({message}) => message);
+  return frameCount > 0 && skippedFiles.length === frameCount
+    ? new AutomationError(skippedFiles[0].code, fileMessages.join('\n'))
+    : new AutomationError(
+        'noOverlap',
+        [translateMessage(app, errorMessages.noOverlap), ...fileMessages].join(
+          '\n',
+        ),
+      );
+};
+
+const runStitch = async (
+  app: App,
+  context: PipelineContext,
+  request: StitchRequest,
+  workDirectory: string,
+): Promise<StitchResult> => {
+  const {
+    files: inputFiles,
+    projection = DEFAULT_STITCH_OPTIONS.projection,
+    presetId = selectDefaultPreset(app.store.getState()).id,
+    deghost = DEFAULT_STITCH_OPTIONS.deghost,
+    autoCrop = DEFAULT_STITCH_OPTIONS.autoCrop,
+  } = request;
+  const options = {
+    ...DEFAULT_STITCH_OPTIONS,
+    projection,
+    presetId,
+    deghost,
+    autoCrop,
+  };
+  const encoding = getEncoding(requirePreset(app, presetId));
+  const outputDirectory = convertToPath(app, request.outputDirectory);
+
+  const isSingleFile = inputFiles.length === 1;
+  const [videoContext, alignContext, outputContext] = splitProgress(context, [
+    isSingleFile ? VIDEO_EXTRACTION_COST : 0,
+    STEP_COSTS.align,
+    1 - STEP_COSTS.align,
+  ]);
+  const frames = isSingleFile
+    ? await extractVideoFrames(
+        app,
+        videoContext,
+        convertToPath(app, inputFiles[0].uri),
+        workDirectory,
+      )
+    : listPhotoFrames(app, inputFiles);
+  const alignment = await alignFrames(alignContext, {
+    frames,
+    arePosesTentative: false,
+    outputDirectory: `${workDirectory}/alignment`,
+  });
+  const skippedFiles = listSkippedFiles(app, frames, alignment);
+  if (alignment.groups.length === 0) {
+    throw createNoPanoramaError(app, frames.length, skippedFiles);
+  }
+
+  const skippedIds = alignment.unreadableFrames.map(({frameId}) => frameId);
+  return {
+    panoramas: await renderGroups(outputContext, alignment.groups, frames, {
+      options,
+      encoding,
+      outputDirectory,
+    }),
+    unusedFramePaths: listSourcePaths(frames, [
+      ...alignment.unusedFrameIds,
+      ...skippedIds,
+    ]),
+    skippedFiles,
+  };
+};
+
+/** The Stitch action. It bypasses the app's queue and never pauses; `result` rejects with an `AutomationError`. */
+export const startStitch = (
+  app: App,
+  request: StitchRequest,
+  onProgress: (progress: StitchProgress) => void,
+): CancellableTask<StitchResult> => {
+  const {files, stitcher, backgroundTime} = app.services;
+  const control = createTaskControl(stitcher);
+  const context: PipelineContext = {
+    files,
+    stitcher: control.stitcher,
+    onProgress: throttleProgress(progress =>
+      onProgress({
+        ...progress,
+        stageName: translateMessage(app, stageMessages[progress.stage]),
+      }),
+    ),
+  };
+  const workDirectory = `${TEMPORARY_DIRECTORY}/automation-${nanoid()}`;
+
+  const runAndCleanUp = async (): Promise<StitchResult> => {
+    const lock = backgroundTime.acquireLock();
+    try {
+      const result = await runStitch(app, context, request, workDirectory);
+      context.onProgress({stage: 'saving', fraction: 1});
+      return result;
+    } catch (error) {
+      throw convertToAutomationError(app, error);
+    } finally {
+      await files.remove(workDirectory).catch(console.warn);
+      lock.remove();
+    }
+  };
+  return {result: runAndCleanUp(), cancel: control.cancel};
+};

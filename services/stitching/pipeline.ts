@@ -1,0 +1,191 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {AppError} from '../../domain/errors';
+import {NO_EDIT, type Projection} from '../../domain/panorama';
+import {
+  getRequiredBytes,
+  type Alignment,
+  type FrameGroup,
+  type ModelOptions,
+  type OutputEncoding,
+  type ProjectionLimit,
+  type StitchOptions,
+} from '../../domain/stitching';
+import type {
+  ModelView,
+  OutputEstimate,
+  RenderedPanorama,
+} from '../engine/compositingRequests';
+import type {RequestParams} from '../engine/protocol';
+import {TEMPORARY_DIRECTORY} from '../files';
+import {runRequest, splitProgress, type PipelineContext} from './context';
+
+/** Each step's share of the time that a stitch of 12 MP frames takes. */
+export const STEP_COSTS = {align: 0.25, buildModel: 0.2, render: 0.55};
+
+/** Records the options that the model in its directory was built with. */
+const MODEL_OPTIONS_FILE_NAME = 'options.json';
+
+type QueryContext = Pick<PipelineContext, 'stitcher'>;
+
+export class ProjectionError extends AppError {
+  constructor(projection: Projection, readonly limit: ProjectionLimit) {
+    super(
+      'projectionUnavailable',
+      `projection ${projection} is limited by ${limit}`,
+    );
+  }
+}
+
+/** Finds the groups among the frames. Leaves no directory behind if it fails. */
+export const alignFrames = async (
+  context: PipelineContext,
+  params: RequestParams<'registerFrames'>,
+): Promise<Alignment> => {
+  const directory = params.outputDirectory;
+  const frameIds = params.frames.map(({id}) => id);
+  if (frameIds.length < 2) {
+    return {
+      directory,
+      frameIds,
+      groups: [],
+      unusedFrameIds: frameIds,
+      unreadableFrames: [],
+    };
+  }
+  try {
+    const registration = await runRequest(context, 'registerFrames', params);
+    const groups = await Promise.all(
+      registration.groups.map(async group => ({
+        id: nanoid(),
+        ...group,
+        ...(await context.stitcher.startRequest('describeAlignment', {
+          modelDirectory: group.modelDirectory,
+        }).result),
+      })),
+    );
+    return {...registration, directory, frameIds, groups};
+  } catch (error) {
+    await context.files.remove(directory);
+    throw error;
+  }
+};
+
+/** Applies the projection and auto-crop options to a group. */
+export const selectView = async (
+  {stitcher}: QueryContext,
+  group: FrameGroup,
+  options: Pick<StitchOptions, 'projection' | 'autoCrop'>,
+): Promise<ModelView> => {
+  const projection = options.projection ?? group.recommendedProjection;
+  const limit = group.projectionLimits[projection];
+  if (limit) {
+    throw new ProjectionError(projection, limit);
+  }
+  const view = {
+    modelDirectory: group.modelDirectory,
+    projection,
+    edit: NO_EDIT,
+  };
+  if (!options.autoCrop) {
+    return view;
+  }
+  const {crop} = await stitcher.startRequest('findAutoCrop', view).result;
+  return {...view, edit: {...NO_EDIT, crop}};
+};
+
+export interface RenderPlan {
+  view: ModelView;
+  encoding: OutputEncoding;
+  estimate: OutputEstimate;
+}
+
+/** Scales the output down to the limit of its format only if `scalesToFit`. */
+export const planRender = async (
+  context: QueryContext,
+  view: ModelView,
+  encoding: OutputEncoding,
+  scalesToFit: boolean,
+): Promise<RenderPlan> => {
+  const estimate = await context.stitcher.startRequest('estimateOutput', {
+    ...view,
+    encoding,
+  }).result;
+  return scalesToFit && estimate.exceededLimitPx !== null
+    ? planRender(
+        context,
+        view,
+        {...encoding, maxLongEdge: estimate.exceededLimitPx},
+        false,
+      )
+    : {view, encoding, estimate};
+};
+
+/** Throws `formatLimitExceeded` or `notEnoughStorage` if the render cannot succeed. */
+export const checkRenderPlan = async (
+  {files}: PipelineContext,
+  {encoding, estimate}: RenderPlan,
+): Promise<void> => {
+  const {geometry, exceededLimitPx} = estimate;
+  if (exceededLimitPx !== null) {
+    throw new AppError(
+      'formatLimitExceeded',
+      `${geometry.widthPx} × ${geometry.heightPx} px exceeds the ${exceededLimitPx} px limit of ${encoding.format}`,
+    );
+  }
+  const requiredBytes = getRequiredBytes(estimate);
+  const freeBytes = await files.getFreeBytes();
+  if (freeBytes < requiredBytes) {
+    throw new AppError(
+      'notEnoughStorage',
+      `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`,
+    );
+  }
+};
+
+export interface RenderOutput {
+  outputPath: string;
+  /** Also writes viewer tiles, unless null. */
+  tileDirectory: string | null;
+  /** Runs between building the model and rendering it. */
+  onModelReady?: () => Promise<void>;
+}
+
+/** Checks the plan, builds the model unless one with `modelOptions` is saved, and renders. */
+export const renderPlan = async (
+  context: PipelineContext,
+  plan: RenderPlan,
+  {deghost, exposureMatch}: ModelOptions,
+  {outputPath, tileDirectory, onModelReady}: RenderOutput,
+): Promise<RenderedPanorama> => {
+  await checkRenderPlan(context, plan);
+
+  const {files} = context;
+  const {modelDirectory} = plan.view;
+  const optionsPath = `${modelDirectory}/${MODEL_OPTIONS_FILE_NAME}`;
+  const optionsText = JSON.stringify({deghost, exposureMatch});
+  const isModelSaved =
+    (await files.exists(optionsPath)) &&
+    (await files.readText(optionsPath)) === optionsText;
+  const [buildContext, renderContext] = splitProgress(context, [
+    isModelSaved ? 0 : STEP_COSTS.buildModel,
+    STEP_COSTS.render,
+  ]);
+  if (!isModelSaved) {
+    await files.remove(optionsPath);
+    await runRequest(buildContext, 'buildModel', {
+      modelDirectory,
+      deghost,
+      exposureMatch,
+    });
+    await files.writeText(optionsPath, optionsText);
+  }
+  await onModelReady?.();
+
+  return runRequest(renderContext, 'renderPanorama', {
+    ...plan.view,
+    encoding: plan.encoding,
+    outputPath,
+    tileDirectory,
+    temporaryDirectory: `${TEMPORARY_DIRECTORY}/render-${nanoid()}`,
+  });
+};
