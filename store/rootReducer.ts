@@ -8,6 +8,7 @@ import {
   projectIndexSlice,
 } from './projects/slices';
 import {settingsPersistence, settingsSlice} from './settings';
+import {stitchingSlice} from './stitching/slice';
 
 export const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
@@ -19,4 +20,5 @@ export const createRootReducer = (storage: KeyValueStorage) =>
       storage,
     ),
     settings: persistSlice(settingsSlice.reducer, settingsPersistence, storage),
+    stitching: stitchingSlice.reducer,
   });

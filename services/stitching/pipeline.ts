@@ -17,7 +17,13 @@ import type {
 } from '../engine/compositingRequests';
 import type {RequestParams} from '../engine/protocol';
 import {TEMPORARY_DIRECTORY} from '../files';
-import {runRequest, splitProgress, type PipelineContext} from './context';
+import {
+  runRequest,
+  splitProgress,
+  throttleProgress,
+  type PipelineContext,
+  type ProgressListener,
+} from './context';
 
 /** Each step's share of the time that a stitch of 12 MP frames takes. */
 export const STEP_COSTS = {align: 0.25, buildModel: 0.2, render: 0.55};
@@ -148,6 +154,8 @@ export interface RenderOutput {
   tileDirectory: string | null;
   /** Runs between building the model and rendering it. */
   onModelReady?: () => Promise<void>;
+  /** Receives the progress of the render alone. */
+  onRenderProgress?: ProgressListener;
 }
 
 /** Checks the plan, builds the model unless one with `modelOptions` is saved, and renders. */
@@ -155,7 +163,12 @@ export const renderPlan = async (
   context: PipelineContext,
   plan: RenderPlan,
   {deghost, exposureMatch}: ModelOptions,
-  {outputPath, tileDirectory, onModelReady}: RenderOutput,
+  {
+    outputPath,
+    tileDirectory,
+    onModelReady,
+    onRenderProgress = () => {},
+  }: RenderOutput,
 ): Promise<RenderedPanorama> => {
   await checkRenderPlan(context, plan);
 
@@ -181,7 +194,12 @@ export const renderPlan = async (
   }
   await onModelReady?.();
 
-  return runRequest(renderContext, 'renderPanorama', {
+  const reportRenderProgress = throttleProgress(onRenderProgress);
+  const onProgress: ProgressListener = progress => {
+    renderContext.onProgress(progress);
+    reportRenderProgress(progress);
+  };
+  return runRequest({...context, onProgress}, 'renderPanorama', {
     ...plan.view,
     encoding: plan.encoding,
     outputPath,

@@ -11,8 +11,11 @@ export const createRender = async (
   modelOptions: ModelOptions,
   {
     directory,
-    onModelReady,
-  }: {directory: string} & Pick<RenderOutput, 'onModelReady'>,
+    ...listeners
+  }: {directory: string} & Pick<
+    RenderOutput,
+    'onModelReady' | 'onRenderProgress'
+  >,
 ): Promise<Render> => {
   const {encoding, view} = plan;
   const path = `${directory}/panorama.${FILE_EXTENSIONS[encoding.format]}`;
@@ -23,7 +26,7 @@ export const createRender = async (
     {
       outputPath: path,
       tileDirectory: `${directory}/tiles`,
-      onModelReady,
+      ...listeners,
     },
   );
   if (!tilePyramid) {

@@ -41,26 +41,38 @@ const readDocument =
     dispatch(documentSynced(await readProjectDocument(files, projectId)))
       .payload;
 
-/** Creates the project with its frame and thumbnail directories. */
-export const createProject = (
+/** Writes a whole document, and creates the project's frame and thumbnail directories. */
+export const saveProject = (
   document: ProjectDocument,
 ): AppThunk<Promise<void>> =>
   runExclusively(document.project.id, async (dispatch, _getState, {files}) => {
-    try {
-      await createProjectDirectories(files, document.project.id);
-      await writeProjectDocument(files, document);
-    } catch (error) {
-      await removeProjectDirectory(files, document.project.id);
-      throw error;
-    }
+    await createProjectDirectories(files, document.project.id);
+    await writeProjectDocument(files, document);
     dispatch(documentSynced(document));
   });
+
+/** Like `saveProject` for a new project, but leaves no directory behind if it fails. */
+export const createProject =
+  (document: ProjectDocument): AppThunk<Promise<void>> =>
+  async dispatch => {
+    try {
+      await dispatch(saveProject(document));
+    } catch (error) {
+      await dispatch(removeProject(document.project.id));
+      throw error;
+    }
+  };
 
 /** Rejects with `fileNotFound`, `damagedFile` or `unsupportedFormat`. */
 export const loadProject = (
   projectId: string,
 ): AppThunk<Promise<ProjectDocument>> =>
   runExclusively(projectId, readDocument(projectId));
+
+interface UpdateOptions {
+  /** For the state of jobs, which must change on a full disk too. The next write stores the change. */
+  appliesIfWriteFails?: boolean;
+}
 
 /**
  * Applies `changeDraft` to the latest document and resolves once the result is
@@ -70,6 +82,7 @@ export const loadProject = (
 export const updateProject = (
   projectId: string,
   changeDraft: (draft: ProjectDocument) => void,
+  {appliesIfWriteFails = false}: UpdateOptions = {},
 ): AppThunk<Promise<ProjectDocument>> =>
   runExclusively(projectId, async (dispatch, _getState, {files}) => {
     const previous = await dispatch(readDocument(projectId));
@@ -77,12 +90,20 @@ export const updateProject = (
       changeDraft(draft);
       draft.project.status = deriveStatus(draft);
     });
-    if (document !== previous) {
-      await writeProjectDocument(files, document);
-      dispatch(documentSynced(document));
-      // The change is stored, so a file that cannot be removed must not report it as failed.
-      await removeReleasedFiles(files, previous, document).catch(console.warn);
+    if (document === previous) {
+      return document;
     }
+    try {
+      await writeProjectDocument(files, document);
+    } catch (error) {
+      if (!appliesIfWriteFails) {
+        throw error;
+      }
+      return dispatch(documentSynced(document)).payload;
+    }
+    dispatch(documentSynced(document));
+    // The change is stored, so a file that cannot be removed must not report it as failed.
+    await removeReleasedFiles(files, previous, document).catch(console.warn);
     return document;
   });
 

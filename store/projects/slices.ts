@@ -4,7 +4,6 @@ import {summarizeProject} from '../../domain/projectDocument';
 import {isProjectSummary} from '../../domain/projectFormat';
 import type {SlicePersistence} from '../persistence';
 
-/** The payload equals what is on disk. */
 export const documentSynced = createAction<ProjectDocument>(
   'projects/documentSynced',
 );
