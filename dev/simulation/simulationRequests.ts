@@ -25,6 +25,8 @@ export interface SimulatedPhoto extends SimulatedView {
   size: PixelSize;
   format: 'jpeg' | 'dng';
   evBias: number;
+  /** Changes the brightness without showing in EXIF; 0 if absent. */
+  exposureErrorEv?: number;
   /** Extends the highlights, so that only a −2 EV exposure holds them. */
   hasHighDynamicRange: boolean;
   /** Standard deviation of a defocus, as a fraction of the frame width; 0 is sharp. */

@@ -1,14 +1,15 @@
 #include "analysis/tile_pyramid.hpp"
 
 #include <algorithm>
-#include <opencv2/imgproc.hpp>
 #include <string>
 
 #include "analysis/display_image.hpp"
 #include "analysis/pending_directory.hpp"
 #include "core/error.hpp"
 #include "core/parallel.hpp"
+#include "io/color_profile.hpp"
 #include "io/image_writer.hpp"
+#include "io/row_readers.hpp"
 
 namespace cyclora {
 namespace {
@@ -19,22 +20,12 @@ constexpr int kMaxThumbnailSidePx = 1024;
 constexpr int kTileQuality = 88;
 constexpr int kConversionRowCount = 16;
 
-cv::Size halveSize(cv::Size size) { return {(size.width + 1) / 2, (size.height + 1) / 2}; }
-
-// Averages squares of 2 x 2 pixels; an odd last row or column is paired with itself.
-void halveImage(const cv::Mat& source, cv::Mat destination) {
-  cv::Mat evenSource = source;
-  if (source.size() != destination.size() * 2) {
-    cv::copyMakeBorder(source, evenSource, 0, source.rows % 2, 0, source.cols % 2,
-                       cv::BORDER_REPLICATE | cv::BORDER_ISOLATED);
-  }
-  cv::resize(evenSource, destination, destination.size(), 0, 0, cv::INTER_AREA);
-}
-
 class TilePyramidWriter : public RowSink {
  public:
   TilePyramidWriter(const TilePyramid& pyramid, ColorSpace colorSpace, JobContext context)
-      : colorSpace_(colorSpace), context_(std::move(context)), directory_(pyramid.directory) {
+      : toSrgb_(getIccProfile(colorSpace), CV_8UC3, ColorSpace::Srgb),
+        context_(std::move(context)),
+        directory_(pyramid.directory) {
     for (const cv::Size size : pyramid.levels) {
       std::filesystem::create_directory(directory_.getPath() / std::to_string(levels_.size()));
       levels_.push_back({size, cv::Mat(std::min(kTileSizePx, size.height), size.width, CV_8UC3)});
@@ -80,11 +71,14 @@ class TilePyramidWriter : public RowSink {
   };
 
   void convertRows(const cv::Mat& source, const cv::Mat& destination) const {
-    runInParallel(context_, cv::divUp(source.rows, kConversionRowCount), [&](int index) {
+    runInParallel(context_, divideRoundingUp(source.rows, kConversionRowCount), [&](int index) {
       const int top = index * kConversionRowCount;
       const cv::Range rows(top, std::min(source.rows, top + kConversionRowCount));
-      convertToRgb8(source.rowRange(rows), destination.rowRange(rows));
-      convertRgb8ToSrgb(destination.rowRange(rows), colorSpace_);
+      cv::Mat pixels = destination.rowRange(rows);
+      const cv::Mat sourcePixels = convertTo8Bit(source.rowRange(rows));
+      const bool hasAlpha = source.channels() == 4;
+      if (hasAlpha) blendOverBlack(sourcePixels, pixels);
+      toSrgb_.convertPixels(hasAlpha ? pixels : sourcePixels, pixels);
     });
   }
 
@@ -99,13 +93,14 @@ class TilePyramidWriter : public RowSink {
 
     const int tileRow = (level.receivedRowCount - 1) / kTileSizePx;
     const cv::Mat rows = level.buffer.rowRange(0, bufferedRowCount);
-    const cv::Mat halvedRows = levels_[levelIndex + 1].getNextRows(halveSize(rows.size()).height);
-    runInParallel(context_, cv::divUp(rows.cols, kTileSizePx), [&](int tileColumn) {
+    const cv::Mat halvedRows = levels_[levelIndex + 1].getNextRows(getReducedSize(rows.size(), 2).height);
+    runInParallel(context_, divideRoundingUp(rows.cols, kTileSizePx), [&](int tileColumn) {
       const int left = tileColumn * kTileSizePx;
       const int right = std::min(rows.cols, left + kTileSizePx);
       const cv::Mat tile = rows.colRange(left, right);
       writeJpeg(cv::format("%zu/%d_%d.jpg", levelIndex, tileRow, tileColumn), tile);
-      halveImage(tile, halvedRows.colRange(left / 2, (right + 1) / 2));
+      cv::Mat halvedTile = halvedRows.colRange(left / 2, (right + 1) / 2);
+      reducePixels(tile, 2, halvedTile);
     });
     commitRows(levelIndex + 1, halvedRows.rows);
   }
@@ -114,7 +109,7 @@ class TilePyramidWriter : public RowSink {
     writeImage(directory_.getPath() / relativePath, image, {.quality = kTileQuality}, context_);
   }
 
-  const ColorSpace colorSpace_;
+  const ColorTransform toSrgb_;
   const JobContext context_;
   PendingDirectory directory_;
   std::vector<Level> levels_;
@@ -126,7 +121,7 @@ TilePyramid planTilePyramid(const std::filesystem::path& directory, const Panora
   TilePyramid pyramid{directory, geometry, geometry.size, kTileSizePx, {}};
   while (std::max(pyramid.baseSize.width, pyramid.baseSize.height) > kMaxBaseSidePx) {
     pyramid.levels.push_back(pyramid.baseSize);
-    pyramid.baseSize = halveSize(pyramid.baseSize);
+    pyramid.baseSize = getReducedSize(pyramid.baseSize, 2);
   }
   return pyramid;
 }

@@ -52,7 +52,7 @@ class FrameRenderer {
     const cv::Matx23d toStored = getUprightToStoredTransform(storedSize_, options.orientation);
     const cv::Matx33d toUpright(toStored(0, 0), toStored(1, 0), 0, toStored(0, 1), toStored(1, 1), 0, 0, 0,
                                 1);
-    storedToWorld_ = buildRotation(options.pose) * toUpright;
+    storedToScene_ = buildRotation(options.facingPose).t() * buildRotation(options.pose) * toUpright;
     cv::RNG(options.noiseSeed).fill(noise_, cv::RNG::NORMAL, 0, options.noiseLevel);
   }
 
@@ -60,7 +60,7 @@ class FrameRenderer {
     cv::Mat frame(storedSize_, CV_MAKETYPE(options_.depth, 3));
     const int margin = cvCeil(3 * options_.blurPx);
     const int stripRowCount = std::max(kStripRowCount, 8 * margin);
-    runInParallel(context, cv::divUp(frame.rows, stripRowCount), [&](int stripIndex) {
+    runInParallel(context, divideRoundingUp(frame.rows, stripRowCount), [&](int stripIndex) {
       const int top = stripIndex * stripRowCount;
       const int bottom = std::min(frame.rows, top + stripRowCount);
       cv::Mat3f strip(bottom - top + 2 * margin, frame.cols);
@@ -84,7 +84,7 @@ class FrameRenderer {
       const float x = static_cast<float>(column) - centre.x;
       const float squaredRadius = (x * x + y * y) * inverseSquaredRadius;
       const float scale = 1 + static_cast<float>(options_.distortion) * squaredRadius;
-      rays[column] = storedToWorld_ * cv::Vec3f(x * scale, y * scale, static_cast<float>(options_.focalPx));
+      rays[column] = storedToScene_ * cv::Vec3f(x * scale, y * scale, static_cast<float>(options_.focalPx));
       falloffs[column] = std::max(0.0F, 1 - static_cast<float>(options_.vignetting) * squaredRadius);
     }
     sampler_.sampleRays(options_.position, rays, colors);
@@ -116,7 +116,7 @@ class FrameRenderer {
   const SceneSampler sampler_;
   const std::vector<float> decodeTable_;
   cv::Mat1f noise_;
-  cv::Matx33f storedToWorld_;
+  cv::Matx33f storedToScene_;
 };
 
 cv::Vec3d convertPlanePointToDirection(Projection projection, double u, double v) {

@@ -16,7 +16,9 @@ struct FrameOptions {
   cv::Size size{640, 480};
   double focalPx = 600;
   Pose pose;
-  // Murals only: the camera's position; the mural is the plane z = 1.
+  // The pose of a camera that looks along the scene's z axis.
+  Pose facingPose;
+  // Murals only: the camera's position in the scene's axes; the mural is the plane z = 1.
   cv::Vec3d position;
   double distortion = 0;
   // Linear light is multiplied by 2^exposureEv * channelGains * (1 - vignetting * r^2).

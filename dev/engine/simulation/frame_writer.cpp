@@ -3,35 +3,18 @@
 #include <array>
 #include <cmath>
 #include <ctime>
-#include <fstream>
 
-#include "core/error.hpp"
 #include "io/image_writer.hpp"
-#include "simulation/dng_encoder.hpp"
-#include "simulation/tiff_builder.hpp"
+#include "simulation/dng_writer.hpp"
+#include "simulation/tiff_fields.hpp"
 
 namespace cyclora {
 namespace {
 
-enum ExifTag : std::uint16_t {
-  GpsLatitudeRef = 1,
-  GpsLatitude = 2,
-  GpsLongitudeRef = 3,
-  GpsLongitude = 4,
-  Make = 271,
-  Model = 272,
-  Orientation = 274,
-  ExposureTime = 33434,
-  FNumber = 33437,
-  ExifPointer = 34665,
-  GpsPointer = 34853,
-  IsoSpeed = 34855,
-  DateTimeOriginal = 36867,
-  ExposureBias = 37380,
-  FocalLength = 37386,
-  SubSecTimeOriginal = 37521,
-  FocalLengthIn35MmFilm = 41989,
-};
+constexpr TiffTag kGpsLatitudeRefTag{1};
+constexpr TiffTag kGpsLatitudeTag{2};
+constexpr TiffTag kGpsLongitudeRefTag{3};
+constexpr TiffTag kGpsLongitudeTag{4};
 
 constexpr double kFullFrameDiagonalMm = 43.27;
 constexpr double kCropFactor = 4;
@@ -48,50 +31,45 @@ std::string formatCaptureTime(double captureTimeS) {
   return text.data();
 }
 
-TiffBuilder::Directory buildCameraDirectory(const FrameOptions& options, const FrameMetadata& metadata) {
+TiffDirectory buildCameraDirectory(const FrameOptions& options, const FrameMetadata& metadata) {
   const double focalLength35Mm =
       options.focalPx * kFullFrameDiagonalMm / std::hypot(options.size.width, options.size.height);
   const int milliseconds = cvFloor(1000 * (metadata.captureTimeS - std::floor(metadata.captureTimeS)));
   return {
-      {ExposureTime, TiffBuilder::createRationals({kBaseExposureTimeS * std::exp2(metadata.evBias)})},
-      {FNumber, TiffBuilder::createRationals({1.8})},
-      {IsoSpeed, TiffBuilder::createShorts({100})},
-      {DateTimeOriginal, TiffBuilder::createText(formatCaptureTime(metadata.captureTimeS))},
-      {SubSecTimeOriginal, TiffBuilder::createText(cv::format("%03d", milliseconds))},
-      {ExposureBias, TiffBuilder::createSignedRationals({metadata.evBias})},
-      {FocalLength, TiffBuilder::createRationals({focalLength35Mm / kCropFactor})},
-      {FocalLengthIn35MmFilm, TiffBuilder::createShorts({cvRound(focalLength35Mm)})},
+      {TiffTag::ExposureTime, createRationalField({kBaseExposureTimeS * std::exp2(metadata.evBias)})},
+      {TiffTag::FNumber, createRationalField({1.8})},
+      {TiffTag::Iso, createTiffField(TiffType::Short, {100})},
+      {TiffTag::DateTimeOriginal, createTextField(formatCaptureTime(metadata.captureTimeS))},
+      {TiffTag::SubSecTimeOriginal, createTextField(cv::format("%03d", milliseconds))},
+      {TiffTag::ExposureBiasValue, createRationalField({metadata.evBias}, TiffType::SignedRational)},
+      {TiffTag::FocalLength, createRationalField({focalLength35Mm / kCropFactor})},
+      {TiffTag::FocalLengthIn35MmFilm, createTiffField(TiffType::Short, {cvRound(focalLength35Mm)})},
   };
 }
 
-TiffBuilder::Directory buildLocationDirectory() {
-  return {{GpsLatitudeRef, TiffBuilder::createText("N")},
-          {GpsLatitude, TiffBuilder::createRationals({47, 30, 8})},
-          {GpsLongitudeRef, TiffBuilder::createText("E")},
-          {GpsLongitude, TiffBuilder::createRationals({19, 2, 5})}};
+TiffDirectory buildLocationDirectory() {
+  return {{kGpsLatitudeRefTag, createTextField("N")},
+          {kGpsLatitudeTag, createRationalField({47, 30, 8})},
+          {kGpsLongitudeRefTag, createTextField("E")},
+          {kGpsLongitudeTag, createRationalField({19, 2, 5})}};
 }
 
-// Appends the EXIF and GPS directories, and returns the tags of the first directory.
-TiffBuilder::Directory appendMetadata(TiffBuilder& builder, const FrameOptions& options,
-                                      const FrameMetadata& metadata) {
-  TiffBuilder::Directory tags{{Orientation, TiffBuilder::createShorts({options.orientation})}};
+Exif describeFrame(const FrameOptions& options, const FrameMetadata& metadata) {
+  Exif exif;
+  exif.image[TiffTag::Orientation] = createTiffField(TiffType::Short, {options.orientation});
   if (metadata.hasCameraSettings) {
-    tags[Make] = TiffBuilder::createText("Cyclora");
-    tags[Model] = TiffBuilder::createText("Simulated Camera");
-    tags[ExifPointer] =
-        TiffBuilder::createLong(builder.appendDirectory(buildCameraDirectory(options, metadata)));
+    exif.image[TiffTag::Make] = createTextField("Cyclora");
+    exif.image[TiffTag::Model] = createTextField("Simulated Camera");
+    exif.photo = buildCameraDirectory(options, metadata);
   }
-  if (metadata.hasLocation) {
-    tags[GpsPointer] = TiffBuilder::createLong(builder.appendDirectory(buildLocationDirectory()));
-  }
-  return tags;
+  if (metadata.hasLocation) exif.gps = buildLocationDirectory();
+  return exif;
 }
 
 }  // namespace
 
 Bytes buildFrameExif(const FrameOptions& options, const FrameMetadata& metadata) {
-  TiffBuilder builder;
-  return builder.finish(appendMetadata(builder, options, metadata));
+  return serializeExif(describeFrame(options, metadata));
 }
 
 std::filesystem::path writeFrame(const std::filesystem::path& path, const ScenePointer& scene,
@@ -107,14 +85,8 @@ std::filesystem::path writeRawFrame(const std::filesystem::path& path, const Sce
                                     const FrameMetadata& metadata) {
   FrameOptions rawOptions = options;
   rawOptions.depth = CV_16U;
-  TiffBuilder builder;
-  TiffBuilder::Directory tags = appendMetadata(builder, options, metadata);
-  tags.merge(appendRawImage(builder, renderFrame(scene, rawOptions, context), options.vignetting));
-  const Bytes bytes = builder.finish(tags);
-
-  std::ofstream file(path, std::ios::binary);
-  file.write(reinterpret_cast<const char*>(bytes.data()), static_cast<std::streamsize>(bytes.size()));
-  if (!file.flush()) throw EngineError(ErrorCode::WriteFailed, "Cannot write " + path.string());
+  writeDng(path, renderFrame(scene, rawOptions, context), describeFrame(options, metadata),
+           options.vignetting);
   return path;
 }
 

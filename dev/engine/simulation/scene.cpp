@@ -8,6 +8,7 @@
 #include <numbers>
 #include <opencv2/imgproc.hpp>
 
+#include "analysis/display_image.hpp"
 #include "core/parallel.hpp"
 #include "core/rotation.hpp"
 #include "io/image_reader.hpp"
@@ -87,9 +88,7 @@ struct SpherePhoto {
 };
 
 cv::Mat readPhoto(const std::filesystem::path& path, int reduction, const JobContext& context) {
-  cv::Mat image = readStoredImage(path, {.reduction = reduction}, context);
-  if (image.depth() == CV_16U) image.convertTo(image, CV_8U, 1.0 / 257);
-  return image;
+  return convertTo8Bit(readStoredImage(path, {.reduction = reduction}, context));
 }
 
 SpherePhoto readEquirectangularPhoto(const std::filesystem::path& path, const JobContext& context) {

@@ -1,37 +1,17 @@
-#include "simulation/dng_encoder.hpp"
+#include "simulation/dng_writer.hpp"
 
 #include <array>
 #include <cstring>
 
 #include "core/srgb.hpp"
+#include "io/output_file.hpp"
+#include "simulation/tiff_fields.hpp"
 
 namespace cyclora {
 namespace {
 
-enum DngTag : std::uint16_t {
-  NewSubfileType = 254,
-  ImageWidth = 256,
-  ImageLength = 257,
-  BitsPerSample = 258,
-  Compression = 259,
-  PhotometricInterpretation = 262,
-  StripOffsets = 273,
-  SamplesPerPixel = 277,
-  RowsPerStrip = 278,
-  StripByteCounts = 279,
-  PlanarConfiguration = 284,
-  CfaRepeatPatternDim = 33421,
-  CfaPattern = 33422,
-  DngVersion = 50706,
-  DngBackwardVersion = 50707,
-  UniqueCameraModel = 50708,
-  BlackLevel = 50714,
-  WhiteLevel = 50717,
-  ColorMatrix1 = 50721,
-  AsShotNeutral = 50728,
-  CalibrationIlluminant1 = 50778,
-  OpcodeList2 = 51009,
-};
+constexpr TiffTag kDngBackwardVersionTag{50707};
+constexpr TiffTag kUniqueCameraModelTag{50708};
 
 constexpr int kBlackLevel = 1024;
 constexpr int kWhiteLevel = 16383;
@@ -58,13 +38,13 @@ cv::Mat1w createMosaic(const cv::Mat3w& image) {
   return mosaic;
 }
 
-// Opcode lists are big-endian in any file; the development machine is little-endian.
+// Opcode lists are big-endian in any file.
 template <typename Value>
 void appendBigEndian(Bytes& bytes, std::initializer_list<Value> values) {
   for (const Value value : values) {
-    std::array<std::uint8_t, sizeof(Value)> valueBytes{};
-    std::memcpy(valueBytes.data(), &value, sizeof(Value));
-    bytes.insert(bytes.end(), valueBytes.rbegin(), valueBytes.rend());
+    std::conditional_t<sizeof(Value) == 8, std::uint64_t, std::uint32_t> bits = 0;
+    std::memcpy(&bits, &value, sizeof(Value));
+    appendUnsigned(bytes, bits, sizeof(Value), ByteOrder::BigEndian);
   }
 }
 
@@ -100,44 +80,54 @@ Bytes encodeOpcodeList(cv::Size size, double vignetting) {
     const Bytes gainMap = encodeGainMap(size, {index % 2, index / 2}, vignetting);
     appendBigEndian(bytes,
                     {kGainMapOpcodeId, kOpcodeVersion, kOptionalFlag, static_cast<int>(gainMap.size())});
-    bytes.insert(bytes.end(), gainMap.begin(), gainMap.end());
+    appendBytes(bytes, gainMap);
   }
   return bytes;
 }
 
-}  // namespace
-
-TiffBuilder::Directory appendRawImage(TiffBuilder& builder, const cv::Mat& image, double vignetting) {
-  const cv::Mat1w mosaic = createMosaic(image);
-  const std::size_t byteCount = mosaic.total() * mosaic.elemSize();
+TiffDirectory describeMosaic(const cv::Mat& mosaic, double vignetting) {
+  const auto byteCount = static_cast<std::int64_t>(mosaic.total() * mosaic.elemSize());
   std::vector<double> xyzToSensor;
   for (std::size_t index = 0; index < kXyzToSrgb.size(); ++index) {
     xyzToSensor.push_back(kXyzToSrgb[index] * kNeutral[index / 3]);
   }
   return {
-      {NewSubfileType, TiffBuilder::createLong(0)},
-      {ImageWidth, TiffBuilder::createLong(mosaic.cols)},
-      {ImageLength, TiffBuilder::createLong(mosaic.rows)},
-      {BitsPerSample, TiffBuilder::createShorts({16})},
-      {Compression, TiffBuilder::createShorts({1})},
-      {PhotometricInterpretation, TiffBuilder::createShorts({kPhotometricCfa})},
-      {StripOffsets, TiffBuilder::createLong(builder.appendData(mosaic.data, byteCount))},
-      {SamplesPerPixel, TiffBuilder::createShorts({1})},
-      {RowsPerStrip, TiffBuilder::createLong(mosaic.rows)},
-      {StripByteCounts, TiffBuilder::createLong(byteCount)},
-      {PlanarConfiguration, TiffBuilder::createShorts({1})},
-      {CfaRepeatPatternDim, TiffBuilder::createShorts({2, 2})},
-      {CfaPattern, TiffBuilder::createBytes({0, 1, 1, 2})},
-      {DngVersion, TiffBuilder::createBytes({1, 4, 0, 0})},
-      {DngBackwardVersion, TiffBuilder::createBytes({1, 3, 0, 0})},
-      {UniqueCameraModel, TiffBuilder::createText("Cyclora Simulated Camera")},
-      {BlackLevel, TiffBuilder::createShorts({kBlackLevel})},
-      {WhiteLevel, TiffBuilder::createShorts({kWhiteLevel})},
-      {ColorMatrix1, TiffBuilder::createSignedRationals(xyzToSensor)},
-      {AsShotNeutral, TiffBuilder::createRationals({kNeutral.begin(), kNeutral.end()})},
-      {CalibrationIlluminant1, TiffBuilder::createShorts({kIlluminantD65})},
-      {OpcodeList2, TiffBuilder::createOpaque(encodeOpcodeList(mosaic.size(), vignetting))},
+      {TiffTag::NewSubfileType, createTiffField(TiffType::Long, {0})},
+      {TiffTag::ImageWidth, createTiffField(TiffType::Long, {mosaic.cols})},
+      {TiffTag::ImageLength, createTiffField(TiffType::Long, {mosaic.rows})},
+      {TiffTag::BitsPerSample, createTiffField(TiffType::Short, {16})},
+      {TiffTag::Compression, createTiffField(TiffType::Short, {1})},
+      {TiffTag::PhotometricInterpretation, createTiffField(TiffType::Short, {kPhotometricCfa})},
+      {TiffTag::StripOffsets, createTiffField(TiffType::Long, {0})},
+      {TiffTag::SamplesPerPixel, createTiffField(TiffType::Short, {1})},
+      {TiffTag::RowsPerStrip, createTiffField(TiffType::Long, {mosaic.rows})},
+      {TiffTag::StripByteCounts, createTiffField(TiffType::Long, {byteCount})},
+      {TiffTag::PlanarConfiguration, createTiffField(TiffType::Short, {1})},
+      {TiffTag::CfaRepeatPatternDim, createTiffField(TiffType::Short, {2, 2})},
+      {TiffTag::CfaPattern, createTiffField(TiffType::Byte, {0, 1, 1, 2})},
+      {TiffTag::DngVersion, createTiffField(TiffType::Byte, {1, 4, 0, 0})},
+      {kDngBackwardVersionTag, createTiffField(TiffType::Byte, {1, 3, 0, 0})},
+      {kUniqueCameraModelTag, createTextField("Cyclora Simulated Camera")},
+      {TiffTag::BlackLevel, createTiffField(TiffType::Short, {kBlackLevel})},
+      {TiffTag::WhiteLevel, createTiffField(TiffType::Short, {kWhiteLevel})},
+      {TiffTag::ColorMatrix1, createRationalField(xyzToSensor, TiffType::SignedRational)},
+      {TiffTag::AsShotNeutral, createRationalField({kNeutral.begin(), kNeutral.end()})},
+      {TiffTag::CalibrationIlluminant1, createTiffField(TiffType::Short, {kIlluminantD65})},
+      {TiffTag::OpcodeList2, {TiffType::Undefined, encodeOpcodeList(mosaic.size(), vignetting)}},
   };
+}
+
+}  // namespace
+
+void writeDng(const std::filesystem::path& path, const cv::Mat& image, Exif exif, double vignetting) {
+  const cv::Mat mosaic = createMosaic(image);
+  exif.image.merge(describeMosaic(mosaic, vignetting));
+  // The pixels follow the header, whose size does not depend on the value of their offset.
+  exif.image[TiffTag::StripOffsets] = createTiffField(TiffType::Long, {std::ssize(serializeExif(exif))});
+  OutputFile file(path);
+  file.appendBytes(serializeExif(exif));
+  file.appendBytes({mosaic.data, mosaic.total() * mosaic.elemSize()});
+  file.commit();
 }
 
 }  // namespace cyclora

@@ -1,0 +1,25 @@
+#include "analysis/file_tiling.hpp"
+
+#include "analysis/geometry_inference.hpp"
+#include "analysis/pending_directory.hpp"
+#include "analysis/upright_rows.hpp"
+#include "io/gpano.hpp"
+#include "io/image_reader.hpp"
+
+namespace cyclora {
+
+TilePyramid buildTilePyramid(const std::filesystem::path& path, const std::filesystem::path& outputDirectory,
+                             const JobContext& context) {
+  const ImageInfo info = readImageInfo(path, context);
+  const TilePyramid pyramid = planTilePyramid(
+      outputDirectory, inferGeometry(getUprightSize(info), parseGPano(info.xmp), info.camera));
+  const auto reader = openRowReader(path, {}, context);
+  const auto writer = createTilePyramidWriter(pyramid, ColorSpace::Srgb, context);
+  // Never committed, so it is removed in every case.
+  const PendingDirectory spillDirectory(outputDirectory);
+  streamUprightRows(*reader, info.orientation, *writer, spillDirectory.getPath(), context);
+  writer->finish();
+  return pyramid;
+}
+
+}  // namespace cyclora

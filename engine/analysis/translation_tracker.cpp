@@ -1,0 +1,199 @@
+#include "analysis/translation_tracker.hpp"
+
+#include <algorithm>
+#include <array>
+#include <complex>
+#include <deque>
+#include <opencv2/imgproc.hpp>
+#include <optional>
+
+#include "analysis/direct_alignment.hpp"
+#include "analysis/shift_estimation.hpp"
+
+namespace cyclora {
+namespace {
+
+constexpr int kMaxWorkingSidePx = 400;
+constexpr int kMinFrameSidePx = 48;
+// A frame this far from every keyframe, in frame sizes, becomes one.
+constexpr double kKeyframeSpacing = 0.22;
+// Each takes about 150 kB.
+constexpr std::size_t kMaxKeyframeCount = 300;
+// Keyframes that one frame is searched in while tracking is lost, beside the nearest.
+constexpr std::size_t kRecoveryKeyframeCount = 4;
+// A larger change of size against a keyframe is a false match.
+constexpr double kMaxScaleRatio = 1.6;
+
+using Complex = std::complex<double>;
+
+// The similarity that maps a frame's points to the surface, or to another frame: centre + axis * point.
+struct Placement {
+  Complex centre = 0;
+  Complex axis = 1;
+};
+
+Placement compose(const Placement& outer, const Placement& inner) {
+  return {outer.centre + outer.axis * inner.centre, outer.axis * inner.axis};
+}
+
+Placement invert(const Placement& placement) {
+  return {-placement.centre / placement.axis, 1.0 / placement.axis};
+}
+
+cv::Matx33d convertToHomography(const Placement& placement) {
+  const auto& [centre, axis] = placement;
+  return {axis.real(), -axis.imag(), centre.real(), axis.imag(), axis.real(), centre.imag(), 0, 0, 1};
+}
+
+// Places a frame in another one, given the homography between them, as if both faced the surface squarely.
+// A tilted target frame shrinks a point's neighbourhood by w across the point's direction and by w^2
+// along it. Taking that for a change of distance would make the scale drift with every keyframe.
+Placement removeTilt(const cv::Matx33d& homography) {
+  const cv::Matx33d h = homography * (1 / homography(2, 2));
+  const Complex centre(h(0, 2), h(1, 2));
+  const cv::Matx22d jacobian(h(0, 0) - h(0, 2) * h(2, 0), h(0, 1) - h(0, 2) * h(2, 1),
+                             h(1, 0) - h(1, 2) * h(2, 0), h(1, 1) - h(1, 2) * h(2, 1));
+  const Complex across = std::polar(1.0, std::arg(centre)) * Complex(0, 1);
+  const cv::Vec2d acrossRow = jacobian.t() * cv::Vec2d(across.real(), across.imag());
+  const Complex axis = across * Complex(acrossRow[0], -acrossRow[1]);
+  const double w = cv::determinant(jacobian) / std::norm(axis);
+  return {centre / w, axis / w};
+}
+
+// Averages the estimates of both directions, in which lens distortion has opposite effects.
+Placement placeInKeyframe(const cv::Matx33d& keyframeToFrame) {
+  const Placement forward = removeTilt(keyframeToFrame.inv());
+  const Placement backward = invert(removeTilt(keyframeToFrame));
+  return {(forward.centre + backward.centre) / 2.0, (forward.axis + backward.axis) / 2.0};
+}
+
+cv::Mat createWorkingImage(const LumaFrame& frame) {
+  // cv::Mat has no read-only form; the pixels are never written.
+  cv::Mat image(frame.height, frame.width, CV_8U, const_cast<std::uint8_t*>(frame.pixels),
+                frame.rowStrideBytes);
+  while (std::max(image.cols, image.rows) > kMaxWorkingSidePx) {
+    const cv::Size halfSize = image.size() / 2;
+    cv::resize(image(cv::Rect({}, halfSize * 2)), image, halfSize, 0, 0, cv::INTER_AREA);
+  }
+  cv::Mat smoothed;
+  cv::GaussianBlur(image, smoothed, {3, 3}, 0, 0, cv::BORDER_REPLICATE | cv::BORDER_ISOLATED);
+  constexpr std::array kRotations{cv::ROTATE_90_CLOCKWISE, cv::ROTATE_180, cv::ROTATE_90_COUNTERCLOCKWISE};
+  const int quarterTurnCount = frame.quarterTurnCount & 3;
+  if (quarterTurnCount == 0) return smoothed;
+  cv::Mat upright;
+  cv::rotate(smoothed, upright, kRotations[quarterTurnCount - 1]);
+  return upright;
+}
+
+bool isUsable(const LumaFrame& frame) {
+  constexpr int kMaxAspectRatio = 4;
+  const auto [shortSide, longSide] = std::minmax(frame.width, frame.height);
+  return frame.pixels != nullptr && shortSide >= kMinFrameSidePx && longSide <= kMaxAspectRatio * shortSide &&
+         frame.rowStrideBytes >= static_cast<std::size_t>(frame.width);
+}
+
+}  // namespace
+
+class TranslationTracker::Implementation {
+ public:
+  TranslationSample trackFrame(const LumaFrame& frame) {
+    const std::optional<Placement> placement =
+        isUsable(frame) ? trackImage(createWorkingImage(frame)) : std::nullopt;
+    velocity_ = placement && isTracking_ ? placement->centre - placement_.centre : 0;
+    isTracking_ = placement.has_value();
+    placement_ = placement.value_or(placement_);
+    return {isTracking_, placement_.centre.real(), placement_.centre.imag(), 1 / std::abs(placement_.axis)};
+  }
+
+ private:
+  struct Keyframe {
+    Placement placement;
+    AlignmentTemplate alignmentTemplate;
+    ShiftSignature signature;
+  };
+
+  std::optional<Placement> trackImage(const cv::Mat& image) {
+    heightInWidths_ = static_cast<double>(image.rows) / image.cols;
+    const AlignmentPyramid pyramid = buildAlignmentPyramid(image);
+    if (keyframes_.empty()) {
+      addKeyframe({}, image, pyramid);
+      return keyframes_.empty() ? std::nullopt : std::optional(Placement());
+    }
+    const Placement prediction{placement_.centre + velocity_, placement_.axis};
+    std::optional<Placement> placement = alignFrame(pyramid, findNearestKeyframe(prediction), prediction);
+    if (!placement) placement = searchKeyframes(image, pyramid);
+    if (placement && measureDistance(findNearestKeyframe(*placement), *placement) > kKeyframeSpacing) {
+      addKeyframe(*placement, image, pyramid);
+    }
+    return placement;
+  }
+
+  static std::optional<Placement> alignFrame(const AlignmentPyramid& pyramid, const Keyframe& keyframe,
+                                             const Placement& guess) {
+    const std::optional<cv::Matx33d> keyframeToFrame = alignToTemplate(
+        keyframe.alignmentTemplate, pyramid, convertToHomography(compose(invert(guess), keyframe.placement)));
+    if (!keyframeToFrame) return std::nullopt;
+    const Placement relative = placeInKeyframe(*keyframeToFrame);
+    const bool isPlausible = std::abs(std::log(std::abs(relative.axis))) < std::log(kMaxScaleRatio);
+    return isPlausible ? std::optional(compose(keyframe.placement, relative)) : std::nullopt;
+  }
+
+  // Tries the nearest keyframe and a few others in turn, so that the cost of a frame is bounded.
+  std::optional<Placement> searchKeyframes(const cv::Mat& image, const AlignmentPyramid& pyramid) {
+    const ShiftSignature signature = createShiftSignature(image);
+    const Keyframe* best = &findNearestKeyframe(placement_);
+    ShiftEstimate bestEstimate = estimateShift(best->signature, signature);
+    const std::size_t otherCount = isTracking_ ? 0 : std::min(kRecoveryKeyframeCount, keyframes_.size());
+    for (std::size_t count = 0; count < otherCount; ++count) {
+      const Keyframe& keyframe = keyframes_[searchCursor_++ % keyframes_.size()];
+      const ShiftEstimate estimate = estimateShift(keyframe.signature, signature);
+      if (estimate.confidence > bestEstimate.confidence) {
+        best = &keyframe;
+        bestEstimate = estimate;
+      }
+    }
+    const Complex shift(bestEstimate.shift.x, bestEstimate.shift.y * heightInWidths_);
+    return alignFrame(pyramid, *best, compose(best->placement, {shift}));
+  }
+
+  // The largest of the shifts in frame widths and heights, and the change of scale and angle.
+  double measureDistance(const Keyframe& keyframe, const Placement& placement) const {
+    const Placement relative = compose(invert(keyframe.placement), placement);
+    return std::max({std::abs(relative.centre.real()), std::abs(relative.centre.imag()) / heightInWidths_,
+                     std::abs(relative.axis - 1.0)});
+  }
+
+  const Keyframe& findNearestKeyframe(const Placement& placement) const {
+    return *std::min_element(keyframes_.begin(), keyframes_.end(),
+                             [&](const auto& first, const auto& second) {
+                               return measureDistance(first, placement) < measureDistance(second, placement);
+                             });
+  }
+
+  void addKeyframe(const Placement& placement, const cv::Mat& image, const AlignmentPyramid& pyramid) {
+    std::optional<AlignmentTemplate> alignmentTemplate = buildAlignmentTemplate(pyramid);
+    if (!alignmentTemplate) return;
+    if (keyframes_.size() == kMaxKeyframeCount) keyframes_.pop_front();
+    keyframes_.push_back({placement, std::move(*alignmentTemplate), createShiftSignature(image)});
+  }
+
+  std::deque<Keyframe> keyframes_;
+  std::size_t searchCursor_ = 0;
+  double heightInWidths_ = 1;
+  bool isTracking_ = false;
+  Placement placement_;
+  // In widths of the first frame, per frame.
+  Complex velocity_;
+};
+
+TranslationTracker::TranslationTracker() { reset(); }
+
+TranslationTracker::~TranslationTracker() = default;
+
+TranslationSample TranslationTracker::trackFrame(const LumaFrame& frame) {
+  return implementation_->trackFrame(frame);
+}
+
+void TranslationTracker::reset() { implementation_ = std::make_unique<Implementation>(); }
+
+}  // namespace cyclora
