@@ -1,5 +1,7 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import type {KeyValueStorage} from '../services/system';
+import {captureSessionSlice} from './capture/sessionSlice';
+import {captureSetupPersistence, captureSetupSlice} from './capture/setupSlice';
 import {persistSlice} from './persistence';
 import {presetsPersistence, presetsSlice} from './presets';
 import {
@@ -12,6 +14,12 @@ import {stitchingSlice} from './stitching/slice';
 
 export const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
+    captureSession: captureSessionSlice.reducer,
+    captureSetup: persistSlice(
+      captureSetupSlice.reducer,
+      captureSetupPersistence,
+      storage,
+    ),
     presets: persistSlice(presetsSlice.reducer, presetsPersistence, storage),
     projectDocuments: projectDocumentsSlice.reducer,
     projectIndex: persistSlice(

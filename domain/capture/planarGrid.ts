@@ -1,5 +1,10 @@
 import type {Point, Pose} from '../geometry';
-import type {PlanarDirection, PlanarSurface, TargetPosition} from './model';
+import type {
+  CaptureSettings,
+  PlanarDirection,
+  PlanarSurface,
+  TargetPosition,
+} from './model';
 import {getViewExtent, type GridOptics} from './optics';
 
 export interface PlanarPath {
@@ -86,4 +91,25 @@ export const buildPlanarRow = (
       offsetY: stepsY * stepFraction * frameSizeM.y,
     };
   });
+};
+
+/** Returns a row as long as the existing ones; none if `settings` is not planar. */
+export const buildNextPlanarRow = (
+  settings: CaptureSettings,
+  targets: TargetPosition[],
+): TargetPosition[] => {
+  const {planarDirection, planarSurface, surfaceDistanceM} = settings;
+  if (!planarDirection || !planarSurface || !surfaceDistanceM) {
+    return [];
+  }
+  const columnCount = targets.filter(({rowIndex}) => rowIndex === 0).length;
+  return buildPlanarRow(
+    settings,
+    {
+      direction: planarDirection,
+      surface: planarSurface,
+      distanceM: surfaceDistanceM,
+    },
+    {rowIndex: targets.length / columnCount, columnCount},
+  );
 };

@@ -1,6 +1,11 @@
 import type {Point, Pose, Vector3} from '../geometry';
 import {convertPoseToQuaternion, getForwardVector} from '../rotation';
-import type {CaptureSettings, GridTarget, TargetPosition} from './model';
+import type {
+  CaptureMode,
+  CaptureSettings,
+  GridTarget,
+  TargetPosition,
+} from './model';
 import {getViewExtent} from './optics';
 
 /** Distances that differ by less are equal, so that rounding does not choose the direction of travel. */
@@ -105,4 +110,23 @@ export const findNextTarget = (
     : pending[0].rowIndex;
   const row = pending.filter(target => target.rowIndex === rowIndex);
   return findNearestTarget(row, last, settings);
+};
+
+/**
+ * Chooses the captured target that the user lines up with, because the sensor's
+ * heading and the tracker's origin do not survive an interruption.
+ */
+export const findReferenceTarget = (
+  {targets, mode}: {targets: GridTarget[]; mode: CaptureMode},
+  settings: CaptureSettings,
+  nextTarget: GridTarget | null,
+): GridTarget | null => {
+  const captured = listCapturedTargets(targets);
+  // Metering on the first frame again restores the panorama's exposure.
+  if (mode === 'spherical') {
+    return captured.at(0) ?? null;
+  }
+  return mode === 'planar' && nextTarget
+    ? findNearestTarget(captured, nextTarget, settings)
+    : captured.at(-1) ?? null;
 };
