@@ -1,8 +1,12 @@
+import {intlFormat} from 'date-fns/intlFormat';
+import {isThisYear} from 'date-fns/isThisYear';
+import {isToday} from 'date-fns/isToday';
+import {isYesterday} from 'date-fns/isYesterday';
 import type {IntlShape} from 'react-intl';
 import type {PixelSize} from '../domain/geometry';
 import {findBuiltInPreset, type ExportPreset} from '../domain/presets';
 import type {Message} from './defineMessages';
-import {presetMessages, unitMessages} from './messages';
+import {dayMessages, presetMessages, unitMessages} from './messages';
 
 export interface Formatters {
   formatNumber(value: number, fractionDigits?: number): string;
@@ -12,6 +16,8 @@ export interface Formatters {
   formatPercent(percentage: number): string;
   formatPixelSize(size: PixelSize): string;
   formatFieldOfView(fieldOfView: {hfovDeg: number; vfovDeg: number}): string;
+  /** Names the day of an ISO 8601 time, with its year only if that is not the current one. */
+  formatDay(isoTime: string): string;
   /** Translates a built-in name unless the user has changed it. */
   formatPresetName(preset: ExportPreset): string;
 }
@@ -48,6 +54,20 @@ export const createFormatters = (intl: IntlShape): Formatters => {
       `${formatNumber(widthPx)} × ${formatNumber(heightPx)}`,
     formatFieldOfView: ({hfovDeg, vfovDeg}) =>
       `${formatNumber(hfovDeg)}° × ${formatNumber(vfovDeg)}°`,
+    formatDay: isoTime => {
+      const date = new Date(isoTime);
+      if (isToday(date) || isYesterday(date)) {
+        return intl.formatMessage(
+          dayMessages[isToday(date) ? 'today' : 'yesterday'],
+        );
+      }
+      const year = isThisYear(date) ? undefined : 'numeric';
+      return intlFormat(
+        date,
+        {day: 'numeric', month: 'short', year},
+        {locale: intl.locale},
+      );
+    },
     formatPresetName: ({id, name}) =>
       findBuiltInPreset(id)?.name === name
         ? intl.formatMessage(presetMessages[id])

@@ -37,6 +37,11 @@ export const unitMessages = defineMessages('unit', {
   percent: '{value}\u00a0%',
 });
 
+export const dayMessages = defineMessages('day', {
+  today: 'Today',
+  yesterday: 'Yesterday',
+});
+
 /** The names of the built-in export presets, by id. */
 export const presetMessages = defineMessages<string>('preset', {
   'jpeg-full': 'JPEG, full size',
