@@ -1,6 +1,7 @@
 #include "registration/proxy.hpp"
 
 #include <algorithm>
+#include <cmath>
 #include <cstdint>
 #include <fstream>
 #include <opencv2/imgproc.hpp>
@@ -50,6 +51,15 @@ Proxy shrinkProxy(Proxy proxy, int maxSidePx) {
     proxy = {halfImage, {2 * proxy.grid.reduction, proxy.grid.convertToFrame({0.5, 0.5})}};
   }
   return proxy;
+}
+
+Proxy resampleProxy(Proxy proxy, double pixelCount) {
+  const double scale = std::sqrt(pixelCount / static_cast<double>(proxy.image.total()));
+  if (scale >= 1 || scale * std::min(proxy.image.cols, proxy.image.rows) < 1) return proxy;
+  cv::Mat image;
+  cv::resize(proxy.image, image, {}, scale, scale, cv::INTER_AREA);
+  const double originPx = (1 / scale - 1) / 2;
+  return {image, {proxy.grid.reduction / scale, proxy.grid.convertToFrame({originPx, originPx})}};
 }
 
 void saveProxy(const std::filesystem::path& path, const Proxy& proxy) {

@@ -32,6 +32,9 @@ Proxy decodeProxy(const std::filesystem::path& path, const ImageInfo& info, cons
 // Averages squares of 2 x 2 pixels until the longer side is at most `maxSidePx`.
 Proxy shrinkProxy(Proxy proxy, int maxSidePx);
 
+// Reduces `proxy` by any factor to about `pixelCount` pixels; a smaller proxy is returned unchanged.
+Proxy resampleProxy(Proxy proxy, double pixelCount);
+
 // Proxies are stored uncompressed, so that loading one costs no more than copying it.
 void saveProxy(const std::filesystem::path& path, const Proxy& proxy);
 Proxy loadProxy(const std::filesystem::path& path);

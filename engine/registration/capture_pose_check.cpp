@@ -1,0 +1,70 @@
+#include "registration/capture_pose_check.hpp"
+
+#include <algorithm>
+
+#include "registration/initial_cameras.hpp"
+
+namespace cyclora {
+namespace {
+
+constexpr double kMinTolerancePx = 140;
+// Exceeds kMinTolerancePx for a telephoto lens.
+constexpr double kSensorErrorRad = convertToRadians(3);
+constexpr double kMinAgreeingShare = 0.5;
+constexpr double kMinTentativeAgreeingShare = 0.75;
+// One pair alone may be a false match on a repeated pattern.
+constexpr int kMinContradictingPairCount = 2;
+
+struct Votes {
+  int agreeingCount = 0;
+  int contradictingCount = 0;
+
+  void addVote(bool agrees) { ++(agrees ? agreeingCount : contradictingCount); }
+};
+
+bool arePosesWrong(const Votes& votes, bool arePosesTentative) {
+  const int pairCount = votes.agreeingCount + votes.contradictingCount;
+  if (arePosesTentative)
+    return pairCount == 0 || votes.agreeingCount < kMinTentativeAgreeingShare * pairCount;
+  return votes.contradictingCount >= kMinContradictingPairCount &&
+         votes.agreeingCount < kMinAgreeingShare * pairCount;
+}
+
+}  // namespace
+
+double getCapturePoseTolerancePx(const FrameCamera& camera) {
+  return std::max(kMinTolerancePx, kSensorErrorRad * camera.focalPx * getReferenceScale(camera.size));
+}
+
+bool discardWrongCapturePoses(SourceFrames& frames, const std::vector<int>& frameIndices,
+                              const MatchGraph& graph, bool arePosesTentative) {
+  const std::vector<int> posedIndices = selectPosedFrames(frames, frameIndices);
+  CameraSolution solution = createSolution(frames, posedIndices, getCaptureMotionModel(frames, posedIndices));
+  solution.pairs = graph.getPairs(posedIndices);
+  if (solution.motionModel == MotionModel::Rotation) estimateFocalLengths(solution);
+  const FrameCameras cameras = buildCameras(solution);
+
+  Votes allVotes;
+  std::map<int, Votes> votesByFrame;
+  for (const FramePair& pair : solution.pairs) {
+    const bool agrees =
+        measurePairError(cameras, pair) <= getCapturePoseTolerancePx(cameras.at(pair.targetIndex));
+    for (Votes* votes : {&allVotes, &votesByFrame[pair.sourceIndex], &votesByFrame[pair.targetIndex]})
+      votes->addVote(agrees);
+  }
+
+  bool hasDiscarded = false;
+  for (const int frameIndex : posedIndices) {
+    const Votes& votes = votesByFrame[frameIndex];
+    const bool needsSupport = arePosesTentative ? votes.contradictingCount > 0 || graph.isTextured(frameIndex)
+                                                : votes.contradictingCount >= kMinContradictingPairCount;
+    if (arePosesWrong(allVotes, arePosesTentative) || (needsSupport && votes.agreeingCount == 0)) {
+      frames[frameIndex].input.pose.reset();
+      frames[frameIndex].input.surfaceOffset.reset();
+      hasDiscarded = true;
+    }
+  }
+  return hasDiscarded;
+}
+
+}  // namespace cyclora

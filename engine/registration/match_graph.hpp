@@ -1,0 +1,51 @@
+#pragma once
+
+#include <map>
+#include <set>
+#include <vector>
+
+#include "registration/feature_matching.hpp"
+#include "registration/source_frame.hpp"
+
+namespace cyclora {
+
+// Finds which frames overlap. Features and match results are cached, so a repeated call costs only its new
+// pairs.
+class MatchGraph {
+ public:
+  explicit MatchGraph(const SourceFrames& frames) : frames_(frames) {}
+
+  // Matches the pairs that the capture poses predict and, if `usesIndex` or a frame has no pose, the pairs
+  // that a descriptor index and the input order suggest.
+  void connectFrames(const std::vector<int>& frameIndices, bool usesIndex, const JobContext& context);
+
+  // Matches the likeliest pairs between separate components again, with thorough features.
+  void connectComponents(const std::vector<int>& frameIndices, const JobContext& context);
+
+  // Returns the verified pairs among `frameIndices`, which ascend.
+  std::vector<FramePair> getPairs(const std::vector<int>& frameIndices) const;
+
+  // `frameIndex` must have been passed to connectFrames.
+  bool isTextured(int frameIndex) const { return hasTexture(features_.at(frameIndex)); }
+
+ private:
+  using FeatureTable = std::map<int, FrameFeatures>;
+
+  void addFeatures(FeatureTable& table, const std::set<int>& frameIndices, FeatureEffort effort,
+                   const JobContext& context) const;
+  void matchPairs(const FeatureTable& table, const std::vector<IndexPair>& pairs, const JobContext& context);
+  std::set<IndexPair> selectSimilarPairs(const std::vector<int>& frameIndices, const JobContext& context);
+  std::vector<IndexPair> rankBridges(const std::vector<int>& frameIndices) const;
+
+  const SourceFrames& frames_;
+  FeatureTable features_;
+  std::map<int, std::vector<int>> similarFrames_;
+  std::map<IndexPair, FeatureMatching> matchings_;
+};
+
+// Returns the sets of frames that `pairs` connect. Frames with capture poses count as connected to each other
+// if the poses predict any overlap.
+std::vector<std::vector<int>> findComponents(const SourceFrames& frames, const std::vector<int>& frameIndices,
+                                             const std::vector<FramePair>& pairs);
+
+}  // namespace cyclora
