@@ -84,12 +84,11 @@ bool isCausedByFile(ErrorCode code) {
 
 FrameReading readSourceFrames(const std::vector<InputFrame>& inputs,
                               const std::filesystem::path& proxyDirectory, const JobContext& context) {
-  SourceFrames frames;
-  for (const InputFrame& input : inputs) {
-    const std::string name = std::to_string(frames.size());
-    frames.push_back({.input = input,
-                      .colorProxyPath = proxyDirectory / (name + ".proxy"),
-                      .grayProxyPath = proxyDirectory / (name + "-gray.proxy")});
+  SourceFrames frames(inputs.size());
+  for (std::size_t index = 0; index < frames.size(); ++index) {
+    frames[index].input = inputs[index];
+    frames[index].colorProxyPath = proxyDirectory / (std::to_string(index) + ".proxy");
+    frames[index].grayProxyPath = proxyDirectory / (std::to_string(index) + "-gray.proxy");
   }
 
   std::vector<std::optional<EngineError>> errors(frames.size());
