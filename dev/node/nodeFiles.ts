@@ -31,7 +31,7 @@ const measureSizeBytes = async (entryPath: string): Promise<number> => {
   if (!existsSync(entryPath)) {
     return 0;
   }
-  const stats = await fs.stat(entryPath);
+  const stats = await fs.lstat(entryPath);
   if (!stats.isDirectory()) {
     return stats.size;
   }
