@@ -20,6 +20,13 @@ export const FILE_EXTENSIONS: Record<ExportFormat, string> = {
   png: 'png',
 };
 
+export const FORMAT_NAMES: Record<ExportFormat, string> = {
+  jpeg: 'JPEG',
+  heic: 'HEIC',
+  tiff16: 'TIFF',
+  png: 'PNG',
+};
+
 export const BUILT_IN_PRESETS: ExportPreset[] = [
   {
     id: 'jpeg-full',
@@ -48,21 +55,25 @@ export const BUILT_IN_PRESETS: ExportPreset[] = [
 
 export const PRESET_LIMITS = {
   maxNameLength: 60,
-  minLongEdgePx: 512,
-  maxLongEdgePx: 1_000_000,
+  quality: {min: 0, max: 100, step: 1},
+  longEdgePx: {min: 512, max: 1_000_000},
 };
 
 export const presetSchema: ObjectSchema<ExportPreset> = object({
   id: string().required(),
   name: string().trim().required().max(PRESET_LIMITS.maxNameLength),
   format: string().required().oneOf(EXPORT_FORMATS),
-  quality: number().required().integer().min(0).max(100),
+  quality: number()
+    .required()
+    .integer()
+    .min(PRESET_LIMITS.quality.min)
+    .max(PRESET_LIMITS.quality.max),
   maxLongEdge: number()
     .defined()
     .nullable()
     .integer()
-    .min(PRESET_LIMITS.minLongEdgePx)
-    .max(PRESET_LIMITS.maxLongEdgePx),
+    .min(PRESET_LIMITS.longEdgePx.min)
+    .max(PRESET_LIMITS.longEdgePx.max),
 });
 
 export const isLossyFormat = (format: ExportFormat): boolean =>

@@ -4,9 +4,19 @@ import {isToday} from 'date-fns/isToday';
 import {isYesterday} from 'date-fns/isYesterday';
 import type {IntlShape} from 'react-intl';
 import type {PixelSize} from '../domain/geometry';
-import {findBuiltInPreset, type ExportPreset} from '../domain/presets';
+import {
+  findBuiltInPreset,
+  FORMAT_NAMES,
+  isLossyFormat,
+  type ExportPreset,
+} from '../domain/presets';
 import type {Message} from './defineMessages';
-import {dayMessages, presetMessages, unitMessages} from './messages';
+import {
+  dayMessages,
+  presetMessages,
+  presetSummaryMessages,
+  unitMessages,
+} from './messages';
 
 export interface Formatters {
   formatNumber(value: number, fractionDigits?: number): string;
@@ -20,6 +30,8 @@ export interface Formatters {
   formatDay(isoTime: string): string;
   /** Translates a built-in name unless the user has changed it. */
   formatPresetName(preset: ExportPreset): string;
+  /** Names the format, the quality and the size. */
+  formatPresetSummary(preset: ExportPreset): string;
 }
 
 export const createFormatters = (intl: IntlShape): Formatters => {
@@ -68,6 +80,22 @@ export const createFormatters = (intl: IntlShape): Formatters => {
         {locale: intl.locale},
       );
     },
+    formatPresetSummary: ({format, quality, maxLongEdge}) =>
+      [
+        FORMAT_NAMES[format],
+        intl.formatMessage(
+          isLossyFormat(format)
+            ? presetSummaryMessages.quality
+            : presetSummaryMessages.lossless,
+          {quality},
+        ),
+        intl.formatMessage(
+          maxLongEdge === null
+            ? presetSummaryMessages.fullSize
+            : presetSummaryMessages.longEdge,
+          {maxLongEdge},
+        ),
+      ].join(' · '),
     formatPresetName: ({id, name}) =>
       findBuiltInPreset(id)?.name === name
         ? intl.formatMessage(presetMessages[id])

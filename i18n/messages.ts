@@ -51,6 +51,13 @@ export const presetMessages = defineMessages<string>('preset', {
   tiff16: 'TIFF 16-bit',
 });
 
+export const presetSummaryMessages = defineMessages('presetSummary', {
+  quality: 'quality {quality}',
+  lossless: 'lossless',
+  fullSize: 'full size',
+  longEdge: 'up to {maxLongEdge, number}\u00a0px',
+});
+
 /** The cause of each error, in the user's words. */
 export const errorMessages = defineMessages<ErrorCode>('error', {
   cancelled: 'Cancelled',

@@ -1,5 +1,43 @@
 import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {FormSection} from '../../components/forms/FormSection';
+import {Row} from '../../components/forms/Row';
 import {Screen} from '../../components/layout/Screen';
-import type {ScreenParams} from '../../services/navigation';
+import {TopBar} from '../../components/layout/TopBar';
+import {Text} from '../../components/Text';
+import {useTranslate} from '../../helpers/locale';
+import {useServices} from '../../helpers/services';
+import {SPACING} from '../../helpers/theme';
+import {displayName} from '../../app.json';
+import {LIBRARIES_BY_LICENCE} from './libraries';
+import {messages} from './messages';
 
-export const About: FC<ScreenParams['about']> = () => <Screen />;
+export const About: FC = () => {
+  const translate = useTranslate(messages);
+  const {device} = useServices();
+  return (
+    <Screen header={<TopBar title={translate('title')} />}>
+      <View style={styles.identity}>
+        <Text variant="heading">{displayName}</Text>
+        <Text variant="secondary" color="secondaryText">
+          {translate('version', {version: device.appVersion})}
+        </Text>
+      </View>
+      <FormSection label={translate('privacy')}>
+        <Text style={styles.statement}>{translate('privacyStatement')}</Text>
+      </FormSection>
+      <FormSection
+        label={translate('licences')}
+        footnote={translate('jpegCredit')}>
+        {Object.entries(LIBRARIES_BY_LICENCE).map(([licence, names]) => (
+          <Row key={licence} label={licence} hint={names.join(', ')} />
+        ))}
+      </FormSection>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  identity: {alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.s},
+  statement: {paddingVertical: SPACING.l},
+});
