@@ -1,5 +1,11 @@
 import type {FC, PropsWithChildren} from 'react';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -33,57 +39,71 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={DURATIONS_MS.fade}
       animationOutTiming={DURATIONS_MS.fade}
-      avoidKeyboard
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.6}
       deviceWidth={window.width}
       deviceHeight={window.height}
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      style={[
-        styles.modal,
-        {
-          marginTop: insets.top + SPACING.s,
-          marginBottom: Math.max(insets.bottom, SPACING.s),
-        },
-      ]}>
-      <View style={styles.card} onAccessibilityEscape={onClose}>
-        <View style={styles.header}>
-          <Text
-            role="heading"
-            variant="emphasis"
-            numberOfLines={3}
-            style={styles.title}>
-            {title}
-          </Text>
-          <IconButton
-            icon="close"
-            variant="plain"
-            accessibilityLabel={translate('close')}
-            onPress={onClose}
-          />
+      style={styles.modal}>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <View
+          style={[
+            styles.card,
+            {
+              marginTop: insets.top + SPACING.s,
+              marginBottom: Math.max(insets.bottom, SPACING.s),
+            },
+          ]}
+          onAccessibilityEscape={onClose}>
+          <View style={styles.header}>
+            <Text
+              role="heading"
+              variant="emphasis"
+              numberOfLines={3}
+              style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              variant="plain"
+              accessibilityLabel={translate('close')}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
         </View>
-        <ScrollView
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 };
 
 const useStyles = createThemedStyles(({colors}) => ({
-  modal: {
+  modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: '#000000'},
+  container: {
+    flex: 1,
     justifyContent: 'flex-end',
     alignItems: 'center',
-    marginHorizontal: SPACING.s,
+    paddingHorizontal: SPACING.s,
+    pointerEvents: 'box-none',
   },
   card: {
     flexShrink: 1,

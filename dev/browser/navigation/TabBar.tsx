@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   tab: {
     flex: 1,
-    height: 49,
+    minHeight: 49,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 3,
