@@ -2,6 +2,20 @@
 
 namespace cyclora {
 
+cv::Rect2d parseRect(const nlohmann::json& value) {
+  return {value.at("left"), value.at("top"), value.at("width"), value.at("height")};
+}
+
+PanoramaEdit parseEdit(const nlohmann::json& value) {
+  PanoramaEdit edit{value.at("horizonDeg"), value.at("pitchDeg"), value.at("headingDeg")};
+  for (std::size_t index = 0; index < edit.corners.size(); ++index) {
+    const nlohmann::json& corner = value.at("corners").at(index);
+    edit.corners[index] = {corner.at("x"), corner.at("y")};
+  }
+  if (!value.at("crop").is_null()) edit.crop = parseRect(value["crop"]);
+  return edit;
+}
+
 nlohmann::json serializeError(const EngineError& error) {
   return {{"code", error.getCode()}, {"message", error.what()}};
 }

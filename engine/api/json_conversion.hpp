@@ -4,6 +4,7 @@
 #include <optional>
 
 #include "analysis/tile_pyramid.hpp"
+#include "compositing/layout/plane_mapping.hpp"
 #include "core/error.hpp"
 #include "core/job_context.hpp"
 #include "core/panorama_geometry.hpp"
@@ -40,6 +41,9 @@ NLOHMANN_JSON_SERIALIZE_ENUM(Projection, {{Projection::Equirectangular, "equirec
                                           {Projection::Planar, "planar"}})
 
 NLOHMANN_DEFINE_TYPE_NON_INTRUSIVE(Pose, yawDeg, pitchDeg, rollDeg)
+
+cv::Rect2d parseRect(const nlohmann::json& value);
+PanoramaEdit parseEdit(const nlohmann::json& value);
 
 nlohmann::json serializeError(const EngineError& error);
 nlohmann::json serializeSize(cv::Size size);

@@ -1,0 +1,70 @@
+#include "compositing/render/band_blender.hpp"
+
+#include <opencv2/imgproc.hpp>
+
+#include "compositing/render/quantization.hpp"
+#include "compositing/render/tile_mesh.hpp"
+#include "core/parallel.hpp"
+
+namespace cyclora {
+namespace {
+
+// Threads that fill adjacent tiles would share cache lines.
+constexpr int kTilesPerTask = 16;
+
+cv::Mat averageLayers(const std::vector<TileLayer>& layers, int type) {
+  const cv::Size size(kTileSizePx, kTileSizePx);
+  cv::Mat1f weightSum = cv::Mat1f::zeros(size);
+  ColorPlanes colorSum = {weightSum, weightSum, weightSum};
+  for (const TileLayer& layer : layers) {
+    const cv::Mat1f weights = layer.weights.empty() ? cv::Mat1f(size, kFullWeight) : cv::Mat1f(layer.weights);
+    const ColorPlanes color = splitColor(layer.color);
+    for (int channel = 0; channel < 3; ++channel) {
+      colorSum[channel] = mapPlanes([](float sum, float value, float weight) { return sum + value * weight; },
+                                    colorSum[channel], color[channel], weights);
+    }
+    weightSum = mapPlanes(std::plus(), weightSum, weights);
+  }
+  const int depth = CV_MAT_DEPTH(type);
+  std::vector<cv::Mat> planes(CV_MAT_CN(type));
+  for (int channel = 0; channel < 3; ++channel) {
+    mapPlanes([](float sum, float weight) { return sum / std::max(weight, 1.0F); }, colorSum[channel],
+              weightSum)
+        .convertTo(planes[channel], depth);
+  }
+  // Weights are whole numbers, so any weight saturates the alpha.
+  if (planes.size() == 4) weightSum.convertTo(planes[3], depth, getFullScale(depth));
+  cv::Mat tile;
+  cv::merge(planes, tile);
+  return tile;
+}
+
+void blendTile(const std::vector<TileLayer>& layers, cv::Mat destination) {
+  const cv::Rect area({}, destination.size());
+  if (layers.empty()) {
+    destination.setTo(0);
+  } else if (layers.size() > 1 || !layers[0].weights.empty()) {
+    averageLayers(layers, destination.type())(area).copyTo(destination);
+  } else if (destination.channels() == 4) {
+    cv::cvtColor(layers[0].color(area), destination, cv::COLOR_RGB2RGBA);
+  } else {
+    layers[0].color(area).copyTo(destination);
+  }
+}
+
+}  // namespace
+
+void blendBand(TileStore& store, int firstTileRow, cv::Mat& band, const JobContext& context) {
+  const int columnCount = store.getGridSize().width;
+  const int tileCount = columnCount * divideRoundingUp(band.rows, kTileSizePx);
+  runInParallel(context, divideRoundingUp(tileCount, kTilesPerTask), [&](int task) {
+    for (int index = task * kTilesPerTask; index < std::min((task + 1) * kTilesPerTask, tileCount); ++index) {
+      const cv::Point tile(index % columnCount, index / columnCount);
+      const cv::Rect area =
+          cv::Rect(tile * kTileSizePx, cv::Size(kTileSizePx, kTileSizePx)) & cv::Rect({}, band.size());
+      blendTile(store.takeLayers(tile + cv::Point(0, firstTileRow)), band(area));
+    }
+  });
+}
+
+}  // namespace cyclora

@@ -1,0 +1,86 @@
+#include "compositing/render/image_renderer.hpp"
+
+#include <algorithm>
+#include <cmath>
+#include <mutex>
+
+#include "compositing/render/band_blender.hpp"
+#include "compositing/render/tile_mesh.hpp"
+#include "core/parallel.hpp"
+#include "io/image_limits.hpp"
+
+namespace cyclora {
+namespace {
+
+// One band takes at most this share of the memory budget, unless it is a single row of tiles.
+constexpr double kBandBudgetShare = 1.0 / 24;
+constexpr int kMaxBandTileRowCount = 8;
+// The time to decode a source pixel, and to blend an output pixel, relative to resampling one.
+constexpr double kDecodingCost = 0.35;
+constexpr double kBlendingCost = 0.15;
+// A seam is about this much longer than a square's border, and the tiles along it have two weighted layers.
+constexpr double kSeamLengthFactor = 2;
+
+double estimateResamplingShare(const RenderPlan& plan, double writingCost) {
+  double sourcePixelCount = 0;
+  double frameCount = 0;
+  for (const FrameStack& stack : plan.alignment.stacks) {
+    for (const AlignedFrame& frame : stack.frames) {
+      sourcePixelCount +=
+          frame.camera.size.area() / measureFrameScale(plan.alignment, frame.camera, plan.layout);
+      ++frameCount;
+    }
+  }
+  const double resamplingCost =
+      frameCount / static_cast<double>(plan.alignment.stacks.size()) +
+      kDecodingCost * sourcePixelCount / static_cast<double>(countPixels(plan.layout.geometry.size));
+  return resamplingCost / (resamplingCost + kBlendingCost + writingCost);
+}
+
+void renderStacks(const RenderPlan& plan, TileStore& store, const JobContext& context) {
+  const int stackCount = static_cast<int>(plan.alignment.stacks.size());
+  std::mutex progressMutex;
+  double finishedStackCount = 0;
+  const auto reportShare = [&](double share) {
+    const std::lock_guard lock(progressMutex);
+    finishedStackCount += share;
+    context.reportProgress(finishedStackCount / stackCount);
+  };
+  runInParallel(context, stackCount,
+                [&](int stack) { renderStack(plan, stack, store, context, reportShare); });
+}
+
+void writeBands(TileStore& store, cv::Size size, const RenderTarget& target, const JobContext& context) {
+  const double tileRowBytes = 1.0 * size.width * kTileSizePx * CV_ELEM_SIZE(target.type);
+  const double budgetBytes =
+      kBandBudgetShare * static_cast<double>(context.getEnvironment().memoryBudgetBytes);
+  const int bandRowCount =
+      kTileSizePx * std::clamp(cvFloor(budgetBytes / tileRowBytes), 1, kMaxBandTileRowCount);
+  const cv::Mat buffer(std::min(bandRowCount, size.height), size.width, target.type);
+  for (int top = 0; top < size.height; top += bandRowCount) {
+    cv::Mat band = buffer.rowRange(0, std::min(bandRowCount, size.height - top));
+    blendBand(store, top / kTileSizePx, band, context);
+    target.writeBand(band);
+    context.reportProgress(static_cast<double>(top + band.rows) / size.height);
+  }
+}
+
+}  // namespace
+
+void renderImage(const RenderPlan& plan, const RenderTarget& target, const JobContext& context) {
+  const cv::Size size = plan.layout.geometry.size;
+  const double resamplingShare = estimateResamplingShare(plan, target.writingCost);
+  TileStore store(size, CV_MAT_DEPTH(target.type), target.spillDirectory);
+  renderStacks(plan, store, context.createSubtask(Stage::Blending, 0, resamplingShare));
+  writeBands(store, size, target, context.createSubtask(Stage::Saving, resamplingShare, 1));
+}
+
+std::int64_t estimateSpillBytes(const OutputLayout& layout, std::int64_t coveredPixelCount, int depth) {
+  const auto pixelCount = static_cast<double>(coveredPixelCount);
+  const double colorBytes = CV_ELEM_SIZE(CV_MAKETYPE(depth, 3));
+  const double borderLengthPx =
+      kSeamLengthFactor * 4 * std::sqrt(pixelCount * static_cast<double>(layout.footprints.size()));
+  return std::llround(pixelCount * colorBytes + borderLengthPx * kTileSizePx * (colorBytes + sizeof(ushort)));
+}
+
+}  // namespace cyclora
