@@ -65,6 +65,10 @@ std::string_view viewAsText(ByteSpan bytes) {
 
 void appendBytes(Bytes& output, ByteSpan bytes) { output.insert(output.end(), bytes.begin(), bytes.end()); }
 
+void swapSampleBytes(std::span<std::uint16_t> samples) {
+  for (std::uint16_t& sample : samples) sample = static_cast<std::uint16_t>(sample << 8 | sample >> 8);
+}
+
 void appendText(Bytes& output, std::string_view text) { appendBytes(output, viewAsBytes(text)); }
 
 void appendUnsigned(Bytes& output, std::uint64_t value, int byteCount, ByteOrder order) {

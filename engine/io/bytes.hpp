@@ -40,6 +40,8 @@ void appendText(Bytes& output, std::string_view text);
 void appendUnsigned(Bytes& output, std::uint64_t value, int byteCount,
                     ByteOrder order = ByteOrder::BigEndian);
 
+void swapSampleBytes(std::span<std::uint16_t> samples);
+
 constexpr int divideRoundingUp(int dividend, int divisor) { return (dividend + divisor - 1) / divisor; }
 
 }  // namespace cyclora

@@ -5,6 +5,8 @@
 #include "core/error.hpp"
 #include "io/byte_source.hpp"
 #include "io/color_profile.hpp"
+#include "io/dng/dng_format.hpp"
+#include "io/heic/heic_format.hpp"
 #include "io/image_limits.hpp"
 #include "io/jpeg/jpeg_format.hpp"
 #include "io/metadata/camera_settings.hpp"
@@ -30,7 +32,8 @@ ImageInfo readFormatInfo(const ByteSource& file) {
   const std::string_view prefix = viewAsText(prefixBytes);
   if (prefix.starts_with("\xff\xd8\xff")) return readJpegInfo(file);
   if (prefix.starts_with(kPngSignature)) return readPngInfo(file);
-  if (hasTiffSignature(prefix)) return readTiffInfo(file);
+  if (hasTiffSignature(prefix)) return isDng(file) ? readDngInfo(file) : readTiffInfo(file);
+  if (hasHeicBrand(file)) return readHeicInfo(file);
   throw EngineError(ErrorCode::UnsupportedFormat, "signature is not JPEG, HEIC, PNG, TIFF or DNG");
 }
 

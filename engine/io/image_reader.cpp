@@ -4,6 +4,8 @@
 
 #include "core/error.hpp"
 #include "io/byte_source.hpp"
+#include "io/dng/dng_format.hpp"
+#include "io/heic/heic_format.hpp"
 #include "io/image_limits.hpp"
 #include "io/jpeg/jpeg_format.hpp"
 #include "io/png/png_format.hpp"
@@ -26,6 +28,8 @@ std::unique_ptr<RowReader> openFormatReader(const std::filesystem::path& path, c
   switch (info.format) {
     case ImageFormat::Jpeg:
       return openJpegReader(file, reduction, JpegChannels::Color, context);
+    case ImageFormat::Heic:
+      return addReduction(openHeicReader(file, context), reduction, context);
     case ImageFormat::Png:
       return addReduction(openPngReader(file, context), reduction, context);
     default:
@@ -46,6 +50,7 @@ std::unique_ptr<RowReader> openRowReader(const std::filesystem::path& path, cons
                                          const JobContext& context) {
   checkReduction(options.reduction);
   const ImageInfo info = readImageInfo(path, context);
+  if (info.format == ImageFormat::Dng) return openDngReader(path, options, context);
   return addColorTransform(openFormatReader(path, info, options.reduction, context), info.iccProfile,
                            options.colorSpace, context);
 }

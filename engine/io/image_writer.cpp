@@ -4,6 +4,7 @@
 #include <cmath>
 
 #include "core/error.hpp"
+#include "io/heic/heic_format.hpp"
 #include "io/image_limits.hpp"
 #include "io/jpeg/jpeg_format.hpp"
 #include "io/png/png_format.hpp"
@@ -65,7 +66,7 @@ std::unique_ptr<RowSink> createImageWriter(const std::filesystem::path& path, co
     case OutputFormat::Jpeg:
       return createJpegWriter(path, options, context);
     case OutputFormat::Heic:
-      throw EngineError(ErrorCode::UnsupportedFormat, "HEIC");
+      return createHeicWriter(path, options, context);
     case OutputFormat::Png:
       return createPngWriter(path, options, context);
     case OutputFormat::Tiff16:

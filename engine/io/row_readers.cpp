@@ -47,6 +47,25 @@ class MemoryReader final : public BlockRowReader {
   cv::Mat image_;
 };
 
+class CroppingReader final : public BlockRowReader {
+ public:
+  CroppingReader(std::unique_ptr<RowReader> source, cv::Rect crop, const JobContext& context)
+      : BlockRowReader(crop.size(), source->getType(), 1, context), source_(std::move(source)), crop_(crop) {
+    cv::Mat skippedRow(1, source_->getSize().width, getType());
+    for (int y = 0; y < crop.y; ++y) source_->readRows(skippedRow);
+  }
+
+ private:
+  void decodeBlocks(int /*firstRow*/, cv::Mat& rows) override {
+    cv::Mat input(rows.rows, source_->getSize().width, getType());
+    source_->readRows(input);
+    input.colRange(crop_.x, crop_.br().x).copyTo(rows);
+  }
+
+  std::unique_ptr<RowReader> source_;
+  cv::Rect crop_;
+};
+
 class ReducingReader final : public BlockRowReader {
  public:
   ReducingReader(std::unique_ptr<RowReader> source, int reduction, const JobContext& context)
@@ -158,6 +177,12 @@ void blendOverBlack(const cv::Mat& input, cv::Mat& output) {
 
 std::unique_ptr<RowReader> createMemoryReader(cv::Mat image, const JobContext& context) {
   return std::make_unique<MemoryReader>(std::move(image), context);
+}
+
+std::unique_ptr<RowReader> addCrop(std::unique_ptr<RowReader> reader, cv::Rect crop,
+                                   const JobContext& context) {
+  if (crop.size() == reader->getSize()) return reader;
+  return std::make_unique<CroppingReader>(std::move(reader), crop, context);
 }
 
 std::unique_ptr<RowReader> addReduction(std::unique_ptr<RowReader> reader, int reduction,

@@ -43,6 +43,8 @@ void blendOverBlack(const cv::Mat& input, cv::Mat& output);
 
 std::unique_ptr<RowReader> createMemoryReader(cv::Mat image, const JobContext& context);
 // These return `reader` itself if there is nothing to do.
+std::unique_ptr<RowReader> addCrop(std::unique_ptr<RowReader> reader, cv::Rect crop,
+                                   const JobContext& context);
 std::unique_ptr<RowReader> addReduction(std::unique_ptr<RowReader> reader, int reduction,
                                         const JobContext& context);
 std::unique_ptr<RowReader> addColorTransform(std::unique_ptr<RowReader> reader, ByteSpan iccProfile,

@@ -47,7 +47,7 @@ class SystemCodecs {
   // Encodes RGB CV_8UC3 of 512 x 512 px as an in-memory HEIC file with one coded image. `quality` is 1-100.
   virtual std::vector<std::uint8_t> encodeHeic(const cv::Mat& tile, int quality) = 0;
 
-  // Develops a DNG whose compression LibRaw lacks, such as JPEG XL, to upright sRGB CV_8UC3 or CV_16UC3.
+  // Develops a DNG that the engine cannot, such as JPEG XL, to upright sRGB CV_8UC3 or CV_16UC3.
   virtual cv::Mat developRaw(const std::filesystem::path& path) = 0;
 
   virtual VideoInfo readVideoInfo(const std::filesystem::path& path) = 0;

@@ -7,6 +7,7 @@
 #include <cstdlib>
 
 #include "io/image_limits.hpp"
+#include "io/metadata/exif.hpp"
 
 namespace cyclora {
 namespace {
@@ -45,8 +46,8 @@ ImageInfo JpegDecoder::readMetadata() {
                  .storedSize = createImageSize(state_.image_width, state_.image_height)};
   for (jpeg_saved_marker_ptr marker = state_.marker_list; marker; marker = marker->next) {
     const std::string_view content = viewAsText({marker->data, marker->data_length});
-    if (info.exif.empty() && content.starts_with(kJpegExifPrefix)) {
-      appendText(info.exif, content.substr(kJpegExifPrefix.size()));
+    if (info.exif.empty() && content.starts_with(kExifPrefix)) {
+      appendText(info.exif, content.substr(kExifPrefix.size()));
     }
     if (info.xmp.empty() && content.starts_with(kJpegXmpPrefix))
       info.xmp = content.substr(kJpegXmpPrefix.size());

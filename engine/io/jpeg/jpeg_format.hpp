@@ -11,8 +11,7 @@ namespace cyclora {
 
 constexpr int kMarkerByteCount = 2;
 constexpr int kRestartMarkerCount = 8;
-// The prefixes of the APP1 segments, with their NUL characters.
-constexpr std::string_view kJpegExifPrefix{"Exif\0\0", 6};
+
 constexpr std::string_view kJpegXmpPrefix{"http://ns.adobe.com/xap/1.0/\0", 29};
 
 ImageInfo readJpegInfo(const ByteSource& file);

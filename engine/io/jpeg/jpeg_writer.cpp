@@ -54,7 +54,7 @@ MetadataSegments buildMetadataSegments(const WriteOptions& options) {
     appendText(segments.app1Segments.emplace_back(), prefix);
     appendBytes(segments.app1Segments.back(), content);
   };
-  addSegment(kJpegExifPrefix, serializeExif(metadata.exif));
+  addSegment(kExifPrefix, serializeExif(metadata.exif));
   if (!metadata.xmp.empty()) addSegment(kJpegXmpPrefix, viewAsBytes(metadata.xmp));
   return segments;
 }

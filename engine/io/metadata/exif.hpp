@@ -7,6 +7,9 @@
 
 namespace cyclora {
 
+// Precedes the TIFF structure in JPEG and HEIC.
+constexpr std::string_view kExifPrefix{"Exif\0\0", 6};
+
 // The directories hold no pointer to each other, no thumbnail and no description of a pixel layout.
 struct Exif {
   TiffHeader header;

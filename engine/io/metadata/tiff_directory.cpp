@@ -155,6 +155,11 @@ TiffDirectory readTiffDirectory(const ByteSource& source, const TiffHeader& head
   return directory;
 }
 
+TiffDirectory readFirstDirectory(const ByteSource& source) {
+  const TiffHeader header = readTiffHeader(source);
+  return readTiffDirectory(source, header, header.firstDirectoryOffset);
+}
+
 std::vector<TiffDirectory> readChildDirectories(const ByteSource& source, const TiffHeader& header,
                                                 const TiffDirectory& parent, TiffTag tag) {
   std::vector<double> offsets = getNumbers(parent, tag);

@@ -49,6 +49,7 @@ struct TiffHeader {
 TiffHeader readTiffHeader(const ByteSource& source);
 // Omits fields of an unknown type and those whose value is outside the source.
 TiffDirectory readTiffDirectory(const ByteSource& source, const TiffHeader& header, std::uint64_t offset);
+TiffDirectory readFirstDirectory(const ByteSource& source);
 // Returns the readable directories that `tag` of `parent` points to.
 std::vector<TiffDirectory> readChildDirectories(const ByteSource& source, const TiffHeader& header,
                                                 const TiffDirectory& parent, TiffTag tag);

@@ -86,8 +86,7 @@ enum class TiffTag : std::uint16_t {
   CalibrationIlluminant1 = 50778,
   CalibrationIlluminant2 = 50779,
   ActiveArea = 50829,
-  ForwardMatrix1 = 50964,
-  ForwardMatrix2 = 50965,
+
   OpcodeList2 = 51009,
   OpcodeList3 = 51022,
 };

@@ -66,14 +66,8 @@ Bytes buildXmpChunk(const std::string& xmp) {
 
 cv::Mat convertToBigEndian(const cv::Mat& block) {
   if (block.depth() == CV_8U) return block;
-  cv::Mat converted(block.size(), block.type());
-  const int sampleCount = block.cols * block.channels();
-  for (int y = 0; y < block.rows; ++y) {
-    const auto* input = block.ptr<std::uint16_t>(y);
-    std::transform(input, input + sampleCount, converted.ptr<std::uint16_t>(y), [](std::uint16_t sample) {
-      return static_cast<std::uint16_t>(sample << 8 | sample >> 8);
-    });
-  }
+  cv::Mat converted = block.clone();
+  swapSampleBytes({converted.ptr<std::uint16_t>(), converted.total() * converted.channels()});
   return converted;
 }
 

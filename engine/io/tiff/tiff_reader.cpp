@@ -27,11 +27,6 @@ bool hasPlainSamples(const TiffDirectory& image) {
          getInteger(image, TiffTag::PlanarConfiguration, PLANARCONFIG_CONTIG) == PLANARCONFIG_CONTIG;
 }
 
-TiffDirectory readFirstDirectory(const ByteSource& file) {
-  const TiffHeader header = readTiffHeader(file);
-  return readTiffDirectory(file, header, header.firstDirectoryOffset);
-}
-
 // An open libtiff handle.
 class TiffFile {
  public:
