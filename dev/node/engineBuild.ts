@@ -25,12 +25,16 @@ const runCmake = (cmakeArguments: string[], failureMessage: string): void => {
   }
 };
 
+export const configureEngineBuild = (): void => {
+  runCmake(
+    ['-S', 'dev/engine', '-B', ENGINE_BUILD_DIRECTORY, '-G', 'Ninja'],
+    `The engine needs the tool or library that CMake names above. ${PREREQUISITES_HINT}`,
+  );
+};
+
 export const buildEngineTargets = (targets: string[]): void => {
   if (!fs.existsSync(path.join(ENGINE_BUILD_DIRECTORY, 'build.ninja'))) {
-    runCmake(
-      ['-S', 'dev/engine', '-B', ENGINE_BUILD_DIRECTORY, '-G', 'Ninja'],
-      `The engine needs the tool or library that CMake names above. ${PREREQUISITES_HINT}`,
-    );
+    configureEngineBuild();
   }
   const startTime = new Date();
   const jobCount =
