@@ -3,3 +3,8 @@ import {setUpTests} from 'react-native-reanimated';
 
 setUpTests();
 fc.configureGlobal({seed: 20270110});
+
+jest.mock(
+  'react-native-modal',
+  () => require('./ImmediateModal').ImmediateModal,
+);
