@@ -15,6 +15,9 @@
 namespace cyclora {
 namespace {
 
+// The bands between the stages of a reader.
+constexpr std::int64_t kWorkingBytesPerColumn = 1024;
+
 void checkReduction(int reduction) {
   if (reduction == 1 || reduction == 2 || reduction == 4 || reduction == 8) return;
   throw EngineError(ErrorCode::InvalidRequest,
@@ -53,6 +56,10 @@ std::unique_ptr<RowReader> openRowReader(const std::filesystem::path& path, cons
   if (info.format == ImageFormat::Dng) return openDngReader(path, options, context);
   return addColorTransform(openFormatReader(path, info, options.reduction, context), info.iccProfile,
                            options.colorSpace, context);
+}
+
+std::int64_t estimateReaderBytes(const ImageInfo& info) {
+  return info.decoderBufferBytes + kWorkingBytesPerColumn * info.storedSize.width;
 }
 
 cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,

@@ -34,6 +34,9 @@ class RowReader {
 std::unique_ptr<RowReader> openRowReader(const std::filesystem::path& path, const DecodeOptions& options,
                                          const JobContext& context);
 
+// Returns the approximate peak memory of one RowReader, without the caller's band.
+std::int64_t estimateReaderBytes(const ImageInfo& info);
+
 // Returns the whole image in its stored orientation.
 cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,
                         const JobContext& context);

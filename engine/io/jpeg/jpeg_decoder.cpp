@@ -18,6 +18,14 @@ constexpr std::uint64_t kBufferByteCount = 128 << 10;
 constexpr int kMaxScanCount = 100;
 constexpr std::array<JOCTET, 2> kEndOfImage = {0xff, JPEG_EOI};
 
+int getCoefficientBytesPerPixel(const jpeg_decompress_struct& state) {
+  int blockCount = 0;
+  for (const jpeg_component_info& component : std::span(state.comp_info, state.num_components)) {
+    blockCount += component.h_samp_factor * component.v_samp_factor;
+  }
+  return divideRoundingUp(blockCount * sizeof(JCOEF), state.max_h_samp_factor * state.max_v_samp_factor);
+}
+
 }  // namespace
 
 JpegDecoder::JpegDecoder(const ByteSource& source) : jpeg_source_mgr{}, source_(source) {
@@ -52,6 +60,8 @@ ImageInfo JpegDecoder::readMetadata() {
     if (info.xmp.empty() && content.starts_with(kJpegXmpPrefix))
       info.xmp = content.substr(kJpegXmpPrefix.size());
   }
+  if (jpeg_has_multiple_scans(&state_))
+    info.decoderBufferBytes = countPixels(info.storedSize) * getCoefficientBytesPerPixel(state_);
   JOCTET* profile = nullptr;
   unsigned profileByteCount = 0;
   errors_.guardCall([&] { jpeg_read_icc_profile(&state_, &profile, &profileByteCount); });
@@ -81,7 +91,7 @@ void JpegDecoder::selectRestartInterval(ByteSpan entropyData) {
 void JpegDecoder::startDecoding(const JobContext& context) {
   state_.buffered_image = jpeg_has_multiple_scans(&state_);
   if (state_.buffered_image) {
-    checkBufferSize(cv::Size(state_.image_width, state_.image_height), state_.num_components * sizeof(JCOEF));
+    checkBufferSize(cv::Size(state_.image_width, state_.image_height), getCoefficientBytesPerPixel(state_));
   }
   errors_.guardCall([&] { jpeg_start_decompress(&state_); });
   if (!state_.buffered_image) return;
