@@ -26,6 +26,12 @@ const geometrySchema = object({
   vfovDeg: requiredNumber,
 }).required();
 
+export const tilePyramidSchema = object({
+  directory: requiredText,
+  geometry: geometrySchema,
+  levels: array().required(),
+}).required();
+
 const frameSchema = object({
   ...sizeFields,
   id: requiredText,
@@ -66,11 +72,7 @@ const panoramaSchema = object({
     edit: object({corners: array().required().length(4)}).required(),
     encoding: object({format: requiredText.oneOf(EXPORT_FORMATS)}).required(),
     geometry: geometrySchema,
-    tilePyramid: object({
-      directory: requiredText,
-      geometry: geometrySchema,
-      levels: array().required(),
-    }).required(),
+    tilePyramid: tilePyramidSchema,
   }).required(),
 });
 

@@ -59,6 +59,9 @@ export const THEMES: Record<Theme['scheme'], Theme> = {
   light: {scheme: 'light', colors: lightColors},
 };
 
+/** Around a panorama in the editor and the viewer; it equals the empty areas of a JPEG. */
+export const STAGE_COLOR = '#000000';
+
 export const SPACING = {xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32};
 export const RADII = {s: 8, m: 12, l: 16, round: 999};
 export const MIN_TOUCH_SIZE = 44;

@@ -2,7 +2,10 @@ import type {Subscription} from './subscription';
 
 export type ViewerSource =
   | {kind: 'project'; projectId: string; panoramaId: string}
-  | {kind: 'library'; path: string; name: string};
+  /** A file just picked from the photo library; the viewer takes it over. */
+  | {kind: 'library'; path: string; name: string}
+  /** A library file that the viewer has opened before. */
+  | {kind: 'recent'; id: string};
 
 type NoParams = Record<string, never>;
 
@@ -20,6 +23,8 @@ export interface ScreenParams {
   editor: {projectId: string; panoramaId: string};
   viewerHome: NoParams;
   viewer: {source: ViewerSource};
+  /** The viewer as opened from its own tab, where the tab bar stays. */
+  tabViewer: {source: ViewerSource};
   settings: NoParams;
   presetList: NoParams;
   /** Without `presetId`, creates a preset. */

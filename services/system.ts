@@ -50,6 +50,7 @@ export interface Device {
   appVersion: string;
   /** BCP 47 tag of the system language and region. */
   locale: string;
+  isScreenReaderEnabled(): Promise<boolean>;
   /** Present where other apps reach the automation actions only after the user allows it. */
   automationAccess: {setEnabled(isEnabled: boolean): Promise<void>} | null;
 }

@@ -5,6 +5,7 @@ import {createStore, type PersistedStore} from './createStore';
 import {recoverProjects} from './projects/recovery';
 import {selectProjectSummaries} from './projects/selectors';
 import {enqueueProject} from './stitching/stitches';
+import {recoverLibraryPanoramas} from './viewer/libraryPanoramas';
 
 export interface App extends PersistedStore {
   services: Services;
@@ -18,6 +19,7 @@ const recoverFiles = async ({
   await files.remove(TEMPORARY_DIRECTORY);
   await files.makeDirectory(TEMPORARY_DIRECTORY);
   await store.dispatch(recoverProjects());
+  await store.dispatch(recoverLibraryPanoramas());
   await persistor.flush();
   await files.remove(INDEX_JOURNAL_DIRECTORY);
 };

@@ -11,6 +11,10 @@ import {
 } from './projects/slices';
 import {settingsPersistence, settingsSlice} from './settings';
 import {stitchingSlice} from './stitching/slice';
+import {
+  libraryPanoramasPersistence,
+  libraryPanoramasSlice,
+} from './viewer/slice';
 
 export const createRootReducer = (storage: KeyValueStorage) =>
   combineReducers({
@@ -18,6 +22,11 @@ export const createRootReducer = (storage: KeyValueStorage) =>
     captureSetup: persistSlice(
       captureSetupSlice.reducer,
       captureSetupPersistence,
+      storage,
+    ),
+    libraryPanoramas: persistSlice(
+      libraryPanoramasSlice.reducer,
+      libraryPanoramasPersistence,
       storage,
     ),
     presets: persistSlice(presetsSlice.reducer, presetsPersistence, storage),

@@ -19,7 +19,7 @@ import {ProjectFrames} from './project-frames/ProjectFrames';
 import {Projects} from './projects/Projects';
 import {Settings} from './settings/Settings';
 import {ViewerHome} from './viewer-home/ViewerHome';
-import {Viewer} from './viewer/Viewer';
+import {TabViewer, Viewer} from './viewer/Viewer';
 
 export interface ScreenDefinition<Name extends ScreenName> {
   component: ComponentType<ScreenParams[Name]>;
@@ -39,6 +39,12 @@ export const SCREENS: {[Name in ScreenName]: ScreenDefinition<Name>} = {
   editor: {component: Editor, isAlwaysDark: true, allowsLandscape: true},
   viewerHome: {component: ViewerHome, showsTabBar: true},
   viewer: {component: Viewer, isAlwaysDark: true, allowsLandscape: true},
+  tabViewer: {
+    component: TabViewer,
+    showsTabBar: true,
+    isAlwaysDark: true,
+    allowsLandscape: true,
+  },
   settings: {component: Settings, showsTabBar: true},
   presetList: {component: PresetList},
   presetForm: {component: PresetForm},

@@ -28,6 +28,7 @@ export const createFakeServices = <FilesType extends Files>(
     device: {
       appVersion: '1.0.0',
       locale: 'en-US',
+      isScreenReaderEnabled: async () => false,
       automationAccess: null,
     } as Services['device'],
     files,

@@ -30,6 +30,20 @@ export interface PanoramaRenderRequest {
   onProgress: ProgressListener;
 }
 
+export const loadPanorama =
+  (projectId: string, panoramaId: string): AppThunk<Promise<Panorama>> =>
+  async dispatch => {
+    const {panoramas} = await dispatch(loadProject(projectId));
+    const panorama = panoramas.find(({id}) => id === panoramaId);
+    if (!panorama) {
+      throw new AppError(
+        'fileNotFound',
+        `Project ${projectId} has no panorama ${panoramaId}`,
+      );
+    }
+    return panorama;
+  };
+
 const enqueueRender =
   <Result>(
     {
@@ -49,14 +63,7 @@ const enqueueRender =
   (dispatch, _getState, {files}) =>
     dispatch(
       enqueueTask(projectId, 'render', async stitcher => {
-        const {panoramas} = await dispatch(loadProject(projectId));
-        const panorama = panoramas.find(({id}) => id === panoramaId);
-        if (!panorama) {
-          throw new AppError(
-            'fileNotFound',
-            `Project ${projectId} has no panorama ${panoramaId}`,
-          );
-        }
+        const panorama = await dispatch(loadPanorama(projectId, panoramaId));
         const {modelDirectory, projection} = panorama;
         const context = {
           files,

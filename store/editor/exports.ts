@@ -1,0 +1,141 @@
+import {areEditsEqual} from '../../domain/editor/edit';
+import {AppError} from '../../domain/errors';
+import {FILE_EXTENSIONS, isLossyFormat} from '../../domain/presets';
+import type {Render} from '../../domain/stitching';
+import {TEMPORARY_DIRECTORY} from '../../services/files';
+import {planRender, type RenderPlan} from '../../services/stitching/pipeline';
+import type {CancellableTask} from '../../services/stitching/taskControl';
+import {createId, updateProject} from '../projects/documents';
+import {
+  loadPanorama,
+  renderPanoramaFile,
+  type PanoramaRenderRequest,
+} from '../stitching/panoramaRenders';
+import type {AppThunk} from '../types';
+
+/** The receiving app may read a shared file after the sheet has closed, so it stays until the next share or launch. */
+const SHARE_DIRECTORY = `${TEMPORARY_DIRECTORY}/share`;
+
+interface Cancellation {
+  isCancelled: boolean;
+  /** The render that a cancellation has to stop. */
+  task: CancellableTask<unknown> | null;
+}
+
+const startCancellable = (
+  work: (cancellation: Cancellation) => Promise<void>,
+): CancellableTask<void> => {
+  const cancellation: Cancellation = {isCancelled: false, task: null};
+  return {
+    result: work(cancellation),
+    cancel: () => {
+      cancellation.isCancelled = true;
+      cancellation.task?.cancel();
+    },
+  };
+};
+
+const throwIfCancelled = ({isCancelled}: Cancellation): void => {
+  if (isCancelled) {
+    throw new AppError('cancelled', 'The export was cancelled');
+  }
+};
+
+const isSameOutput = (
+  render: Render,
+  {view, encoding, estimate}: RenderPlan,
+): boolean =>
+  areEditsEqual(render.edit, view.edit) &&
+  render.encoding.format === encoding.format &&
+  (render.encoding.quality === encoding.quality ||
+    !isLossyFormat(encoding.format)) &&
+  render.geometry.widthPx === estimate.geometry.widthPx &&
+  render.geometry.heightPx === estimate.geometry.heightPx;
+
+/** Returns the path of the project's own file if it equals the request, else of a new file in `directory`. */
+const provideFile =
+  (
+    request: PanoramaRenderRequest,
+    directory: string,
+    cancellation: Cancellation,
+  ): AppThunk<Promise<string>> =>
+  async (dispatch, _getState, {files, stitcher}) => {
+    const {projectId, panoramaId, edit, encoding, scalesToFit} = request;
+    const {modelDirectory, projection, render} = await dispatch(
+      loadPanorama(projectId, panoramaId),
+    );
+    const plan = await planRender(
+      {stitcher},
+      {modelDirectory, projection, edit},
+      encoding,
+      scalesToFit,
+    );
+    const isRendered =
+      isSameOutput(render, plan) && (await files.exists(render.path));
+    throwIfCancelled(cancellation);
+    if (isRendered) {
+      return render.path;
+    }
+    const path = `${directory}/panorama.${FILE_EXTENSIONS[encoding.format]}`;
+    cancellation.task = dispatch(renderPanoramaFile(request, path));
+    await cancellation.task.result;
+    throwIfCancelled(cancellation);
+    return path;
+  };
+
+const saveToLibrary =
+  (path: string): AppThunk<Promise<string>> =>
+  async (_dispatch, _getState, {files, photoLibrary}) => {
+    const fileBytes = await files.getSizeBytes(path);
+    const freeBytes = await files.getFreeBytes();
+    if (freeBytes < fileBytes) {
+      throw new AppError(
+        'notEnoughStorage',
+        `The library's copy of ${fileBytes} bytes exceeds freeBytes ${freeBytes}`,
+      );
+    }
+    return photoLibrary.saveImage(path);
+  };
+
+const recordAssetId = (
+  {projectId, panoramaId, edit}: PanoramaRenderRequest,
+  assetId: string,
+): AppThunk<Promise<unknown>> =>
+  updateProject(projectId, ({panoramas}) => {
+    const panorama = panoramas.find(({id}) => id === panoramaId);
+    if (panorama && areEditsEqual(panorama.render.edit, edit)) {
+      panorama.exportedAssetId = assetId;
+    }
+  });
+
+/** Writes the panorama to the photo library. The edit need not be saved, and is not saved by this. */
+export const exportToLibrary =
+  (request: PanoramaRenderRequest): AppThunk<CancellableTask<void>> =>
+  (dispatch, _getState, {files, permissions}) =>
+    startCancellable(async cancellation => {
+      if ((await permissions.request('photos')) === 'denied') {
+        throw new AppError('permissionDenied', 'Photo access is denied');
+      }
+      const directory = `${TEMPORARY_DIRECTORY}/export-${createId()}`;
+      try {
+        const path = await dispatch(
+          provideFile(request, directory, cancellation),
+        );
+        const assetId = await dispatch(saveToLibrary(path));
+        // The photo is in the library, so a failure to note that is no failed export.
+        await dispatch(recordAssetId(request, assetId)).catch(console.warn);
+      } finally {
+        await files.remove(directory);
+      }
+    });
+
+/** Hands the panorama to the system's share sheet. */
+export const exportToShareSheet =
+  (request: PanoramaRenderRequest): AppThunk<CancellableTask<void>> =>
+  (dispatch, _getState, {files, sharing}) =>
+    startCancellable(async cancellation => {
+      await files.remove(SHARE_DIRECTORY);
+      await sharing.shareFile(
+        await dispatch(provideFile(request, SHARE_DIRECTORY, cancellation)),
+      );
+    });

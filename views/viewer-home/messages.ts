@@ -1,0 +1,14 @@
+import {defineMessages} from '../../i18n/defineMessages';
+
+export const messages = defineMessages('viewerHome', {
+  openLibrary: 'Open from library',
+  capture: 'Capture a panorama',
+  recent: 'Recent',
+  fromLibrary: 'Library',
+  emptyTitle: 'Step inside a panorama',
+  emptyBody:
+    'Open any panorama from your photo library and look around. The ones you stitch appear here too.',
+  deniedTitle: 'Photo access is turned off',
+  deniedBody:
+    'Allow Cyclora to use your photos in Settings to open panoramas from your library.',
+});

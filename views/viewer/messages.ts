@@ -1,0 +1,27 @@
+import {defineMessages} from '../../i18n/defineMessages';
+
+export const messages = defineMessages('viewer', {
+  panorama: 'Panorama',
+  lookLeft: 'Look left',
+  lookRight: 'Look right',
+  lookUp: 'Look up',
+  lookDown: 'Look down',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  share: 'Share',
+  shareFailed: "The panorama couldn't be shared",
+  centerView: 'Return to the centre',
+  lookMode: 'How to look around',
+  drag: 'Drag',
+  motion: 'Motion',
+  dragOnly: 'Drag to look around',
+  enterFullScreen: 'Full screen',
+  exitFullScreen: 'Leave full screen',
+  preparing: 'Preparing',
+  preparingDetail: 'A large photo takes a moment the first time.',
+  chooseAnother: 'Choose another photo',
+  unreadableHint: 'Choose a complete JPEG, HEIC, PNG, TIFF or DNG photo.',
+  storageHint: 'Free up some space on this phone, then open the photo again.',
+  projectHint: 'Stitch the project again to get a new panorama.',
+  recentHint: 'Open the photo from your library again.',
+});
