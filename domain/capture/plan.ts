@@ -12,6 +12,7 @@ import {
 } from './sphericalGrid';
 import {convertToRadians} from '../geometry';
 
+export const MIN_TARGET_COUNT = 2;
 export const MAX_TARGET_COUNT = 1000;
 
 /** What Start would create. */

@@ -45,7 +45,7 @@ export const getFacingPose = (surface: PlanarSurface): Pose => ({
 });
 
 /** Under a ceiling the top of the phone points back at the user, so forward is down the frame. */
-const getTravelVector = ({direction, surface}: PlanarPath): Point => {
+export const getTravelVector = ({direction, surface}: PlanarPath): Point => {
   const {x, y} = TRAVEL_VECTORS[direction];
   return {x, y: surface === 'ceiling' ? -y : y};
 };

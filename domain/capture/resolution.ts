@@ -89,7 +89,8 @@ export const chooseResolution = (
 };
 
 /** `format`: the lens has it in processed photos. `lens`: another lens has it. `device`: no lens has it. */
-export type ResolutionLimit = 'format' | 'lens' | 'device';
+export const RESOLUTION_LIMITS = ['format', 'lens', 'device'] as const;
+export type ResolutionLimit = (typeof RESOLUTION_LIMITS)[number];
 
 /** Explains why `findResolution` returned null. */
 export const findResolutionLimit = (

@@ -4,7 +4,20 @@ import type {Lens} from './lens';
 import type {FieldOfView} from './model';
 import {computeFovDeg} from './optics';
 
-export const SENSOR_PRESETS = {
+export const SENSOR_PRESET_NAMES = [
+  'mediumFormat',
+  'fullFrame',
+  'apsC',
+  'apsCCanon',
+  'fourThirds',
+  'oneInch',
+] as const;
+export type SensorPresetName = (typeof SENSOR_PRESET_NAMES)[number];
+
+export const SENSOR_PRESETS: Record<
+  SensorPresetName,
+  {sensorWmm: number; sensorHmm: number}
+> = {
   mediumFormat: {sensorWmm: 43.8, sensorHmm: 32.9},
   fullFrame: {sensorWmm: 36, sensorHmm: 24},
   apsC: {sensorWmm: 23.5, sensorHmm: 15.6},
@@ -12,7 +25,6 @@ export const SENSOR_PRESETS = {
   fourThirds: {sensorWmm: 17.3, sensorHmm: 13},
   oneInch: {sensorWmm: 13.2, sensorHmm: 8.8},
 };
-export type SensorPresetName = keyof typeof SENSOR_PRESETS;
 
 export const RIG_ORIENTATIONS = ['landscape', 'portrait'] as const;
 
@@ -29,12 +41,9 @@ export type RigNumberField = keyof typeof RIG_RANGES;
 const MAX_FOV_DEG = 135;
 
 /** The schema's messages; the form translates them. */
-export type RigError = 'notANumber' | 'outOfRange' | 'tooWide';
-const ERRORS: {[Name in RigError]: Name} = {
-  notANumber: 'notANumber',
-  outOfRange: 'outOfRange',
-  tooWide: 'tooWide',
-};
+export const RIG_ERRORS = ['notANumber', 'outOfRange', 'tooWide'] as const;
+export type RigError = (typeof RIG_ERRORS)[number];
+const [NOT_A_NUMBER, OUT_OF_RANGE, TOO_WIDE] = RIG_ERRORS;
 
 /** Accepts a point or a comma as the decimal separator; anything else is NaN. */
 const parseDecimal = (text: string): number =>
@@ -45,16 +54,16 @@ const defineDecimal = ({min, max}: {min: number; max: number}) =>
     .transform((value, input) =>
       typeof input === 'string' ? parseDecimal(input.trim()) : value,
     )
-    .typeError(ERRORS.notANumber)
-    .required(ERRORS.notANumber)
-    .min(min, ERRORS.outOfRange)
-    .max(max, ERRORS.outOfRange);
+    .typeError(NOT_A_NUMBER)
+    .required(NOT_A_NUMBER)
+    .min(min, OUT_OF_RANGE)
+    .max(max, OUT_OF_RANGE);
 
 /** Validates the form's text and the remembered numbers alike. */
 export const rigSchema = object({
   focalMm: defineDecimal(RIG_RANGES.focalMm).test(
     'fieldOfView',
-    ERRORS.tooWide,
+    TOO_WIDE,
     (focalMm, {parent}) => {
       const longSideMm = Math.max(parent.sensorWmm, parent.sensorHmm);
       // An invalid sensor size has an error of its own.

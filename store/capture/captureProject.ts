@@ -1,10 +1,16 @@
 import type {CapturePlan} from '../../domain/capture/plan';
 import {buildNextPlanarRow} from '../../domain/capture/planarGrid';
-import {createTargets, listCapturedTargets} from '../../domain/capture/targets';
+import {
+  createTargets,
+  isCaptured,
+  listCapturedTargets,
+} from '../../domain/capture/targets';
 import type {Frame, ProjectDocument} from '../../domain/project';
 import {createProjectDocument} from '../../domain/projectDocument';
 import {createId, createProject, updateProject} from '../projects/documents';
+import {deleteProject} from '../projects/management';
 import {getDefaultProjectName} from '../projects/naming';
+import {selectProjectDocument} from '../projects/selectors';
 import type {AppThunk} from '../types';
 
 type DocumentChange = AppThunk<Promise<ProjectDocument>>;
@@ -81,3 +87,16 @@ export const finishCapture = (projectId: string): DocumentChange =>
   updateProject(projectId, ({project, frames}) => {
     project.status = frames.length > 0 ? 'ready' : 'draft';
   });
+
+/** Deletes a capture that was left before its first target. */
+export const deleteCaptureIfEmpty =
+  (projectId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const document = selectProjectDocument(getState(), projectId);
+    if (
+      document?.project.status === 'capturing' &&
+      !document.targets.some(isCaptured)
+    ) {
+      await dispatch(deleteProject(projectId));
+    }
+  };

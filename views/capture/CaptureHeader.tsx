@@ -1,0 +1,118 @@
+import {useEffect, type FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../../components/icons/IconButton';
+import {useShowToast} from '../../components/overlays/Toast';
+import {Text} from '../../components/Text';
+import type {Lens} from '../../domain/capture/lens';
+import {
+  chooseResolution,
+  getNominalMegapixels,
+} from '../../domain/capture/resolution';
+import {useFormatters, useTranslate} from '../../helpers/locale';
+import {SPACING} from '../../helpers/theme';
+import {commonMessages} from '../../i18n/messages';
+import type {CaptureDocument} from '../../store/capture/captureGrid';
+import {selectCaptureSession} from '../../store/capture/sessionSlice';
+import {useAppSelector} from '../../store/hooks';
+import {messages} from './messages';
+import {Pill} from './Pill';
+
+interface FormatPillProps {
+  document: CaptureDocument;
+  lens: Lens;
+}
+
+/** Shows the resolution that the camera delivers, and says so once if that is less than was chosen. */
+const FormatPill: FC<FormatPillProps> = ({document, lens}) => {
+  const translate = useTranslate(messages);
+  const showToast = useShowToast();
+  const {formatMegapixels} = useFormatters();
+  const {reducedMegapixels} = useAppSelector(selectCaptureSession);
+  const {megapixels, raw, hdr, focalMm} = document.captureSettings;
+  const requested = formatMegapixels(
+    getNominalMegapixels(chooseResolution(lens, raw, megapixels).frameSize),
+  );
+  const delivered =
+    reducedMegapixels === null ? null : formatMegapixels(reducedMegapixels);
+
+  useEffect(() => {
+    if (delivered) {
+      showToast({
+        text: translate('reducedResolution', {delivered, requested}),
+        isError: true,
+      });
+    }
+  }, [delivered, requested, showToast, translate]);
+
+  const parts = [
+    focalMm === null
+      ? delivered ?? requested
+      : translate('focalLength', {focalMm}),
+    raw && translate('raw'),
+    hdr && translate('hdr'),
+  ];
+  return (
+    <Pill>
+      <Text
+        variant="chip"
+        color={delivered ? 'unsteady' : 'onOverlay'}
+        maxFontSizeMultiplier={1.2}
+        isCentered>
+        {parts.filter(Boolean).join(' · ')}
+      </Text>
+    </Pill>
+  );
+};
+
+interface CaptureHeaderProps extends FormatPillProps {
+  capturedCount: number;
+  isRetake: boolean;
+  onClose: () => void;
+}
+
+export const CaptureHeader: FC<CaptureHeaderProps> = ({
+  document,
+  lens,
+  capturedCount,
+  isRetake,
+  onClose,
+}) => {
+  const translate = useTranslate(messages);
+  const translateCommon = useTranslate(commonMessages);
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton
+          icon="close"
+          variant="overlay"
+          accessibilityLabel={translateCommon('close')}
+          onPress={onClose}
+        />
+      </View>
+      <Pill>
+        <Text
+          variant="control"
+          color="onOverlay"
+          isTabular
+          maxFontSizeMultiplier={1.2}
+          aria-live="polite">
+          {isRetake
+            ? translate('retake')
+            : translate('progress', {
+                count: capturedCount,
+                total: document.targets.length,
+              })}
+        </Text>
+      </Pill>
+      <View style={[styles.side, styles.rightSide]}>
+        <FormatPill document={document} lens={lens} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
+  side: {flex: 1},
+  rightSide: {alignItems: 'flex-end'},
+});
