@@ -28,8 +28,8 @@ export const usePicture = (
   const picture = useSharedValue(emptyPicture);
   const replacedPictures = useSharedValue<SkPicture[]>([]);
   useAnimatedReaction(
-    () => ({current: reading.get()}),
-    ({current}) => {
+    () => reading.get(),
+    current => {
       const pictures = [...replacedPictures.get(), picture.get()];
       picture.set(recordPicture(canvas => draw(canvas, current)));
       if (pictures.length > RETAINED_PICTURE_COUNT) {
@@ -37,7 +37,6 @@ export const usePicture = (
       }
       replacedPictures.set(pictures);
     },
-    [draw],
   );
   return picture;
 };
