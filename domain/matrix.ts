@@ -1,4 +1,4 @@
-import type {Point, Quaternion, Vector3} from './geometry';
+import type {Point, Quaternion, Rect, Vector3} from './geometry';
 import {invertQuaternion, rotateVector} from './rotation';
 
 /** Nine values in row-major order, which is also the form of Skia's `matrix` prop. */
@@ -63,6 +63,18 @@ export const transformPoint = (matrix: Matrix3, point: Point): Point => {
   'worklet';
   const {x, y, z} = transformVector(matrix, {x: point.x, y: point.y, z: 1});
   return {x: x / z, y: y / z};
+};
+
+/** `matrix` may only scale and move. */
+export const transformRect = (matrix: Matrix3, rect: Rect): Rect => {
+  'worklet';
+  const {x, y} = transformPoint(matrix, {x: rect.left, y: rect.top});
+  return {
+    left: x,
+    top: y,
+    width: rect.width * matrix[0],
+    height: rect.height * matrix[4],
+  };
 };
 
 /** Returns the transform that scales about the origin and then moves by `offset`. */

@@ -14,6 +14,13 @@ export type OutputEncoding = Pick<
   'format' | 'quality' | 'maxLongEdge'
 >;
 
+/** No format limit and no scaling apply to this encoding. */
+export const FULL_SIZE_TIFF: OutputEncoding = {
+  format: 'tiff16',
+  quality: 100,
+  maxLongEdge: null,
+};
+
 export type ProjectionLimit =
   /** A plane cannot hold the horizontal or vertical span. */
   | 'tooWideForPlane'

@@ -9,7 +9,10 @@ export interface TaskState<Result> {
   errorCode: ErrorCode | null;
   /** 0–1. */
   fraction: number;
+  restart(): void;
 }
+
+type Outcome<Result> = Omit<TaskState<Result>, 'restart'>;
 
 const RUNNING = {result: null, errorCode: null, fraction: 0};
 
@@ -17,14 +20,15 @@ const RUNNING = {result: null, errorCode: null, fraction: 0};
 export const useTask = <Result>(
   startTask: ((onProgress: ProgressListener) => CancellableTask<Result>) | null,
 ): TaskState<Result> => {
-  const [state, setState] = useState<TaskState<Result>>(RUNNING);
+  const [state, setState] = useState<Outcome<Result>>(RUNNING);
+  const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
     if (!startTask) {
       return;
     }
     let isCurrent = true;
-    const updateState = (change: Partial<TaskState<Result>>): void => {
+    const updateState = (change: Partial<Outcome<Result>>): void => {
       if (isCurrent) {
         setState(previous => ({...previous, ...change}));
       }
@@ -39,7 +43,7 @@ export const useTask = <Result>(
       task.cancel();
       setState(RUNNING);
     };
-  }, [startTask]);
+  }, [attemptIndex, startTask]);
 
-  return state;
+  return {...state, restart: () => setAttemptIndex(attemptIndex + 1)};
 };

@@ -1,4 +1,4 @@
-import type {FC, PropsWithChildren} from 'react';
+import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -21,6 +21,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Called once the sheet has left the screen; iOS presents nothing else before that. */
   onHidden?: () => void;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
 }
 
 /** A card that slides up over the screen. */
@@ -29,6 +31,7 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
   title,
   onClose,
   onHidden,
+  footer,
   children,
 }) => {
   const styles = useStyles();
@@ -89,6 +92,7 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
             keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
+          {footer && <View style={styles.content}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -112,22 +112,6 @@ export const dragCrop = (
   return {left, top, width, height};
 };
 
-export const interpolateRect = (
-  start: PlaneRect,
-  end: PlaneRect,
-  fraction: number,
-): PlaneRect => {
-  'worklet';
-  const interpolate = (key: keyof PlaneRect): number =>
-    start[key] * (1 - fraction) + end[key] * fraction;
-  return {
-    left: interpolate('left'),
-    top: interpolate('top'),
-    width: interpolate('width'),
-    height: interpolate('height'),
-  };
-};
-
 export interface CropSize extends PixelSize {
   hfovDeg: number;
   vfovDeg: number;

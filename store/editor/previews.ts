@@ -4,7 +4,11 @@ import {
   type PanoramaGeometry,
   type PlaneRect,
 } from '../../domain/panorama';
-import type {OutputEncoding, Panorama} from '../../domain/stitching';
+import {
+  FULL_SIZE_TIFF,
+  type OutputEncoding,
+  type Panorama,
+} from '../../domain/stitching';
 import type {OutputEstimate} from '../../services/engine/compositingRequests';
 import {TEMPORARY_DIRECTORY} from '../../services/files';
 import {
@@ -16,13 +20,6 @@ import {createId} from '../projects/documents';
 import type {AppThunk} from '../types';
 
 const PREVIEW_LONG_EDGE_PX = 3072;
-
-/** No format limit and no scaling apply to this encoding. */
-const FULL_SIZE: OutputEncoding = {
-  format: 'tiff16',
-  quality: 100,
-  maxLongEdge: null,
-};
 
 export type PanoramaModel = Pick<Panorama, 'modelDirectory' | 'projection'>;
 
@@ -66,7 +63,7 @@ export const renderPreview =
     return {
       result: Promise.all([
         task.result,
-        dispatch(estimateExport(model, NO_EDIT, FULL_SIZE)),
+        dispatch(estimateExport(model, NO_EDIT, FULL_SIZE_TIFF)),
       ]).then(([preview, estimate]) => ({
         path,
         geometry: preview.geometry,
