@@ -1,0 +1,6 @@
+<resources>
+    <!-- From Android 12 on, the system draws the launcher icon on this colour. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/background</item>
+    </style>
+</resources>
