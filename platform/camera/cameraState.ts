@@ -1,0 +1,27 @@
+import type {
+  CameraController,
+  CameraPhotoOutput,
+  Location,
+} from 'react-native-vision-camera';
+import type {CameraLens} from './lenses';
+import {createTranslationFeed, type TranslationFeed} from './translationFeed';
+
+export interface RunningCamera extends CameraLens {
+  controller: CameraController;
+  photoOutput: CameraPhotoOutput;
+  isRaw: boolean;
+}
+
+/** What the mounted preview shares with the camera engine's methods. */
+export interface CameraState {
+  runningCamera: RunningCamera | null;
+  /** Set only while the configuration saves the location. */
+  location: Location | undefined;
+  translationFeed: TranslationFeed;
+}
+
+export const createCameraState = (): CameraState => ({
+  runningCamera: null,
+  location: undefined,
+  translationFeed: createTranslationFeed(),
+});

@@ -1,0 +1,5 @@
+declare module '*.png' {
+  /** The id that Metro gives the asset. */
+  const assetId: number;
+  export default assetId;
+}
