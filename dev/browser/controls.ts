@@ -18,6 +18,8 @@ export interface Controls {
   blursNextPhoto: boolean;
   /** The delivered photo's side over the requested one's. */
   deliveredScale: number;
+  /** A photo at this bias waits until the value changes. */
+  heldEvBias: number | null;
   isLensCovered: boolean;
   cameraStatus: CameraStatus;
   isMotionAvailable: boolean;
@@ -43,6 +45,7 @@ export const DEFAULT_CONTROLS: Controls = {
   driftsInNextPhoto: false,
   blursNextPhoto: false,
   deliveredScale: 1,
+  heldEvBias: null,
   isLensCovered: false,
   cameraStatus: 'ready',
   isMotionAvailable: true,

@@ -8,6 +8,7 @@ import {aimWithDrag, aimWithKeys} from './camera/aimingInput';
 import {createPlacement} from './camera/placement';
 import {createSimulatedCamera} from './camera/simulatedCamera';
 import {createSimulatedMotion} from './camera/simulatedMotion';
+import {startTargetFollower} from './camera/targetFollower';
 import {DEFAULT_CONTROLS, type Controls} from './controls';
 import {LibraryPicker} from './library/LibraryPicker';
 import {createSimulatedLibrary} from './library/simulatedLibrary';
@@ -79,6 +80,7 @@ const Phone: FC<Preview> = ({app, navigation, library}) => {
 export const startPreview = async (): Promise<void> => {
   const preview = await createPreview();
   const {navigation, placement} = preview;
+  startTargetFollower(preview);
   aimWithKeys(window, placement);
   window.addEventListener('pointermove', event => {
     if (getTopEntry(navigation.get())?.route.name === 'capture') {

@@ -101,6 +101,9 @@ export const createSimulatedCamera = (simulation: Simulation): CameraEngine => {
       evBias = requestedBias;
     },
     capturePhoto: async pathStem => {
+      while (controls.get().heldEvBias === evBias) {
+        await waitForTimeout(LATENCIES_MS.previewFrame);
+      }
       const configuration = getConfiguration();
       const {driftsInNextPhoto, blursNextPhoto, deliveredScale} =
         controls.get();
