@@ -1,0 +1,195 @@
+import fc from 'fast-check';
+import {invertMatrix, transformVector} from '../../domain/matrix';
+import {
+  convertPoseToQuaternion,
+  convertQuaternionToPose,
+  measureRotationAngleDeg,
+  multiplyQuaternions,
+} from '../../domain/rotation';
+import {
+  getInterfaceRollDeg,
+  getScreenOrientation,
+} from '../../domain/viewer/screenOrientation';
+import {
+  getCorrection,
+  getInitialSphereView,
+  getSphereViewMatrix,
+  getViewOrientation,
+  limitSphereView,
+  moveSphereView,
+  NO_ROTATION,
+  scaleRotation,
+  switchDevice,
+} from '../../domain/viewer/sphereView';
+import {ARC_BOUNDS, buildGeometry, buildView, PHONE_VIEWPORT} from './builders';
+
+const CENTER = {x: 215, y: 466};
+const between = (min, max) => fc.double({min, max, noNaN: true});
+const anyPoint = fc.record({x: between(100, 330), y: between(300, 630)});
+const anyPose = fc.record({
+  yawDeg: between(-180, 180),
+  pitchDeg: between(-90, 90),
+  rollDeg: between(-180, 180),
+});
+const buildDevice = pose =>
+  convertPoseToQuaternion({yawDeg: 0, pitchDeg: 0, rollDeg: 0, ...pose});
+const getPose = view => convertQuaternionToPose(getViewOrientation(view));
+
+/** Returns how far from `step.to` the direction touched at `step.from` ends up. */
+const measureSlip = (view, step) => {
+  const getMatrix = state =>
+    getSphereViewMatrix(state, PHONE_VIEWPORT, NO_ROTATION);
+  const touched = transformVector(invertMatrix(getMatrix(view)), {
+    ...step.from,
+    z: 1,
+  });
+  const {x, y, z} = transformVector(
+    getMatrix(moveSphereView(view, step, PHONE_VIEWPORT)),
+    touched,
+  );
+  return Math.hypot(x / z - step.to.x, y / z - step.to.y);
+};
+
+test('the touched point stays under the finger during a drag', () => {
+  fc.assert(
+    fc.property(
+      anyPoint,
+      anyPoint,
+      between(-40, 40),
+      between(30, 110),
+      (from, to, pitchDeg, fovDeg) => {
+        expect(
+          measureSlip(buildView({pitchDeg, fovDeg}), {from, to, scale: 1}),
+        ).toBeLessThan(1e-3);
+      },
+    ),
+  );
+});
+
+test('the touched point stays under the finger during a drag in motion mode', () => {
+  const view = buildView({
+    device: buildDevice({yawDeg: 70, pitchDeg: -20, rollDeg: 15}),
+  });
+
+  fc.assert(
+    fc.property(anyPoint, anyPoint, (from, to) => {
+      expect(measureSlip(view, {from, to, scale: 1})).toBeLessThan(1e-3);
+    }),
+  );
+});
+
+test('a drag beyond the zenith does not flip the view', () => {
+  const step = {from: {x: 215, y: 100}, to: {x: 215, y: 105}, scale: 1};
+
+  const view = moveSphereView(buildView({pitchDeg: 80}), step, PHONE_VIEWPORT);
+
+  expect(view.yawDeg).toBeCloseTo(0);
+});
+
+test('a pinch zooms about its focal point', () => {
+  fc.assert(
+    fc.property(anyPoint, between(0.5, 2), (focus, scale) => {
+      expect(
+        measureSlip(buildView({fovDeg: 70}), {from: focus, to: focus, scale}),
+      ).toBeLessThan(1e-3);
+    }),
+  );
+});
+
+test.each([
+  [100, 30],
+  [0.01, 110],
+])('a pinch by %d ends at a field of view of %d°', (scale, fovDeg) => {
+  expect(
+    moveSphereView(
+      buildView(),
+      {from: CENTER, to: CENTER, scale},
+      PHONE_VIEWPORT,
+    ).fovDeg,
+  ).toBe(fovDeg);
+});
+
+test('the view of a partial panorama cannot leave its span', () => {
+  const view = limitSphereView(
+    buildView({yawDeg: 100, pitchDeg: 60}),
+    buildGeometry({bounds: ARC_BOUNDS}),
+  );
+
+  expect(view).toMatchObject({
+    yawDeg: expect.closeTo(28.65, 1),
+    pitchDeg: expect.closeTo(14.32, 1),
+  });
+});
+
+test('the view of a full sphere turns through the wrap', () => {
+  expect(
+    limitSphereView(buildView({yawDeg: 190}), buildGeometry()).yawDeg,
+  ).toBeCloseTo(-170);
+});
+
+test('a partial panorama opens on its content, filling the screen', () => {
+  const bounds = {left: 1, top: -0.9, width: 2, height: 0.8};
+
+  expect(
+    getInitialSphereView(buildGeometry({bounds}), PHONE_VIEWPORT),
+  ).toMatchObject({
+    yawDeg: expect.closeTo(114.6, 1),
+    pitchDeg: expect.closeTo(28.6, 1),
+    fovDeg: expect.closeTo(45.8, 1),
+  });
+});
+
+test('starting motion keeps the direction of the view, wherever an upright device points', () => {
+  fc.assert(
+    fc.property(between(-180, 180), between(-85, 85), (yawDeg, pitchDeg) => {
+      const view = switchDevice(
+        buildView({yawDeg: 90, pitchDeg: 10}),
+        buildDevice({yawDeg, pitchDeg}),
+      );
+
+      expect(getPose(view)).toMatchObject({
+        yawDeg: expect.closeTo(90),
+        pitchDeg: expect.closeTo(10),
+      });
+    }),
+  );
+});
+
+test('the correction hides any remaining turn at the moment that motion starts', () => {
+  const before = getViewOrientation(buildView({yawDeg: 90, pitchDeg: 10}));
+
+  fc.assert(
+    fc.property(anyPose, pose => {
+      const view = switchDevice(
+        buildView({yawDeg: 90, pitchDeg: 10}),
+        buildDevice(pose),
+      );
+      const shown = multiplyQuaternions(
+        getViewOrientation(view),
+        scaleRotation(getCorrection(view, before), 1),
+      );
+
+      expect(measureRotationAngleDeg(shown, before)).toBeLessThan(1e-6);
+    }),
+  );
+});
+
+test.each([90, -90])(
+  'in landscape, a device rolled by %d° shows a level horizon',
+  rollDeg => {
+    const device = buildDevice({yawDeg: 30, pitchDeg: 20, rollDeg});
+
+    const screen = getScreenOrientation(
+      device,
+      getInterfaceRollDeg(device, true, 0),
+    );
+
+    expect(convertQuaternionToPose(screen).rollDeg).toBeCloseTo(0);
+  },
+);
+
+test('in landscape, a device that lies flat keeps the side it had', () => {
+  expect(
+    getInterfaceRollDeg(buildDevice({pitchDeg: -88, rollDeg: 90}), true, 90),
+  ).toBe(90);
+});
