@@ -29,6 +29,7 @@ export interface Controls {
   /** Null reports the disk's real free space. */
   freeBytes: number | null;
   isInForeground: boolean;
+  isScreenReaderOn: boolean;
   /** Requests of this type fail with this code. */
   engineFailure: {type: RequestType; code: ErrorCode} | null;
   /** Requests of this type pause once they have passed this progress, until it is unset. */
@@ -54,6 +55,7 @@ export const DEFAULT_CONTROLS: Controls = {
   locationPermission: 'undetermined',
   freeBytes: null,
   isInForeground: true,
+  isScreenReaderOn: false,
   engineFailure: null,
   engineHold: null,
 };

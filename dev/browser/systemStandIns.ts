@@ -57,6 +57,7 @@ export const createSystemStandIns = (
   device: {
     appVersion: version,
     locale: controls.get().locale,
+    isScreenReaderEnabled: async () => controls.get().isScreenReaderOn,
     automationAccess: null,
   },
   haptics: {playCue: cue => reportEvent(`Haptic cue: ${cue}`)},

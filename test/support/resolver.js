@@ -6,10 +6,11 @@ const DEVICE_ONLY_MODULE =
 
 const needsDevice = (request, directory) =>
   `${directory} ${request}`.includes('react-native-worklets') ||
+  directory.endsWith('react-native-skia/lib/commonjs/sksg') ||
   (directory.includes('react-native-reanimated') &&
     DEVICE_ONLY_MODULE.test(request));
 
-/** Resolves Reanimated and worklets to their JavaScript implementations. */
+/** Resolves Reanimated, worklets and Skia's scene graph to their JavaScript implementations. */
 module.exports = (request, options) => {
   const extensions = needsDevice(request, options.basedir)
     ? options.extensions?.filter(extension => !extension.includes('native'))
