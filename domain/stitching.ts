@@ -33,8 +33,8 @@ export interface AlignmentDescription {
   recommendedProjection: Projection;
   /** Null where the projection can hold the panorama. */
   projectionLimits: Record<Projection, ProjectionLimit | null>;
-  /** Direction of each empty region that content surrounds. */
-  gaps: Pick<Pose, 'yawDeg' | 'pitchDeg'>[];
+  /** Each empty region that content surrounds. */
+  gaps: (Pick<Pose, 'yawDeg' | 'pitchDeg'> & {nearestFrameId: string})[];
 }
 
 /** The frames of one panorama. */
@@ -126,6 +126,8 @@ export interface Panorama {
   isHdr: boolean;
   /** Replaced by each saved edit. */
   render: Render;
+  /** True once the user has saved an edit, which a new stitch would discard. */
+  isEdited: boolean;
   exportedAssetId: string | null;
 }
 

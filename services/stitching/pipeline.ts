@@ -28,9 +28,6 @@ import {
 /** Each step's share of the time that a stitch of 12 MP frames takes. */
 export const STEP_COSTS = {align: 0.25, buildModel: 0.2, render: 0.55};
 
-/** Records the options that the model in its directory was built with. */
-const MODEL_OPTIONS_FILE_NAME = 'options.json';
-
 type QueryContext = Pick<PipelineContext, 'stitcher'>;
 
 export class ProjectionError extends AppError {
@@ -103,6 +100,8 @@ export interface RenderPlan {
   view: ModelView;
   encoding: OutputEncoding;
   estimate: OutputEstimate;
+  /** True if the model is expected to be saved already, so that building it takes no share of the progress. */
+  hasModel?: boolean;
 }
 
 /** Scales the output down to the limit of its format only if `scalesToFit`. */
@@ -172,26 +171,19 @@ export const renderPlan = async (
 ): Promise<RenderedPanorama> => {
   await checkRenderPlan(context, plan);
 
-  const {files} = context;
-  const {modelDirectory} = plan.view;
-  const optionsPath = `${modelDirectory}/${MODEL_OPTIONS_FILE_NAME}`;
-  const optionsText = JSON.stringify({deghost, exposureMatch});
-  const isModelSaved =
-    (await files.exists(optionsPath)) &&
-    (await files.readText(optionsPath)) === optionsText;
+  const {
+    view: {modelDirectory},
+    hasModel,
+  } = plan;
   const [buildContext, renderContext] = splitProgress(context, [
-    isModelSaved ? 0 : STEP_COSTS.buildModel,
+    hasModel ? 0 : STEP_COSTS.buildModel,
     STEP_COSTS.render,
   ]);
-  if (!isModelSaved) {
-    await files.remove(optionsPath);
-    await runRequest(buildContext, 'buildModel', {
-      modelDirectory,
-      deghost,
-      exposureMatch,
-    });
-    await files.writeText(optionsPath, optionsText);
-  }
+  await runRequest(buildContext, 'buildModel', {
+    modelDirectory,
+    deghost,
+    exposureMatch,
+  });
   await onModelReady?.();
 
   const reportRenderProgress = throttleProgress(onRenderProgress);

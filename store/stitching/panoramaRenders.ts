@@ -76,7 +76,7 @@ const enqueueRender =
           encoding,
           scalesToFit,
         );
-        return render(context, plan, panorama);
+        return render(context, {...plan, hasModel: true}, panorama);
       }),
     );
 
@@ -106,7 +106,7 @@ export const replacePanoramaRender =
           updateProject(projectId, draft => {
             draft.panoramas = draft.panoramas.map(panorama =>
               panorama.id === panoramaId
-                ? {...panorama, render, exportedAssetId: null}
+                ? {...panorama, render, isEdited: true, exportedAssetId: null}
                 : panorama,
             );
           }),

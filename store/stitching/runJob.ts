@@ -105,6 +105,7 @@ export const runJob =
           framePaths: getGroupFrames(document, group).map(({path}) => path),
           isHdr: group.brackets.length > 0,
           render,
+          isEdited: false,
           exportedAssetId: null,
         }),
       ),

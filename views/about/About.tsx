@@ -5,6 +5,7 @@ import {Row} from '../../components/forms/Row';
 import {Screen} from '../../components/layout/Screen';
 import {TopBar} from '../../components/layout/TopBar';
 import {Text} from '../../components/Text';
+import {WireSphere} from '../../components/WireSphere';
 import {useTranslate} from '../../helpers/locale';
 import {useServices} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
@@ -18,6 +19,7 @@ export const About: FC = () => {
   return (
     <Screen header={<TopBar title={translate('title')} />}>
       <View style={styles.identity}>
+        <WireSphere size={96} />
         <Text variant="heading">{displayName}</Text>
         <Text variant="secondary" color="secondaryText">
           {translate('version', {version: device.appVersion})}

@@ -1,7 +1,141 @@
-import type {FC} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type FC,
+  type ReactNode,
+} from 'react';
+import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/layout/Screen';
+import {TopBar} from '../../components/layout/TopBar';
+import type {ProjectDocument, ProjectStatus} from '../../domain/project';
+import {getCurrentAlignment} from '../../domain/projectDocument';
+import {useTranslate} from '../../helpers/locale';
+import {useIsScreenVisible, useNavigator} from '../../helpers/navigation';
 import type {ScreenParams} from '../../services/navigation';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectProjectSummary} from '../../store/projects/selectors';
+import {useProject} from '../../store/projects/useProject';
+import {prepareProject} from '../../store/stitching/stitches';
+import {ProjectSheets, type ProjectSheetName} from '../projects/ProjectSheets';
+import {messages} from './messages';
+import {ProjectOverview} from './ProjectOverview';
+import {StitchProgressView} from './StitchProgressView';
+import {UnavailableProject} from './UnavailableProject';
+import {RigImportPrompt, UnfinishedCapture} from './UnreadyProject';
+import {useAddFramesAction} from './useAddFramesAction';
 
-export const ProjectDetail: FC<ScreenParams['projectDetail']> = () => (
-  <Screen />
-);
+const VIEWS: Record<
+  ProjectStatus,
+  FC<{document: ProjectDocument; header: ReactNode}>
+> = {
+  draft: RigImportPrompt,
+  capturing: UnfinishedCapture,
+  ready: ProjectOverview,
+  stitching: StitchProgressView,
+  stitched: ProjectOverview,
+  failed: ProjectOverview,
+};
+
+/** Aligns the frames while the user looks at the options. */
+const usePreparation = (
+  projectId: string,
+  document: ProjectDocument | undefined,
+): void => {
+  const dispatch = useAppDispatch();
+  const isVisible = useIsScreenVisible();
+  const status = document?.project.status;
+  const isNeeded =
+    isVisible &&
+    !!document &&
+    (status === 'ready' || status === 'stitched') &&
+    !getCurrentAlignment(document);
+  useEffect(() => {
+    if (isNeeded) {
+      dispatch(prepareProject(projectId));
+    }
+  }, [dispatch, isNeeded, projectId]);
+};
+
+/** Opens the Editor when a stitch of one panorama ends in view. Several results are shown side by side instead. */
+const useEditorAfterStitch = (document: ProjectDocument | undefined): void => {
+  const navigator = useNavigator();
+  const isVisible = useIsScreenVisible();
+  const status = document?.project.status;
+  const previousStatus = useRef(status);
+  const openResult = useEffectEvent(() => {
+    const [job, ...otherJobs] = document?.jobs ?? [];
+    const panorama = document?.panoramas.find(({jobId}) => jobId === job?.id);
+    if (isVisible && panorama && otherJobs.length === 0) {
+      navigator.push({
+        name: 'editor',
+        params: {projectId: job.projectId, panoramaId: panorama.id},
+      });
+    }
+  });
+  useEffect(() => {
+    if (previousStatus.current === 'stitching' && status === 'stitched') {
+      openResult();
+    }
+    previousStatus.current = status;
+  }, [status]);
+};
+
+export const ProjectDetail: FC<ScreenParams['projectDetail']> = ({
+  projectId,
+}) => {
+  const translate = useTranslate(messages);
+  const navigator = useNavigator();
+  const {document, errorCode} = useProject(projectId);
+  const summary = useAppSelector(state =>
+    selectProjectSummary(state, projectId),
+  );
+  const addFramesAction = useAddFramesAction(document);
+  const [sheetName, setSheetName] = useState<ProjectSheetName | null>(null);
+  usePreparation(projectId, document);
+  useEditorAfterStitch(document);
+
+  const header = (
+    <TopBar
+      title={summary?.name ?? ''}
+      action={
+        summary && (
+          <IconButton
+            icon="ellipsis"
+            variant="plain"
+            accessibilityLabel={translate('menu')}
+            onPress={() => setSheetName('menu')}
+          />
+        )
+      }
+    />
+  );
+  const StatusView = document && VIEWS[document.project.status];
+  return (
+    <>
+      {StatusView ? (
+        <StatusView document={document} header={header} />
+      ) : (
+        <Screen header={header}>
+          {errorCode && (
+            <UnavailableProject projectId={projectId} errorCode={errorCode} />
+          )}
+        </Screen>
+      )}
+      {summary && (
+        <ProjectSheets
+          project={summary}
+          sheetName={sheetName}
+          onChangeSheet={setSheetName}
+          extraActions={
+            addFramesAction && StatusView === ProjectOverview
+              ? [addFramesAction]
+              : []
+          }
+          onDeleted={navigator.pop}
+        />
+      )}
+    </>
+  );
+};

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {addSampleProjects} from '../../sampleProjects';
 import {SCENE_NAMES} from '../../simulation/scenes';
 import {aimWithDrag} from '../camera/aimingInput';
 import type {Controls} from '../controls';
@@ -140,6 +141,9 @@ export const Panel: FC<Preview> = preview => {
       <button onClick={rotatePhone}>Rotate</button>
       <button onClick={() => parent.location.reload()}>
         Kill and relaunch
+      </button>
+      <button onClick={() => addSampleProjects(preview)}>
+        Sample projects
       </button>
       <button onClick={resetApp}>Reset</button>
       <p role="status">{useObservable(lastEvent).description}</p>
