@@ -3,9 +3,11 @@ import {convertToAutomationError} from '../../automation/errors';
 import {getExportPresets} from '../../automation/presets';
 import {getSetting, setSetting} from '../../automation/settings';
 import {startStitch, type StitchResult} from '../../automation/stitch';
+import {AppError} from '../../domain/errors';
 import {getFileName} from '../../domain/projectPaths';
 import type {AutomationCall} from '../../modules/cyclora-native/src';
 import type {App} from '../../store/launchApp';
+import {selectSetting} from '../../store/settings';
 import {runWrite} from '../errors';
 import {makeTemporaryDirectory} from '../files';
 import {resolvePath} from '../paths';
@@ -72,6 +74,13 @@ const answerStitch = async (
 };
 
 const dispatchCall = async (app: App, call: AutomationCall): Promise<void> => {
+  // Android can deliver a call that started while its copy of the setting was stale.
+  if (
+    app.services.device.automationAccess &&
+    !selectSetting(app.store.getState(), 'automationEnabled')
+  ) {
+    throw new AppError('permissionDenied', 'automationEnabled is false');
+  }
   const request: CallRequest = JSON.parse(call.requestJson);
   const succeed = (result: unknown): void =>
     call.succeed(JSON.stringify(result), []);

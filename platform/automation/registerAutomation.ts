@@ -10,24 +10,23 @@ import {answerCall} from './answerCall';
 /** `AutomationService.kt` starts this task once for each call. */
 const HEADLESS_TASK_NAME = 'automation';
 
-const registerIntents = (launch: Promise<App>): void => {
-  const queue = createIntentQueue();
-  AppRegistry.registerHeadlessTask(
-    HEADLESS_TASK_NAME,
-    () => async () => answerCall(await launch, queue.takeCall()),
+/** Also applies the setting at launch, since the system's copy of it outlives "Clear storage". */
+const followAutomationSetting = ({store, services}: App): void =>
+  watchSetting(store, 'automationEnabled', isEnabled =>
+    services.device.automationAccess?.setEnabled(isEnabled),
   );
-  // The system keeps its own copy of the switch, which also outlives "Clear storage".
-  launch.then(({store}) =>
-    watchSetting(store, 'automationEnabled', isEnabled =>
-      queue.setEnabled(isEnabled),
-    ),
-  );
+
+export const registerAutomation = (launch: Promise<App>): void => {
+  launch.then(followAutomationSetting);
+  if (Platform.OS === 'android') {
+    AppRegistry.registerHeadlessTask(
+      HEADLESS_TASK_NAME,
+      () => async () =>
+        answerCall(await launch, createIntentQueue().takeCall()),
+    );
+  } else {
+    createShortcutsQueue().setCallListener(async call =>
+      answerCall(await launch, call),
+    );
+  }
 };
-
-const registerShortcuts = (launch: Promise<App>): void =>
-  createShortcutsQueue().setCallListener(async call =>
-    answerCall(await launch, call),
-  );
-
-export const registerAutomation =
-  Platform.OS === 'android' ? registerIntents : registerShortcuts;

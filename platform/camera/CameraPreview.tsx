@@ -58,9 +58,14 @@ export const CameraPreview: FC<
   const Session = configuration.tracksTranslation
     ? TrackingCameraSession
     : CameraSession;
+  // A running session would count as ready before the library has applied new outputs.
+  const {lensId, photoSize, raw} = configuration;
+  const sessionKey = JSON.stringify([lensId, photoSize, raw]);
   return (
     <>
-      {cameraLens && <Session {...props} cameraLens={cameraLens} />}
+      {cameraLens && (
+        <Session key={sessionKey} {...props} cameraLens={cameraLens} />
+      )}
       {configuration.saveLocation && isActive && (
         <LocationRecorder state={state} />
       )}

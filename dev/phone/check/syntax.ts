@@ -1,29 +1,24 @@
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
-import {parse, registerDynamicLanguage} from '@ast-grep/napi';
+import {parse, registerDynamicLanguage, type SgNode} from '@ast-grep/napi';
 import {DOMParser, onWarningStopParsing} from '@xmldom/xmldom';
 import {assertNoProblems, listFiles, readText} from './support';
 
 const NATIVE_DIRECTORIES = ['android', 'ios', 'modules'];
 
+/** A token that tree-sitter had to insert is a node without text. */
+const listErrorNodes = (node: SgNode): SgNode[] =>
+  node.kind() === 'ERROR' || node.text() === ''
+    ? [node]
+    : node.children().flatMap(listErrorNodes);
+
 const listSyntaxErrors = (language: string, pattern: RegExp): string[] =>
   listFiles(NATIVE_DIRECTORIES, pattern)
     .filter(file => !file.includes('/nitrogen/'))
     .flatMap(file =>
-      parse(language, readText(file))
-        .root()
-        // A token that tree-sitter had to insert has no text.
-        .findAll({
-          rule: {
-            any: [{kind: 'ERROR'}, {all: [{regex: '^$'}, {pattern: '$_'}]}],
-          },
-        })
-        .map(
-          node =>
-            `${file}:${node.range().start.line + 1}: ${
-              node.text().split('\n')[0]
-            }`,
-        ),
+      listErrorNodes(parse(language, readText(file)).root()).map(
+        node => `${file}:${node.range().start.line + 1}: ${node.kind()}`,
+      ),
     );
 
 const listParseFailures = (
