@@ -27,8 +27,6 @@ export interface CameraSessionProps extends CameraPreviewProps {
   trackingOutput?: CameraOutput;
 }
 
-type SessionPhase = 'stopped' | 'started' | 'interrupted' | 'failed';
-
 const useConfiguredPhotoOutput = ({
   photoSize,
   raw,
@@ -73,7 +71,8 @@ export const CameraSession: FC<CameraSessionProps> = ({
   onStatusChange,
   style,
 }) => {
-  const [phase, setPhase] = useState<SessionPhase>('stopped');
+  const [isRunning, setIsRunning] = useState(false);
+  const [problem, setProblem] = useState<'interrupted' | 'failed' | null>(null);
   const previewOutput = usePreviewOutput();
   const photoOutput = useConfiguredPhotoOutput(configuration);
   const controller = useCamera({
@@ -92,12 +91,14 @@ export const CameraSession: FC<CameraSessionProps> = ({
     ],
     // Leaves every output in portrait, also when the phone points at a pole.
     orientationSource: 'custom',
-    onStarted: () => setPhase('started'),
-    onStopped: () =>
-      setPhase(current => (current === 'started' ? 'stopped' : current)),
-    onInterruptionStarted: () => setPhase('interrupted'),
-    onInterruptionEnded: () => setPhase('started'),
-    onError: () => setPhase('failed'),
+    onStarted: () => {
+      setIsRunning(true);
+      setProblem(null);
+    },
+    onStopped: () => setIsRunning(false),
+    onInterruptionStarted: () => setProblem('interrupted'),
+    onInterruptionEnded: () => setProblem(null),
+    onError: () => setProblem('failed'),
   });
 
   const reportStatus = useEffectEvent((status: CameraStatus) =>
@@ -105,10 +106,8 @@ export const CameraSession: FC<CameraSessionProps> = ({
   );
   const isRaw = configuration.raw;
   useEffect(() => {
-    reportStatus(
-      phase === 'interrupted' || phase === 'failed' ? phase : 'starting',
-    );
-    if (phase !== 'started' || !isActive || !controller) {
+    reportStatus(problem ?? 'starting');
+    if (problem || !isRunning || !isActive || !controller) {
       return;
     }
     const camera = {...cameraLens, controller, photoOutput, isRaw};
@@ -120,7 +119,7 @@ export const CameraSession: FC<CameraSessionProps> = ({
           reportStatus('ready');
         }
       },
-      () => isCurrent && setPhase('failed'),
+      () => isCurrent && setProblem('failed'),
     );
     return () => {
       isCurrent = false;
@@ -128,7 +127,16 @@ export const CameraSession: FC<CameraSessionProps> = ({
         state.runningCamera = null;
       }
     };
-  }, [phase, isActive, controller, cameraLens, photoOutput, isRaw, state]);
+  }, [
+    problem,
+    isRunning,
+    isActive,
+    controller,
+    cameraLens,
+    photoOutput,
+    isRaw,
+    state,
+  ]);
 
   return (
     <NativePreviewView

@@ -2,6 +2,7 @@ import {switchToAndroid} from './support/mockLibraries';
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import fs from 'node:fs';
 import {AppRegistry} from 'react-native';
+import {createFakeEngineHandlers} from '../../dev/fakes/fakeEngineHandlers';
 import {encodeFakeImage} from '../../dev/fakes/fakeImage';
 import {createFakeStitcher} from '../../dev/fakes/fakeStitcher';
 import {registerAutomation} from '../../platform/automation/registerAutomation';
@@ -20,7 +21,7 @@ const registerHeadlessTask = jest
 const launchPhone = async ({automationEnabled = false} = {}) => {
   const app = await launchApp({
     ...(await createPhoneServices()),
-    stitcher: createFakeStitcher(files),
+    stitcher: createFakeStitcher(createFakeEngineHandlers(files)),
   });
   app.store.dispatch(settingsChanged({automationEnabled}));
   registerAutomation(Promise.resolve(app));

@@ -8,7 +8,7 @@ jest.mock('@notifee/react-native', () => ({
   displayNotification: jest.fn(async () => 'notification-id'),
 }));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('../../../dev/fakes/fakeSystem').createFakeKeyValueStorage(),
+  require('../../../dev/fakes/fakeSystem').createFakeStorage(),
 );
 jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: {
