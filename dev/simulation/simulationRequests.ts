@@ -4,6 +4,9 @@ import type {TranslationSample} from '../../services/cameraEngine';
 /** An equirectangular photo, or a directory of six cube faces (`posx.jpg` … `negz.jpg`). */
 export type ScenePath = string;
 
+/** Selects a sphere of random shapes, textured all round, instead of a file. */
+export const PROCEDURAL_SCENE_PATH: ScenePath = 'procedural';
+
 /** Where the simulated camera is and what it sees. */
 export interface SimulatedView {
   scenePath: ScenePath;

@@ -67,10 +67,11 @@ PanoramaGeometry guessGeometry(cv::Size size, const CameraSettings& camera) {
 double findCentreOffsetPx(Projection projection, const GPano& gpano, double fullWidthPx, double heightPx) {
   if (!gpano.croppedTopPx || !std::isfinite(*gpano.croppedTopPx)) return 0;
   const double centrePx = *gpano.croppedTopPx + heightPx / 2;
-  const double centreFromMiddlePx = centrePx - keepPositive(gpano.fullHeightPx).value_or(fullWidthPx / 2) / 2;
+  const double fullHeightPx = keepPositive(gpano.fullHeightPx).value_or(fullWidthPx / 2);
+  const double centreFromMiddlePx = centrePx - fullHeightPx / 2;
   if (projection == Projection::Equirectangular) return centreFromMiddlePx;
   // Some apps measure a cylinder's top from the top of the full image too, instead of from the horizon.
-  const bool isMeasuredFromTop = *gpano.croppedTopPx >= 0 && std::abs(centreFromMiddlePx) < heightPx / 4;
+  const bool isMeasuredFromTop = *gpano.croppedTopPx >= 0 && *gpano.croppedTopPx + heightPx <= fullHeightPx;
   return isMeasuredFromTop ? centreFromMiddlePx : centrePx;
 }
 

@@ -1,6 +1,7 @@
 #include "analysis/sharpness.hpp"
 
 #include <algorithm>
+#include <array>
 #include <functional>
 #include <opencv2/imgproc.hpp>
 #include <vector>
@@ -20,36 +21,48 @@ constexpr double kScoreRankFraction = 0.1;
 // Resampling by a ratio this close to 1 would only blur.
 constexpr double kMaxScaleExcess = 1.1;
 
-cv::Mat computeLaplacian(const cv::Mat& luma) {
-  cv::Mat laplacian;
-  cv::Laplacian(luma, laplacian, CV_16S);
-  return laplacian;
+cv::Mat reduceToMeasuringScale(const cv::Mat& luma) {
+  if (std::max(luma.cols, luma.rows) <= kMaxScaleExcess * kSharpnessSidePx) return luma;
+  // At ratios up to 2, bilinear sampling blurs as much as the decoder's own reduction; area averaging blurs
+  // more.
+  cv::Mat image;
+  cv::resize(luma, image, fitSize(luma.size(), kSharpnessSidePx), 0, 0, cv::INTER_LINEAR);
+  return image;
 }
 
-// A Laplacian has zero mean, so its variance is its mean square.
+// The Laplacian, then the second derivatives along the axes and diagonals. Camera shake blurs in one
+// direction and leaves the edges along it sharp, so the Laplacian alone misses it. Doubling gives a
+// derivative the Laplacian's response to a round spot.
+const std::array<cv::Matx33f, 5> kKernels{{{0, 1, 0, 1, -4, 1, 0, 1, 0},
+                                           {0, 0, 0, 2, -4, 2, 0, 0, 0},
+                                           {0, 2, 0, 0, -4, 0, 0, 2, 0},
+                                           {2, 0, 0, 0, -4, 0, 0, 0, 2},
+                                           {0, 0, 2, 0, -4, 0, 2, 0, 0}}};
+
+cv::Mat applyKernel(const cv::Mat& luma, const cv::Matx33f& kernel) {
+  cv::Mat response;
+  cv::filter2D(luma, response, CV_16S, kernel);
+  return response;
+}
+
+// The kernels' responses have zero mean, so their variance is their mean square.
 double measureMeanSquare(const cv::Mat& values) {
   return cv::norm(values, cv::NORM_L2SQR) / static_cast<double>(values.total());
 }
 
-}  // namespace
-
-std::optional<double> measureSharpness(const cv::Mat& luma) {
-  const bool isTooLarge = std::max(luma.cols, luma.rows) > kMaxScaleExcess * kSharpnessSidePx;
-  const cv::Mat image = isTooLarge ? shrinkImage(luma, fitSize(luma.size(), kSharpnessSidePx)) : luma;
-  const cv::Size gridSize = image.size() / kTileSizePx;
-  if (gridSize.empty()) return std::nullopt;
-  const cv::Size gridSizePx = gridSize * kTileSizePx;
-  const cv::Mat tiledArea = image(cv::Rect((image.size() - gridSizePx) / 2, gridSizePx));
-  const cv::Mat fineLaplacian = computeLaplacian(tiledArea);
-  const cv::Mat coarseLaplacian = computeLaplacian(shrinkImage(tiledArea, gridSizePx / kTextureReduction));
-
+// Returns the variance of the response in the sharpest of the tiles that have texture for `kernel`.
+std::optional<double> scoreTexturedTiles(const cv::Mat& image, const cv::Mat& coarseImage,
+                                         const cv::Matx33f& kernel) {
+  const cv::Mat response = applyKernel(image, kernel);
+  const cv::Mat coarseResponse = applyKernel(coarseImage, kernel);
   std::vector<double> scores;
-  for (int index = 0; index < gridSize.area(); ++index) {
-    const auto getTile = [&](int sizePx) {
-      return cv::Rect(index % gridSize.width * sizePx, index / gridSize.width * sizePx, sizePx, sizePx);
-    };
-    if (measureMeanSquare(coarseLaplacian(getTile(kTileSizePx / kTextureReduction))) >= kMinTextureVariance) {
-      scores.push_back(measureMeanSquare(fineLaplacian(getTile(kTileSizePx))));
+  for (int y = 0; y < image.rows; y += kTileSizePx) {
+    for (int x = 0; x < image.cols; x += kTileSizePx) {
+      const cv::Rect tile(x, y, kTileSizePx, kTileSizePx);
+      const cv::Rect coarseTile(tile.tl() / kTextureReduction, tile.size() / kTextureReduction);
+      if (measureMeanSquare(coarseResponse(coarseTile)) >= kMinTextureVariance) {
+        scores.push_back(measureMeanSquare(response(tile)));
+      }
     }
   }
   if (scores.size() < kMinTexturedTileCount) return std::nullopt;
@@ -57,6 +70,25 @@ std::optional<double> measureSharpness(const cv::Mat& luma) {
   return scores[static_cast<std::size_t>(kScoreRankFraction * static_cast<double>(scores.size()))];
 }
 
-double measureLaplacianVariance(const cv::Mat& luma) { return measureMeanSquare(computeLaplacian(luma)); }
+}  // namespace
+
+std::optional<double> measureSharpness(const cv::Mat& luma) {
+  const cv::Mat image = reduceToMeasuringScale(luma);
+  const cv::Size tiledSize = image.size() / kTileSizePx * kTileSizePx;
+  if (tiledSize.empty()) return std::nullopt;
+  const cv::Mat tiledArea = image(cv::Rect((image.size() - tiledSize) / 2, tiledSize));
+  const cv::Mat coarseImage = shrinkImage(tiledArea, tiledSize / kTextureReduction);
+
+  std::optional<double> sharpness = scoreTexturedTiles(tiledArea, coarseImage, kKernels[0]);
+  for (std::size_t index = 1; sharpness && index < kKernels.size(); ++index) {
+    sharpness = std::min(*sharpness,
+                         scoreTexturedTiles(tiledArea, coarseImage, kKernels[index]).value_or(*sharpness));
+  }
+  return sharpness;
+}
+
+double measureLaplacianVariance(const cv::Mat& luma) {
+  return measureMeanSquare(applyKernel(luma, kKernels[0]));
+}
 
 }  // namespace cyclora

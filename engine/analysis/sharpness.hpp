@@ -9,7 +9,8 @@ namespace cyclora {
 constexpr int kSharpnessSidePx = 1008;
 
 // Returns the variance of the Laplacian in the sharpest textured tiles of an 8-bit luma image, so that
-// sky and a defocused background do not lower it. Returns empty if too few tiles are textured.
+// sky and a defocused background do not lower it, limited by that of the most blurred direction.
+// Returns empty if too few tiles are textured.
 std::optional<double> measureSharpness(const cv::Mat& luma);
 
 // Returns the variance of the Laplacian over all of `luma`, for comparing frames of the same view.

@@ -17,6 +17,8 @@ constexpr int kBlackLevel = 1024;
 constexpr int kWhiteLevel = 16383;
 constexpr int kPhotometricCfa = 32803;
 constexpr int kIlluminantD65 = 21;
+// Cancels the brightening that the engine gives every raw image, so that a frame develops unchanged.
+constexpr double kBaselineExposureEv = -0.5;
 constexpr int kGainMapPointCount = 17;
 // The sensor has sRGB's primaries, with these responses to white.
 constexpr std::array kNeutral{0.5, 1.0, 0.65};
@@ -112,6 +114,7 @@ TiffDirectory describeMosaic(const cv::Mat& mosaic, double vignetting) {
       {TiffTag::WhiteLevel, createTiffField(TiffType::Short, {kWhiteLevel})},
       {TiffTag::ColorMatrix1, createRationalField(xyzToSensor, TiffType::SignedRational)},
       {TiffTag::AsShotNeutral, createRationalField({kNeutral.begin(), kNeutral.end()})},
+      {TiffTag::BaselineExposure, createRationalField({kBaselineExposureEv}, TiffType::SignedRational)},
       {TiffTag::CalibrationIlluminant1, createTiffField(TiffType::Short, {kIlluminantD65})},
       {TiffTag::OpcodeList2, {TiffType::Undefined, encodeOpcodeList(mosaic.size(), vignetting)}},
   };

@@ -132,20 +132,20 @@ SpherePhoto readCubePhoto(const std::filesystem::path& directory, const JobConte
 cv::Mat measureDetailStrength(const cv::Mat& face) {
   constexpr int kAnalysisSizePx = 512;
   constexpr double kNoTextureLevel = 1.5;
-  constexpr double kFullTextureLevel = 7;
-  constexpr double kMaxStrength = 150;
-  cv::Mat level;
-  cv::cvtColor(face, level, cv::COLOR_RGB2GRAY);
-  cv::resize(level, level, {kAnalysisSizePx, kAnalysisSizePx}, 0, 0, cv::INTER_AREA);
-  cv::Laplacian(level, level, CV_32F);
-  level = cv::abs(level);
+  constexpr double kFullTextureLevel = 3.5;
+  constexpr double kLevelScale = 255 / (kFullTextureLevel - kNoTextureLevel);
+  constexpr double kMaxStrength = 130;
+  cv::Mat luma;
+  cv::cvtColor(shrinkImage(face, {kAnalysisSizePx, kAnalysisSizePx}), luma, cv::COLOR_RGB2GRAY);
+  cv::Mat laplacian;
+  cv::Laplacian(luma, laplacian, CV_32F);
+  cv::Mat strength;
+  cv::Mat(cv::abs(laplacian)).convertTo(strength, CV_8U, kLevelScale, -kNoTextureLevel * kLevelScale);
   // The median ignores the step edges between plain areas, such as a roof against the sky.
-  level.convertTo(level, CV_8U, 255 / (kFullTextureLevel - kNoTextureLevel),
-                  -255 * kNoTextureLevel / (kFullTextureLevel - kNoTextureLevel));
-  cv::medianBlur(level, level, 7);
-  cv::GaussianBlur(level, level, {}, 1);
-  cv::resize(level * (kMaxStrength / 255), level, face.size());
-  return level;
+  cv::medianBlur(strength, strength, 7);
+  cv::GaussianBlur(strength, strength, {}, 1);
+  cv::resize(strength * (kMaxStrength / 255), strength, face.size());
+  return strength;
 }
 
 cv::Mat resampleFace(const SpherePhoto& photo, int faceIndex, int faceSize) {

@@ -13,7 +13,7 @@ namespace {
 constexpr int kDetailSizePx = 1024;
 constexpr int kDetailReductionCount = 2;
 constexpr float kDetailMean = 128;
-constexpr float kDetailAmplitude = 0.22F;
+constexpr float kDetailAmplitude = 0.18F;
 // The detail texture repeats; layers with unrelated scales and angles have a sum that does not.
 constexpr std::array kLayerTexelsPerUnit{1130.0, 3710.0, 12190.0, 40030.0};
 constexpr double kLayerAngleStepRad = 0.83;
@@ -116,7 +116,7 @@ float SceneSampler::sampleDetail(const FacePoint& point) const {
 void SceneSampler::sampleRays(const cv::Vec3f& origin, const std::vector<cv::Vec3f>& rays,
                               cv::Vec3f* colors) const {
   // Dark areas get some detail too, which a pure gain would not give them.
-  constexpr float kDetailPedestal = 40;
+  constexpr float kDetailPedestal = 70;
   for (std::size_t index = 0; index < rays.size(); ++index) {
     const FacePoint point = intersectRay(origin, rays[index]);
     const cv::Vec4f texel = sampleTexture(point);

@@ -42,6 +42,7 @@ std::filesystem::path prepareOutputPath(const json& params, const JobContext& co
 
 ScenePointer loadScene(const json& params, const JobContext& context) {
   if (!params.value("surface", json()).is_null()) return getMural();
+  if (params.at("scenePath") == "procedural") return getProceduralSphere();
   return getPhotoSphere(context.resolvePath(params.at("scenePath")), context);
 }
 

@@ -16,8 +16,10 @@ inline TiffField createTextField(const std::string& text) {
 inline TiffField createRationalField(const std::vector<double>& values, TiffType type = TiffType::Rational) {
   constexpr int kDenominator = 1000000;
   std::vector<std::int64_t> terms;
-  for (const double value : values)
-    terms.insert(terms.end(), {std::llround(value * kDenominator), kDenominator});
+  for (const double value : values) {
+    terms.push_back(std::llround(value * kDenominator));
+    terms.push_back(kDenominator);
+  }
   return createTiffField(type, terms);
 }
 

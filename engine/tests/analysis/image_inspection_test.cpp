@@ -62,6 +62,21 @@ TEST_F(ImageInspectionTest, AcceptsASharpSubjectBeforeADefocusedBackground) {
   EXPECT_GT(measureSharpness(image).value(), kDefaultBlurThreshold);
 }
 
+TEST_F(ImageInspectionTest, ScoresCameraShakeBelowTheDefaultThreshold) {
+  cv::Mat image = renderFrame(getProceduralSphere(), buildFrame(1008), context);
+  cv::cvtColor(image, image, cv::COLOR_RGB2GRAY);
+  cv::blur(image, image, {13, 1});
+
+  EXPECT_LT(measureSharpness(image).value(), kDefaultBlurThreshold);
+}
+
+TEST_F(ImageInspectionTest, AcceptsSharpStripes) {
+  cv::Mat image(756, 1008, CV_8U, 60);
+  for (int y = 0; y < image.rows; y += 42) image.rowRange(y, y + 21) = 180;
+
+  EXPECT_GT(measureSharpness(image).value(), kDefaultBlurThreshold);
+}
+
 TEST_F(ImageInspectionTest, GivesAnImageSmallerThanATileNoScore) {
   EXPECT_EQ(inspectFrame(buildFrame(8)).sharpness, std::nullopt);
 }
