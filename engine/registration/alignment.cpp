@@ -5,6 +5,7 @@
 #include <nlohmann/json.hpp>
 
 #include "core/error.hpp"
+#include "io/output_file.hpp"
 
 namespace cyclora {
 namespace {
@@ -114,11 +115,9 @@ void saveAlignment(const std::filesystem::path& modelDirectory, const Alignment&
     for (const AlignedFrame& frame : stack.frames) frames.push_back(serializeFrame(frame, context));
   }
 
-  std::ofstream file(modelDirectory / kFileName, std::ios::binary);
-  json::to_cbor(value, file);
-  file.close();
-  if (!file)
-    throw EngineError(ErrorCode::WriteFailed, "cannot write alignment in " + modelDirectory.string());
+  OutputFile file(modelDirectory / kFileName);
+  file.appendBytes(json::to_cbor(value));
+  file.commit();
 }
 
 Alignment loadAlignment(const std::filesystem::path& modelDirectory, const JobContext& context) {

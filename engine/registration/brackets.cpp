@@ -95,6 +95,24 @@ bool haveDistinctExposures(const SourceFrames& frames, const IndexStack& first, 
   });
 }
 
+// Auto-exposure also gives a repeated view another exposure. Unless most of a panorama is bracketed, two such
+// frames stay separate, or they would turn the whole of it into HDR.
+void appendDeliberateBrackets(const SourceFrames& frames, const std::vector<IndexStack>& panoramaStacks,
+                              std::vector<IndexStack>& stacks) {
+  const auto bracketCount = std::count_if(panoramaStacks.begin(), panoramaStacks.end(),
+                                          [](const IndexStack& stack) { return stack.size() > 1; });
+  const bool isMostlyBracketed = 2 * bracketCount > std::ssize(panoramaStacks);
+  for (const IndexStack& stack : panoramaStacks) {
+    const SourceFrame& first = frames[stack.front()];
+    if (isMostlyBracketed || stack.size() != 2 || first.input.targetId ||
+        isBiasBurst(first.info.camera, frames[stack.back()].info.camera)) {
+      stacks.push_back(stack);
+    } else {
+      for (const int frameIndex : stack) stacks.push_back({frameIndex});
+    }
+  }
+}
+
 void moveMiddleExposureToFront(const SourceFrames& frames, IndexStack& stack) {
   std::sort(stack.begin(), stack.end());
   std::vector<std::pair<double, int>> exposures;
@@ -135,7 +153,9 @@ std::vector<IndexStack> stackByTarget(const SourceFrames& frames) {
 
 std::vector<IndexStack> detectBrackets(const SourceFrames& frames, const std::vector<IndexStack>& stacks,
                                        const MatchGraph& graph) {
-  std::vector<int> looseIndices = listMiddleExposures(stacks);
+  const std::vector<int> middleIndices = listMiddleExposures(stacks);
+  const std::vector<FramePair> pairs = graph.getPairs(middleIndices);
+  std::vector<int> looseIndices = middleIndices;
   std::erase_if(looseIndices, [&](int frameIndex) { return frames[frameIndex].input.targetId.has_value(); });
   DisjointSets sets(looseIndices);
   std::map<int, IndexStack> stackByRoot;
@@ -154,7 +174,13 @@ std::vector<IndexStack> detectBrackets(const SourceFrames& frames, const std::ve
   }
 
   std::vector<IndexStack> mergedStacks;
-  for (const auto& entry : stackByRoot) mergedStacks.push_back(entry.second);
+  for (const std::vector<int>& component : findComponents(frames, middleIndices, pairs)) {
+    std::vector<IndexStack> componentStacks;
+    for (const int frameIndex : component) {
+      if (stackByRoot.contains(frameIndex)) componentStacks.push_back(stackByRoot[frameIndex]);
+    }
+    appendDeliberateBrackets(frames, componentStacks, mergedStacks);
+  }
   return sortStacks(frames, std::move(mergedStacks));
 }
 

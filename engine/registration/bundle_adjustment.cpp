@@ -13,10 +13,11 @@ namespace cyclora {
 namespace {
 
 constexpr int kMaxIterationCount = 30;
-// In multiples of the typical match error. Neighbouring matches err together, through parallax and an
-// imperfect lens model, so they weigh less against the priors than independent measurements would.
+// In multiples of the typical match error.
 constexpr double kLossScale = 2.5;
-constexpr double kNoiseScale = 4;
+// The matches of a pair err together, through parallax and an imperfect lens model, so against the priors
+// an average pair weighs as much as this many independent measurements.
+constexpr double kIndependentMatchCount = 3;
 
 constexpr double kDegree = convertToRadians(1);
 constexpr double kUnconstrained = 1e3;
@@ -38,6 +39,8 @@ constexpr double kUnknownLogFocalDeviation = 0.5;
 constexpr double kK1Deviation = 0.04;
 constexpr double kK2Deviation = 0.02;
 constexpr double kAxisOffsetDeviation = 0.01;
+// Fisheye lenses follow several projections, and their circles are cropped by eye.
+constexpr double kFisheyeDeviationScale = 5;
 
 constexpr double kMinFocalLength = 0.15;
 constexpr double kMaxFocalLength = 500;
@@ -72,6 +75,12 @@ bool isPlausibleLens(const LensBlock& lens) {
          std::min(cornerSlope, middleSlope) > kMinUndistortionSlope;
 }
 
+double countMatchesPerPair(const CameraSolution& solution) {
+  double matchCount = 0;
+  for (const FramePair& pair : solution.pairs) matchCount += static_cast<double>(pair.matches.size());
+  return matchCount / static_cast<double>(std::max<std::size_t>(solution.pairs.size(), 1));
+}
+
 class BundleProblem {
  public:
   BundleProblem(const CameraSolution& solution, const AdjustmentOptions& options)
@@ -79,7 +88,9 @@ class BundleProblem {
     for (std::size_t index = 0; index < lenses_.size(); ++index)
       addLens(solution.lenses[index], lenses_[index]);
     for (const auto& [frameIndex, view] : solution.views) addView(view, poses_[frameIndex]);
-    for (const FramePair& pair : solution.pairs) addPair(pair);
+    const double noisePx =
+        options.matchErrorPx * std::sqrt(countMatchesPerPair(solution) / kIndependentMatchCount);
+    for (const FramePair& pair : solution.pairs) addPair(pair, noisePx);
     if (options.fixedFrameIndex) {
       problem_.SetParameterBlockConstant(poses_.at(*options.fixedFrameIndex).data());
     } else if (hasCapturePoses(solution)) {
@@ -138,6 +149,7 @@ class BundleProblem {
     ceres::Matrix shapeWeights = ceres::Matrix::Zero(kLensSize, kLensSize);
     shapeWeights.diagonal() << 0, 1 / kK1Deviation, 1 / kK2Deviation, 1 / kAxisOffsetDeviation,
         1 / kAxisOffsetDeviation;
+    if (lens.type == LensType::Fisheye) shapeWeights /= kFisheyeDeviationScale;
     problem_.AddResidualBlock(new ceres::NormalPrior(shapeWeights, expected), nullptr, block.data());
 
     if (options_.lensFreedom == LensFreedom::Fixed) problem_.SetParameterBlockConstant(block.data());
@@ -156,10 +168,9 @@ class BundleProblem {
     addPosePrior(view, {buildRotation(roll).t(), {block[3], block[4], 0}}, kFrontalDeviations, block);
   }
 
-  void addPair(const FramePair& pair) {
-    auto* cost =
-        new PairCost(solution_, pair, options_.outlierErrorPx.value_or(kLossScale * options_.matchErrorPx),
-                     kNoiseScale * options_.matchErrorPx);
+  void addPair(const FramePair& pair, double noisePx) {
+    auto* cost = new PairCost(solution_, pair,
+                              options_.outlierErrorPx.value_or(kLossScale * options_.matchErrorPx), noisePx);
     const int residualCount = 2 * static_cast<int>(pair.matches.size());
     double* sourcePose = poses_.at(pair.sourceIndex).data();
     double* targetPose = poses_.at(pair.targetIndex).data();

@@ -10,6 +10,7 @@ namespace {
 
 constexpr int kSamplesPerSide = 12;
 constexpr int kMinSharedSampleCount = 3;
+constexpr double kMinSameViewShare = 0.8;
 // Stands for a match that does not project near its target frame.
 constexpr double kUnprojectableErrorPx = 1e4;
 // Bounds the work where hundreds of frames show one view.
@@ -121,6 +122,18 @@ std::vector<cv::Vec3d> sampleFrameDirections(const FrameCamera& camera) {
     }
   }
   return directions;
+}
+
+bool showOneView(const FrameCameras& cameras) {
+  const auto isCoveredBy = [](const FrameCamera& camera, const FrameCamera& other) {
+    const std::vector<cv::Vec3d> directions = sampleFrameDirections(camera);
+    return countVisibleDirections(other, directions) >=
+           kMinSameViewShare * static_cast<double>(directions.size());
+  };
+  return std::any_of(cameras.begin(), cameras.end(), [&](const auto& widest) {
+    return std::all_of(cameras.begin(), cameras.end(),
+                       [&](const auto& entry) { return isCoveredBy(entry.second, widest.second); });
+  });
 }
 
 std::set<IndexPair> findOverlappingPairs(const FrameCameras& cameras, std::size_t maxNeighborCount) {

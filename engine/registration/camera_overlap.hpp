@@ -33,6 +33,9 @@ double measurePairError(const FrameCameras& cameras, const FramePair& pair);
 // Returns the unit directions of an even grid of the frame's pixels.
 std::vector<cv::Vec3d> sampleFrameDirections(const FrameCamera& camera);
 
+// Returns true if one camera shows nearly everything that the others show.
+bool showOneView(const FrameCameras& cameras);
+
 // Pairs each camera with the `maxNeighborCount` others that overlap it most.
 std::set<IndexPair> findOverlappingPairs(const FrameCameras& cameras, std::size_t maxNeighborCount);
 

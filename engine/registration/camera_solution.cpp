@@ -111,6 +111,10 @@ double measureSurfaceRollRad(const CameraPose& pose) {
   return std::atan2(pose.worldToCamera(0, 1), pose.worldToCamera(0, 0));
 }
 
+const Lens& getFirstLens(const CameraSolution& solution) {
+  return solution.lenses[solution.views.begin()->second.lensIndex];
+}
+
 FrameCamera buildCamera(const View& view, const Lens& lens) {
   const double halfDiagonalPx = getHalfDiagonalPx(view.size);
   const cv::Vec3d& position = view.pose.position;

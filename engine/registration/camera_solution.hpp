@@ -57,6 +57,8 @@ MotionModel getCaptureMotionModel(const SourceFrames& frames, const std::vector<
 // Returns the angle from the surface's x axis to the camera's, clockwise.
 double measureSurfaceRollRad(const CameraPose& pose);
 
+const Lens& getFirstLens(const CameraSolution& solution);
+
 FrameCamera buildCamera(const View& view, const Lens& lens);
 FrameCameras buildCameras(const CameraSolution& solution);
 

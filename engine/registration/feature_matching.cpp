@@ -2,8 +2,8 @@
 
 #include <algorithm>
 #include <climits>
+#include <cmath>
 #include <cstdlib>
-#include <opencv2/calib3d.hpp>
 #include <set>
 
 #include "registration/overlap_agreement.hpp"
@@ -12,11 +12,10 @@ namespace cyclora {
 namespace {
 
 constexpr double kMaxDistanceRatio = 0.82;
-// In reference pixels; wide enough for lens distortion and some parallax.
-constexpr double kInlierTolerancePx = 9;
-constexpr int kMaxRansacIterationCount = 1000;
 constexpr std::size_t kMinInlierCount = 6;
-constexpr double kMaxAreaRatio = 40;
+constexpr std::size_t kMinFisheyeSeedCount = 10;
+// Matches within this multiple of the inlier tolerance are put down to parallax.
+constexpr double kParallaxToleranceScale = 10;
 // A pair with many inliers may disagree in most of its overlap, as crowds and water do; one with few may not.
 constexpr double kWeakPairAgreement = 0.6;
 constexpr double kStrongPairAgreement = 0.3;
@@ -76,43 +75,6 @@ std::vector<PointMatch> matchDescriptors(const FrameFeatures& source, const Fram
   return matches;
 }
 
-// Returns a homography and a similarity; the latter extrapolates better from a few clustered matches.
-std::vector<cv::Matx33d> fitTransforms(const std::vector<PointMatch>& matches, double tolerancePx) {
-  std::vector<cv::Point2f> sourcePoints;
-  std::vector<cv::Point2f> targetPoints;
-  for (const PointMatch& match : matches) {
-    sourcePoints.push_back(match.source);
-    targetPoints.push_back(match.target);
-  }
-  std::vector<cv::Matx33d> transforms;
-  const cv::Mat homography = cv::findHomography(sourcePoints, targetPoints, cv::RHO, tolerancePx,
-                                                cv::noArray(), kMaxRansacIterationCount);
-  if (!homography.empty()) transforms.emplace_back(homography);
-  cv::Mat similarity = cv::estimateAffinePartial2D(sourcePoints, targetPoints, cv::noArray(), cv::RANSAC,
-                                                   tolerancePx, kMaxRansacIterationCount / 4);
-  if (!similarity.empty()) {
-    similarity.push_back(cv::Mat(cv::Matx13d(0, 0, 1)));
-    transforms.emplace_back(similarity);
-  }
-  return transforms;
-}
-
-std::vector<PointMatch> selectInliers(const std::vector<PointMatch>& matches, const cv::Matx33d& transform,
-                                      double tolerancePx, double expectedAreaRatio) {
-  const double determinant = cv::determinant(transform);
-  std::vector<PointMatch> inliers;
-  for (const PointMatch& match : matches) {
-    const cv::Vec3d mapped = transform * cv::Vec3d(match.source.x, match.source.y, 1);
-    // Negative where the transform mirrors the frame.
-    const double areaRatio = determinant / (mapped[2] * mapped[2] * mapped[2]) / expectedAreaRatio;
-    const cv::Point2d error = cv::Point2d(mapped[0], mapped[1]) / mapped[2] - cv::Point2d(match.target);
-    if (areaRatio > 1 / kMaxAreaRatio && areaRatio < kMaxAreaRatio && cv::norm(error) < tolerancePx) {
-      inliers.push_back(match);
-    }
-  }
-  return inliers;
-}
-
 double getRequiredAgreement(std::size_t inlierCount) {
   const double confidence =
       std::min((inlierCount - kMinInlierCount) / (kStrongInlierCount - kMinInlierCount), 1.0);
@@ -124,20 +86,24 @@ double getRequiredAgreement(std::size_t inlierCount) {
 FeatureMatching matchFeatures(const FrameFeatures& source, const FrameFeatures& target) {
   const std::vector<PointMatch> matches = matchDescriptors(source, target);
   if (matches.size() < kMinInlierCount) return {};
-  const double tolerancePx = kInlierTolerancePx / getReferenceScale(target.frameSize);
-  const double sizeRatio = getHalfDiagonalPx(target.frameSize) / getHalfDiagonalPx(source.frameSize);
-
   FeatureMatching best;
-  for (const cv::Matx33d& transform : fitTransforms(matches, tolerancePx)) {
-    FeatureMatching matching{selectInliers(matches, transform, tolerancePx, sizeRatio * sizeRatio)};
+  const auto tryTransform = [&](const PairTransform& transform) {
+    FeatureMatching matching{selectInliers(matches, transform, target.frameSize)};
+    if (best.isVerified && matching.inliers.size() <= best.inliers.size()) return;
     if (matching.inliers.size() >= kMinInlierCount) {
-      matching.agreement = measureOverlapAgreement(source.grayThumbnail, target.grayThumbnail, transform);
+      matching.agreement = measureOverlapAgreement(
+          source.grayThumbnail, target.grayThumbnail, transform,
+          selectInliers(matches, transform, target.frameSize, kParallaxToleranceScale));
       matching.isVerified = matching.agreement >= getRequiredAgreement(matching.inliers.size());
     }
-    if (std::pair(matching.isVerified, matching.inliers.size()) >
-        std::pair(best.isVerified, best.inliers.size())) {
+    if (matching.isVerified || (!best.isVerified && matching.inliers.size() > best.inliers.size()))
       best = std::move(matching);
-    }
+  };
+
+  const PairSizes sizes{source.frameSize, target.frameSize};
+  for (const PairTransform& transform : fitPlanarTransforms(matches, sizes)) tryTransform(transform);
+  if (best.agreement < kWeakPairAgreement && best.inliers.size() >= kMinFisheyeSeedCount) {
+    tryTransform(fitFisheyeTransform(matches, best.inliers, sizes));
   }
   return best;
 }

@@ -8,9 +8,9 @@
 namespace cyclora {
 
 struct FeatureMatching {
-  // The matches that one homography explains; of a rejected pair too.
+  // The matches that one transform explains; of a rejected pair too.
   std::vector<PointMatch> inliers;
-  // The share of the overlap's texture that looks alike under that homography.
+  // The share of the overlap's texture that looks alike under that transform.
   double agreement = 0;
   bool isVerified = false;
 };

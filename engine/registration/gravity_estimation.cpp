@@ -19,8 +19,8 @@ constexpr double kMaxSidewaysMeanLength = 0.35;
 constexpr double kMinSidewaysAxisLength = 0.95;
 
 constexpr std::size_t kMaxLineFrameCount = 8;
-constexpr double kLinePixelCount = 200e3;
-constexpr double kMinLineLengthPx = 24;
+constexpr double kLinePixelCount = 130e3;
+constexpr double kMinLineLengthPx = 20;
 constexpr double kLineDeviationRad = convertToRadians(0.7);
 // Lines of one object lean together, so the support of one line is capped.
 constexpr double kMaxLineWeight = 3;

@@ -6,57 +6,33 @@
 #include <limits>
 #include <queue>
 
+#include "registration/rotation_fit.hpp"
 #include "registration/sampling.hpp"
 
 namespace cyclora {
 namespace {
 
-constexpr std::size_t kMaxSearchPairCount = 60;
+constexpr std::size_t kMaxSearchPairCount = 24;
 constexpr std::size_t kMaxSearchMatchCount = 20;
 // The search multiplies the expected focal length by exp(step * kLogFocalStep).
 constexpr double kLogFocalStep = 0.08;
 constexpr int kMinFocalStep = -14;
 constexpr int kMaxFocalStep = 36;
 constexpr double kMinFocalLength = 0.3;
-// Costs of one unit of that exponent, against the mean logarithm of the pairs' squared errors.
+// Added to measureRotationCost for one unit of that exponent.
 constexpr double kKnownFocalPenalty = 1;
 constexpr double kUnknownFocalPenalty = 0.05;
 constexpr double kErrorFloorPx = 0.7;
+constexpr double kOrthographicFocalScale = 20;
+constexpr double kMinPerspectiveGain = 0.5;
 // Parallax also changes the scale between frames, so only a larger change counts as a zoom.
 constexpr double kMaxKnownLogZoom = 0.2;
 constexpr double kMaxUnknownLogZoom = 0.07;
 constexpr int kZoomIterationCount = 3;
 
-struct MatchedRays {
-  std::vector<cv::Vec3d> source;
-  std::vector<cv::Vec3d> target;
-};
-
 FrameCamera buildUnposedCamera(View view, const Lens& lens) {
   view.pose = {};
   return buildCamera(view, lens);
-}
-
-MatchedRays castRays(const FrameCamera& source, const FrameCamera& target,
-                     const std::vector<PointMatch>& matches) {
-  MatchedRays rays;
-  for (const PointMatch& match : matches) {
-    rays.source.push_back(cv::normalize(unprojectPixel(source, match.source)));
-    rays.target.push_back(cv::normalize(unprojectPixel(target, match.target)));
-  }
-  return rays;
-}
-
-// Returns the rotation that takes the source rays closest to the target rays.
-cv::Matx33d fitRotation(const MatchedRays& rays) {
-  cv::Matx33d covariance = cv::Matx33d::zeros();
-  for (std::size_t index = 0; index < rays.source.size(); ++index)
-    covariance += rays.target[index] * rays.source[index].t();
-  cv::Matx31d singularValues;
-  cv::Matx33d left;
-  cv::Matx33d rightTransposed;
-  cv::SVD::compute(covariance, singularValues, left, rightTransposed);
-  return left * cv::Matx33d::diag({1, 1, cv::determinant(left * rightTransposed)}) * rightTransposed;
 }
 
 double measureSpread(const std::vector<cv::Vec3d>& rays) {
@@ -82,7 +58,7 @@ double detectZoom(const FrameCamera& source, FrameCamera target, const Lens& tar
   return zoom;
 }
 
-double measureRotationCost(const CameraSolution& solution, const FramePair& pair, double focalScale) {
+double measurePairCost(const CameraSolution& solution, const FramePair& pair, double focalScale) {
   FrameCameras cameras;
   for (const int frameIndex : {pair.sourceIndex, pair.targetIndex}) {
     const View& view = solution.views.at(frameIndex);
@@ -96,6 +72,21 @@ double measureRotationCost(const CameraSolution& solution, const FramePair& pair
   target.worldToCamera = fitRotation(castRays(source, target, pair.matches));
   const double errorPx = computeQuantile(measureMatchErrors(cameras, pair), 0.7);
   return std::log(errorPx * errorPx + kErrorFloorPx * kErrorFloorPx);
+}
+
+// Returns the mean logarithm of the pairs' squared errors when each has its own rotation.
+double measureRotationCost(const CameraSolution& solution, const std::vector<FramePair>& pairs,
+                           double focalScale) {
+  double cost = 0;
+  for (const FramePair& pair : pairs)
+    cost += measurePairCost(solution, pair, focalScale) / static_cast<double>(pairs.size());
+  return cost;
+}
+
+std::vector<FramePair> samplePairs(const CameraSolution& solution) {
+  std::vector<FramePair> pairs = sampleEvenly(solution.pairs, kMaxSearchPairCount);
+  for (FramePair& pair : pairs) pair.matches = sampleEvenly(pair.matches, kMaxSearchMatchCount);
+  return pairs;
 }
 
 FramePair reversePair(FramePair pair) {
@@ -158,10 +149,8 @@ void chainByTranslation(CameraSolution& solution, const FramePair& pair) {
 }  // namespace
 
 void estimateFocalLengths(CameraSolution& solution) {
-  std::vector<FramePair> pairs = sampleEvenly(solution.pairs, kMaxSearchPairCount);
-  if (pairs.empty()) return;
-  for (FramePair& pair : pairs) pair.matches = sampleEvenly(pair.matches, kMaxSearchMatchCount);
-  const Lens& firstLens = solution.lenses[solution.views.begin()->second.lensIndex];
+  const std::vector<FramePair> pairs = samplePairs(solution);
+  const Lens& firstLens = getFirstLens(solution);
   const double penalty = firstLens.isFocalLengthKnown ? kKnownFocalPenalty : kUnknownFocalPenalty;
 
   double bestScale = 1;
@@ -169,12 +158,17 @@ void estimateFocalLengths(CameraSolution& solution) {
   for (int step = kMinFocalStep; step <= kMaxFocalStep; ++step) {
     const double scale = std::exp(step * kLogFocalStep);
     if (scale * firstLens.focalLength < kMinFocalLength) continue;
-    double cost = penalty * std::abs(step * kLogFocalStep);
-    for (const FramePair& pair : pairs)
-      cost += measureRotationCost(solution, pair, scale) / static_cast<double>(pairs.size());
+    const double cost =
+        measureRotationCost(solution, pairs, scale) + penalty * std::abs(step * kLogFocalStep);
     if (cost < bestCost) std::tie(bestCost, bestScale) = std::pair(cost, scale);
   }
   for (Lens& lens : solution.lenses) lens.focalLength *= bestScale;
+}
+
+bool showsPerspective(const CameraSolution& solution) {
+  const std::vector<FramePair> pairs = samplePairs(solution);
+  return measureRotationCost(solution, pairs, kOrthographicFocalScale) >
+         measureRotationCost(solution, pairs, 1) + kMinPerspectiveGain;
 }
 
 std::set<IndexPair> chainViews(CameraSolution& solution) {

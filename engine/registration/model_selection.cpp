@@ -11,14 +11,13 @@ namespace cyclora {
 namespace {
 
 // Fits are compared by measureFitError, in reference pixels. A rotation this good needs no alternative.
-constexpr double kGoodFitErrorPx = 1.2;
+constexpr double kGoodFitErrorPx = 2.2;
 constexpr double kMaxCountedErrorPx = 30;
 // A rectilinear lens that needs this much barrel distortion may be a fisheye.
 constexpr double kFisheyeSuspectK1 = 0.08;
 constexpr double kFisheyeErrorRatio = 0.85;
 // A rotation imitates a translation with an ever longer lens.
-constexpr double kMaxKnownFocalRatio = 1.8;
-constexpr double kMaxUnknownFocalRatio = 4;
+constexpr double kMaxFocalRatio = 1.8;
 // A translation has twice the unknowns and fits any parallax a little better, so it must win clearly.
 constexpr double kTranslationErrorRatio = 0.5;
 constexpr double kLongLensTranslationErrorRatio = 1.3;
@@ -42,10 +41,6 @@ CameraSolution solveModel(CameraSolution solution, const std::vector<FramePair>&
   return solution;
 }
 
-const Lens& getFirstLens(const CameraSolution& solution) {
-  return solution.lenses[solution.views.begin()->second.lensIndex];
-}
-
 CameraSolution solveRotation(const SourceFrames& frames, const std::vector<int>& frameIndices,
                              const std::vector<FramePair>& pairs, const JobContext& context) {
   CameraSolution start = createSolution(frames, frameIndices, MotionModel::Rotation);
@@ -61,8 +56,8 @@ CameraSolution solveRotation(const SourceFrames& frames, const std::vector<int>&
 
 bool hasImplausiblyLongLens(const CameraSolution& solution) {
   const Lens& lens = getFirstLens(solution);
-  return lens.focalLength >
-         lens.expectedFocalLength * (lens.isFocalLengthKnown ? kMaxKnownFocalRatio : kMaxUnknownFocalRatio);
+  return lens.focalLength > lens.expectedFocalLength * kMaxFocalRatio &&
+         (lens.isFocalLengthKnown || !showsPerspective(solution));
 }
 
 cv::Vec3d getOpticalAxis(const View& view) { return view.pose.worldToCamera.t() * cv::Vec3d(0, 0, 1); }
@@ -101,8 +96,12 @@ CameraSolution solveBestModel(const SourceFrames& frames, const std::vector<int>
   const CameraSolution translation = solveTranslation();
   const double maxErrorPx =
       rotationErrorPx * (hasLongLens ? kLongLensTranslationErrorRatio : kTranslationErrorRatio);
-  return isSlidingAlongSurface(translation) && measureFitError(translation, pairs) < maxErrorPx ? translation
-                                                                                                : rotation;
+  // A plane cannot close a ring, so it would lose the closing pair.
+  const bool keepsAllPairs = translation.pairs.size() >= rotation.pairs.size();
+  return keepsAllPairs && isSlidingAlongSurface(translation) &&
+                 measureFitError(translation, pairs) < maxErrorPx
+             ? translation
+             : rotation;
 }
 
 }  // namespace cyclora

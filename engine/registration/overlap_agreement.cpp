@@ -1,5 +1,6 @@
 #include "registration/overlap_agreement.hpp"
 
+#include <algorithm>
 #include <cmath>
 #include <opencv2/imgproc.hpp>
 
@@ -17,8 +18,26 @@ constexpr double kMinCorrelation = 0.55;
 // Counted as disagreeing, so that an overlap of one or two cells proves nothing.
 constexpr int kPriorCellCount = 1;
 
-cv::Matx33d getProxyToFrame(const ProxyGrid& grid) {
-  return {grid.reduction, 0, grid.origin.x, 0, grid.reduction, grid.origin.y, 0, 0, 1};
+struct WarpedThumbnail {
+  cv::Mat1b image;
+  // 1 where the target covers the source, else 0.
+  cv::Mat1f mask;
+};
+
+WarpedThumbnail warpToSource(const Proxy& source, const Proxy& target, const PairTransform& transform) {
+  const cv::Rect2d targetBounds(0, 0, target.image.cols - 1, target.image.rows - 1);
+  WarpedThumbnail warped{.mask = cv::Mat1f::zeros(source.image.size())};
+  cv::Mat2f map = cv::Mat2f::zeros(source.image.size());
+  for (int y = 0; y < map.rows; ++y) {
+    for (int x = 0; x < map.cols; ++x) {
+      const std::optional<cv::Point2d> pixel = transform(source.grid.convertToFrame(cv::Point2d(x, y)));
+      if (!pixel || !targetBounds.contains(target.grid.convertToProxy(*pixel))) continue;
+      map(y, x) = cv::Point2f(target.grid.convertToProxy(*pixel));
+      warped.mask(y, x) = 1;
+    }
+  }
+  cv::remap(target.image, warped.image, map, cv::noArray(), cv::INTER_LINEAR);
+  return warped;
 }
 
 // Filters the pixels inside `mask` alone, so that the overlap's border is no edge.
@@ -39,20 +58,19 @@ cv::Mat1f filterBand(const cv::Mat1b& image, const cv::Mat1f& mask) {
 
 }  // namespace
 
-double measureOverlapAgreement(const Proxy& source, const Proxy& target, const cv::Matx33d& sourceToTarget) {
-  const cv::Matx33d transform =
-      getProxyToFrame(target.grid).inv() * sourceToTarget * getProxyToFrame(source.grid);
-  cv::Mat1f mask;
-  cv::warpPerspective(cv::Mat1f(target.image.size(), 1.0F), mask, transform, source.image.size(),
-                      cv::INTER_NEAREST | cv::WARP_INVERSE_MAP);
-  const cv::Rect overlap = cv::boundingRect(mask > 0);
+double measureOverlapAgreement(const Proxy& source, const Proxy& target, const PairTransform& transform,
+                               const std::vector<PointMatch>& nearInliers) {
+  const WarpedThumbnail warped = warpToSource(source, target, transform);
+  const cv::Rect overlap = cv::boundingRect(warped.mask > 0);
   if (overlap.empty()) return 0;
-  cv::Mat1b warpedTarget;
-  cv::warpPerspective(target.image, warpedTarget, transform, source.image.size(),
-                      cv::INTER_LINEAR | cv::WARP_INVERSE_MAP, cv::BORDER_REPLICATE);
-  mask = mask(overlap).clone();
+  const cv::Mat1f mask = warped.mask(overlap).clone();
   const cv::Mat1f sourceBand = filterBand(source.image(overlap), mask);
-  const cv::Mat1f targetBand = filterBand(warpedTarget(overlap), mask);
+  const cv::Mat1f targetBand = filterBand(warped.image(overlap), mask);
+  const auto holdsInlier = [&](const cv::Rect& cell) {
+    return std::any_of(nearInliers.begin(), nearInliers.end(), [&](const PointMatch& match) {
+      return cv::Rect2d(cell + overlap.tl()).contains(source.grid.convertToProxy(match.source));
+    });
+  };
 
   int texturedCount = kPriorCellCount;
   int agreeingCount = 0;
@@ -65,7 +83,8 @@ double measureOverlapAgreement(const Proxy& source, const Proxy& target, const c
       const bool isTextured = std::sqrt(sourceNorm * targetNorm / pixelCount) >= kMinTexture;
       if (pixelCount < kMinCellPixelCount || !isTextured) continue;
       ++texturedCount;
-      agreeingCount += sourceBand(cell).dot(targetBand(cell)) >= kMinCorrelation * sourceNorm * targetNorm;
+      agreeingCount += sourceBand(cell).dot(targetBand(cell)) >= kMinCorrelation * sourceNorm * targetNorm ||
+                       holdsInlier(cell);
     }
   }
   return static_cast<double>(agreeingCount) / texturedCount;

@@ -23,7 +23,7 @@ struct PatchFit {
   cv::Matx22f weight;
 };
 
-// Returns the whole-pixel step from `center`, within `radiusPx`, at which `target` looks most like the patch.
+// Returns, to a whole pixel, where within `radiusPx` of `center` the target looks most like the patch.
 cv::Point2d searchPatch(const PatchSource& source, const cv::Mat1b& target, cv::Point2d center, int radiusPx);
 
 // Aligns the patch to a fraction of a pixel by Lucas-Kanade steps from `center`; empty if they do not settle

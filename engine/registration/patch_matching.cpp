@@ -23,7 +23,7 @@ constexpr float kMinAnchorScore = 0.15F;
 constexpr double kMaxSearchRadiusPx = 7;
 constexpr double kMinCorrelation = 0.75;
 // A patch that fits this well next to its prediction needs no search.
-constexpr double kCertainCorrelation = 0.92;
+constexpr double kCertainCorrelation = 0.88;
 constexpr double kCertainDistancePx = 1.5;
 
 constexpr std::size_t kNeighborCount = 7;
@@ -131,9 +131,8 @@ class PatchTracker {
     const int searchLevel = std::max(
         finestLevel_, clampLevel(target_, std::ceil(std::log2(searchRadiusPx / kMaxSearchRadiusPx))));
     const int scale = 1 << searchLevel;
-    cv::Point2d center =
-        predicted_ + scale * searchPatch(getPatchSource(searchLevel), target_.levels[searchLevel],
-                                         predicted_ / scale, cvCeil(searchRadiusPx / scale));
+    cv::Point2d center = scale * searchPatch(getPatchSource(searchLevel), target_.levels[searchLevel],
+                                             predicted_ / scale, cvCeil(searchRadiusPx / scale));
     for (int level = searchLevel - 1; level > finestLevel_; --level) {
       if (const std::optional<PatchFit> fit = alignAtLevel(level, center)) center = fit->center;
     }

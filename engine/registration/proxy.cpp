@@ -7,6 +7,7 @@
 #include <opencv2/imgproc.hpp>
 
 #include "core/error.hpp"
+#include "io/output_file.hpp"
 
 namespace cyclora {
 namespace {
@@ -65,11 +66,10 @@ Proxy resampleProxy(Proxy proxy, double pixelCount) {
 void saveProxy(const std::filesystem::path& path, const Proxy& proxy) {
   const cv::Mat image = proxy.image.isContinuous() ? proxy.image : proxy.image.clone();
   const ProxyHeader header{proxy.grid, image.cols, image.rows, image.type()};
-  std::ofstream file(path, std::ios::binary);
-  file.write(reinterpret_cast<const char*>(&header), sizeof(header));
-  file.write(image.ptr<char>(), countBytes(image));
-  file.close();
-  if (!file) throw EngineError(ErrorCode::WriteFailed, "cannot write proxy " + path.string());
+  OutputFile file(path);
+  file.appendBytes({reinterpret_cast<const std::uint8_t*>(&header), sizeof(header)});
+  file.appendBytes({image.data, static_cast<std::size_t>(countBytes(image))});
+  file.commit();
 }
 
 Proxy loadProxy(const std::filesystem::path& path) {

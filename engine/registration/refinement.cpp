@@ -14,7 +14,8 @@ namespace {
 constexpr std::size_t kNeighborCount = 7;
 constexpr double kSearchRadiusPx = 28;
 // Shared among the pairs, so that small sets get dense matches and large ones stay fast.
-constexpr std::size_t kAnchorBudget = 14'000;
+constexpr std::size_t kModelAnchorBudget = 4'000;
+constexpr std::size_t kGridAnchorBudget = 11'000;
 constexpr std::size_t kMinAnchorsPerDirection = 30;
 constexpr std::size_t kMaxAnchorsPerDirection = 600;
 constexpr std::size_t kMinMatchCount = 8;
@@ -25,6 +26,8 @@ constexpr double kMinMatchErrorPx = 0.03;
 constexpr int kMaxAdjustmentCount = 3;
 // k2 and the axis offset blur the focal length, so they must lower the error by this factor to be kept.
 constexpr double kFullLensErrorRatio = 0.93;
+// With fewer views they would only fit parallax.
+constexpr std::size_t kMinFullLensViewCount = 8;
 constexpr double kPoorAlignmentErrorPx = 2.5;
 constexpr std::size_t kMinTexturedAnchorCount = 60;
 
@@ -50,10 +53,11 @@ class OverlapMatcher {
   }
 
   // Returns the patch matches of every overlap of `cameras`, or its feature matches where patches fail.
-  std::vector<FramePair> matchOverlaps(const FrameCameras& cameras, const JobContext& context) {
+  std::vector<FramePair> matchOverlaps(const FrameCameras& cameras, std::size_t anchorBudget,
+                                       const JobContext& context) {
     overlaps_.clear();
     for (const IndexPair& frameIndices : listOverlaps(cameras)) overlaps_.push_back({frameIndices});
-    const PatchMatchingOptions options{std::clamp(kAnchorBudget / (2 * overlaps_.size() + 1),
+    const PatchMatchingOptions options{std::clamp(anchorBudget / (2 * overlaps_.size() + 1),
                                                   kMinAnchorsPerDirection, kMaxAnchorsPerDirection),
                                        kSearchRadiusPx};
     runInParallel(context, static_cast<int>(overlaps_.size()),
@@ -121,6 +125,8 @@ class OverlapMatcher {
 
 void adjustLensesAndPoses(CameraSolution& solution, const JobContext& context) {
   adjustToPatches(solution, {}, context);
+  if (solution.views.size() < kMinFullLensViewCount && getFirstLens(solution).type != LensType::Fisheye)
+    return;
   const double errorPx = measureSolutionError(solution);
   CameraSolution fullSolution = solution;
   adjustBundle(fullSolution,
@@ -162,8 +168,8 @@ void adjustToPatches(CameraSolution& solution, AdjustmentOptions options, const 
 
 Refinement refineSolution(CameraSolution& solution, const SourceFrames& frames, const JobContext& context) {
   OverlapMatcher matcher(solution, frames, context);
-  solution.pairs =
-      matcher.matchOverlaps(buildCameras(solution), context.createSubtask(Stage::Aligning, 0, 0.5));
+  solution.pairs = matcher.matchOverlaps(buildCameras(solution), kModelAnchorBudget,
+                                         context.createSubtask(Stage::Aligning, 0, 0.5));
   if (!solution.pairs.empty()) adjustLensesAndPoses(solution, context);
 
   FrameCameras cameras = buildCameras(solution);
@@ -171,7 +177,8 @@ Refinement refineSolution(CameraSolution& solution, const SourceFrames& frames, 
     // The first grids bring near objects within the search radius of a second matching.
     FrameCameras guides = cameras;
     fitParallaxGrids(guides, solution.pairs, {}, context);
-    solution.pairs = matcher.matchOverlaps(guides, context.createSubtask(Stage::Aligning, 0.6, 0.9));
+    solution.pairs =
+        matcher.matchOverlaps(guides, kGridAnchorBudget, context.createSubtask(Stage::Aligning, 0.6, 0.9));
     fitParallaxGrids(cameras, solution.pairs, {}, context);
   }
   return {cameras, findPoorlyAlignedFrames(cameras, solution.pairs, matcher.countTriedAnchors())};

@@ -171,8 +171,12 @@ Registration registerFrames(const RegistrationRequest& request, const JobContext
     for (const IndexStack& stack : stacks) {
       if (solution.views.contains(stack.front())) groupStacks.push_back(stack);
     }
-    if (listFrames(groupStacks).size() == 1) {
-      registration.unusedFrameIds.push_back(frames[firstIndex].input.id);
+    const bool hasBrackets = listFrames(groupStacks).size() > groupStacks.size();
+    // Among other panoramas, repeated shots of one view are not one more.
+    const bool isRepeatedView = solutionByFirstFrame.size() > 1 && showOneView(buildCameras(solution));
+    if (!hasBrackets && (groupStacks.size() == 1 || isRepeatedView)) {
+      for (const IndexStack& stack : groupStacks)
+        registration.unusedFrameIds.push_back(frames[stack.front()].input.id);
       continue;
     }
     const double groupEnd = progress + (1 - kRetryEnd) * groupStacks.size() / stacks.size();

@@ -4,6 +4,7 @@
 #include <opencv2/imgproc.hpp>
 
 #include "core/parallel.hpp"
+#include "io/image_limits.hpp"
 #include "registration/image_circle.hpp"
 #include "registration/proxy.hpp"
 
@@ -48,6 +49,7 @@ std::vector<float> measureQuantiles(const cv::Mat1b& thumbnail) {
 
 void readHeader(SourceFrame& frame, const JobContext& context) {
   frame.info = readImageInfo(frame.input.path, context);
+  checkFrameSize(frame.info.storedSize);
   frame.info.exif = Bytes();
   frame.info.xmp = std::string();
   frame.size = getUprightSize(frame.info);
