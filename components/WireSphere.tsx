@@ -33,7 +33,7 @@ export const WireSphere: FC<{size: number}> = ({size}) => {
   const {colors} = useTheme();
   return (
     <View aria-hidden>
-      <Canvas style={{width: size, height: size}}>
+      <Canvas colorSpace="srgb" style={{width: size, height: size}}>
         <Group
           transform={[
             {translateX: size / 2},

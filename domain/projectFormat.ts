@@ -8,6 +8,7 @@ import {
   type ProjectDocument,
   type ProjectSummary,
 } from './project';
+import {deriveStatus} from './projectDocument';
 import {JOB_STATES} from './stitching';
 
 /** Raised with each change of the stored form; see docs/stored-data.md. */
@@ -109,6 +110,7 @@ export const parseProjectDocument = (text: string): ProjectDocument => {
       );
     }
     documentSchema.validateSync(document, {strict: true});
+    document.project.status = deriveStatus(document);
     return document;
   } catch (error) {
     throw error instanceof AppError

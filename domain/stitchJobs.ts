@@ -1,5 +1,6 @@
-import type {ErrorDescription} from './errors';
+import {isFileErrorCode, type ErrorDescription} from './errors';
 import type {Frame, ProjectDocument} from './project';
+import {getCurrentAlignment} from './projectDocument';
 import {
   isJobActive,
   type Alignment,
@@ -8,8 +9,6 @@ import {
   type StitchJob,
   type StitchOptions,
 } from './stitching';
-
-// The functions that return nothing change a draft of the document.
 
 export const getGroupFrames = (
   {frames}: ProjectDocument,
@@ -29,6 +28,16 @@ export const findGroupPanoramas = (
     framePaths.some(path => paths.has(path)),
   );
 };
+
+/** True if the project's frames have changed since the panorama was stitched. */
+export const isPanoramaOutdated = (
+  document: ProjectDocument,
+  panorama: Panorama,
+): boolean =>
+  !getCurrentAlignment(document)?.groups.some(group => {
+    const paths = getGroupFrames(document, group).map(({path}) => path);
+    return paths.join() === panorama.framePaths.join();
+  });
 
 /** Stores the alignment, and with it each frame's group and its index in a detected bracket. */
 export const applyAlignment = (
@@ -64,6 +73,12 @@ export const queueJob = (
   options: StitchOptions,
 ): void => {
   if (!draft.jobs.some(isJobActive)) {
+    // Registering anew leaves out a frame that has become unreadable, and replaces a damaged alignment.
+    if (
+      draft.jobs.some(({errorCode}) => errorCode && isFileErrorCode(errorCode))
+    ) {
+      draft.alignment = null;
+    }
     draft.project.errorMessage = null;
     draft.jobs = [
       {

@@ -274,3 +274,15 @@ test('a stitch leaves no temporary files', async () => {
 
   expect(listFilePaths(services, 'temporary')).toEqual([]);
 });
+
+test('the stitch after a file error registers the frames anew', async () => {
+  const {services, stitch, getDocument} = await importTestProject();
+  services.stitcher.failures.buildModel = 'fileNotFound';
+  await stitch();
+  services.stitcher.failures = {};
+
+  await stitch();
+
+  expect(listRequests(services, 'registerFrames')).toHaveLength(2);
+  expect(getDocument().project.status).toBe('stitched');
+});

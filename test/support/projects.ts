@@ -1,6 +1,8 @@
 import {encodeFakeImage} from '../../dev/fakes/fakeImage';
+import {createTargets} from '../../domain/capture/targets';
 import {DEFAULT_STITCH_OPTIONS} from '../../domain/stitching';
 import {startImport} from '../../store/importing/importFiles';
+import {updateProject} from '../../store/projects/documents';
 import {selectProjectDocument} from '../../store/projects/selectors';
 import {stitchProject} from '../../store/stitching/stitches';
 import {launchTestApp} from './testApp';
@@ -108,3 +110,29 @@ export const listRequests = ({stitcher}, type) =>
 
 export const listFilePaths = ({files}, directory) =>
   [...files.contents.keys()].filter(path => path.startsWith(`${directory}/`));
+
+/** Turns an imported project into a spherical capture, with `pendingCount` targets still to shoot. */
+export const convertToCapture = (
+  {store, projectId},
+  {pendingCount = 0, ...projectChanges} = {},
+) =>
+  store.dispatch(
+    updateProject(projectId, draft => {
+      Object.assign(draft.project, {mode: 'spherical', ...projectChanges});
+      draft.targets = createTargets(
+        projectId,
+        Array(draft.frames.length + pendingCount).fill({
+          yawDeg: 0,
+          pitchDeg: 0,
+        }),
+      );
+      draft.frames.forEach((frame, index) => {
+        draft.targets[index].state = 'captured';
+        Object.assign(frame, {
+          targetId: draft.targets[index].id,
+          source: 'capture',
+          originalName: undefined,
+        });
+      });
+    }),
+  );

@@ -1,4 +1,4 @@
-import {act, render} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {createListenerSet} from '../../services/listenerSet';
 import {ScreenRoot} from '../../views/ScreenRoot';
@@ -36,3 +36,12 @@ export const renderScreen = async (name, params = {}, app = undefined) => {
   await act(async () => {});
   return {...launchedApp, navigator};
 };
+
+/** Does not wait for the promise that the handler returns, which may be a whole job. */
+export const pressControl = label =>
+  act(async () => {
+    fireEvent.press(screen.getByLabelText(label));
+  });
+
+export const enterText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

@@ -106,7 +106,7 @@ const useAdvice = (
     case 'unsupportedLens':
       return translate('frameAdvice');
     default:
-      return translate(isFileErrorCode(code) ? 'frameAdvice' : 'retryAdvice');
+      return translate(isFileErrorCode(code) ? 'fileAdvice' : 'retryAdvice');
   }
 };
 

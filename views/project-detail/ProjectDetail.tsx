@@ -38,6 +38,16 @@ const VIEWS: Record<
   failed: ProjectOverview,
 };
 
+/** A stitch that failed before it had any alignment would only fail again. */
+const needsPreparation = (document: ProjectDocument): boolean => {
+  const {status} = document.project;
+  const isIdle =
+    status === 'ready' ||
+    status === 'stitched' ||
+    (status === 'failed' && !!document.alignment);
+  return isIdle && !getCurrentAlignment(document);
+};
+
 /** Aligns the frames while the user looks at the options. */
 const usePreparation = (
   projectId: string,
@@ -45,12 +55,7 @@ const usePreparation = (
 ): void => {
   const dispatch = useAppDispatch();
   const isVisible = useIsScreenVisible();
-  const status = document?.project.status;
-  const isNeeded =
-    isVisible &&
-    !!document &&
-    (status === 'ready' || status === 'stitched') &&
-    !getCurrentAlignment(document);
+  const isNeeded = isVisible && !!document && needsPreparation(document);
   useEffect(() => {
     if (isNeeded) {
       dispatch(prepareProject(projectId));

@@ -4,7 +4,7 @@ import {Screen} from '../../components/layout/Screen';
 import {Notice} from '../../components/Notice';
 import {ConfirmSheet} from '../../components/overlays/ConfirmSheet';
 import type {ProjectDocument} from '../../domain/project';
-import {findGroupPanoramas} from '../../domain/stitchJobs';
+import {findGroupPanoramas, isPanoramaOutdated} from '../../domain/stitchJobs';
 import {useShowErrorToast} from '../../helpers/errorToast';
 import {useTranslate} from '../../helpers/locale';
 import {useAppDispatch} from '../../store/hooks';
@@ -47,6 +47,14 @@ export const ProjectOverview: FC<{
     panorama => ![...panoramasByGroup.values()].flat().includes(panorama),
   );
 
+  const isOutdated = panoramas.some(panorama =>
+    isPanoramaOutdated(document, panorama),
+  );
+  const isFinished =
+    project.status === 'stitched' &&
+    !isOutdated &&
+    panoramas.length === groups.length;
+
   const startStitch = (groupId: string | null) =>
     dispatch(stitchProject(project.id, form.options, groupId)).catch(
       showErrorToast,
@@ -65,16 +73,25 @@ export const ProjectOverview: FC<{
         <StitchFooter
           document={document}
           form={form}
+          isPrimary={!isFinished}
           onStitch={() => requestStitch(null)}
         />
       }>
       <ProblemNotices document={document} form={form} />
+      {isOutdated && (
+        <Notice
+          tone="accent"
+          icon="sync"
+          title={translate('outdatedTitle')}
+          body={translate('outdatedBody')}
+        />
+      )}
       {leadingPanoramas.map(panorama => (
         <ResultCard
           key={panorama.id}
           project={project}
           panorama={panorama}
-          isPrimary={panoramas.length === 1 && !hasSeveralGroups}
+          isPrimary={isFinished}
         />
       ))}
       {hasSeveralGroups && panoramas.length === 0 && (

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
 import {Text} from '../../components/Text';
-import type {ProjectDocument} from '../../domain/project';
+import type {Project, ProjectDocument} from '../../domain/project';
 import {useFormatters, useTranslate} from '../../helpers/locale';
 import {STEP_COSTS} from '../../services/stitching/pipeline';
 import {useAppSelector} from '../../store/hooks';
@@ -16,7 +16,7 @@ import type {StitchForm} from './useStitchForm';
 const BLANK_LINE = '\u00a0';
 
 const useEstimateText = (
-  projectId: string,
+  {id: projectId, status}: Project,
   {groups, estimate, options}: StitchForm,
 ): string => {
   const translate = useTranslate(messages);
@@ -29,7 +29,7 @@ const useEstimateText = (
   const hasAlignmentFailed = useAppSelector(
     state => !!selectAlignmentError(state, projectId),
   );
-  if (!groups && !hasAlignmentFailed) {
+  if (!groups && !hasAlignmentFailed && status !== 'failed') {
     return translate('analysing', {
       percent: formatPercent(100 * alignedFraction),
     });
@@ -52,12 +52,14 @@ const useEstimateText = (
 interface StitchFooterProps {
   document: ProjectDocument;
   form: StitchForm;
+  isPrimary: boolean;
   onStitch: () => void;
 }
 
 export const StitchFooter: FC<StitchFooterProps> = ({
   document: {project, panoramas},
   form,
+  isPrimary,
   onStitch,
 }) => {
   const translate = useTranslate(messages);
@@ -66,7 +68,7 @@ export const StitchFooter: FC<StitchFooterProps> = ({
   return (
     <>
       <Text variant="secondary" color="secondaryText" isCentered isTabular>
-        {useEstimateText(project.id, form)}
+        {useEstimateText(project, form)}
       </Text>
       <Button
         label={
@@ -74,7 +76,7 @@ export const StitchFooter: FC<StitchFooterProps> = ({
             ? translate('stitchAgain')
             : firstLabel
         }
-        variant={panoramas.length === 1 && count <= 1 ? 'secondary' : 'primary'}
+        variant={isPrimary ? 'primary' : 'secondary'}
         isDisabled={form.estimate?.outputs.some(
           ({exceededLimitPx}) => exceededLimitPx !== null,
         )}

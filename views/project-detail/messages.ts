@@ -65,8 +65,11 @@ export const messages = defineMessages('projectDetail', {
   scaleToFit: 'Scale to fit',
   projectionAdvice: 'Choose another projection and stitch again.',
   frameAdvice: 'Exclude the frames concerned and stitch again.',
+  fileAdvice: "Stitch again. Frames that can't be read are then left out.",
   retryAdvice: 'Your frames are safe. Try stitching again.',
 
+  outdatedTitle: 'The frames have changed',
+  outdatedBody: 'Stitch again to bring the panorama up to date.',
   resultPicture: 'Open {name} in the viewer',
   edit: 'Edit and export',
   view: 'View',
