@@ -168,6 +168,12 @@ export class CaptureSession {
     return this.operations;
   }
 
+  /** Waits for the shot in progress, then returns the camera to automatic metering. */
+  releaseCamera(): Promise<void> {
+    this.runOperation(() => this.recorder.shooter.unlockMetering());
+    return this.operations;
+  }
+
   /** Stops the sensors and removes the temporary files. */
   close(): Promise<void> {
     this.context.status.close();

@@ -48,6 +48,13 @@ export class TargetShooter {
     this.isMeteringLocked = true;
   }
 
+  async unlockMetering(): Promise<void> {
+    if (this.isMeteringLocked) {
+      this.isMeteringLocked = false;
+      await this.services.cameraEngine.unlockMetering();
+    }
+  }
+
   /** A camera that stops loses its lock, so the next shot meters again. */
   invalidateMetering(): void {
     this.isMeteringLocked = false;

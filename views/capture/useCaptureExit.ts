@@ -56,7 +56,7 @@ export const useCaptureExit = ({
     }
     setIsLeaving(true);
     try {
-      await session?.waitUntilIdle();
+      await session?.releaseCamera();
       await navigate();
     } catch (error) {
       setIsLeaving(false);

@@ -1,0 +1,356 @@
+import {act, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {
+  createCaptureProject,
+  finishCapture,
+} from '../../store/capture/captureProject';
+import {modeIntroduced} from '../../store/capture/setupSlice';
+import {settingsChanged} from '../../store/settings';
+import {renderScreen} from '../support/renderScreen';
+import {launchTestApp} from '../support/testApp';
+import {
+  buildPlanarPlan,
+  buildPose,
+  buildRigPlan,
+  buildSphericalPlan,
+} from './support/builders';
+import {pressControl} from './support/screen';
+import {LOCK_TIME_MS} from './support/session';
+
+const renderCapture = async ({
+  plan = buildSphericalPlan(),
+  isIntroduced = true,
+  prepareApp = _app => {},
+} = {}) => {
+  const app = await launchTestApp();
+  const {store, services} = app;
+  const projectId = await store.dispatch(createCaptureProject(plan));
+  if (isIntroduced) {
+    store.dispatch(modeIntroduced(plan.mode));
+  }
+  prepareApp(app);
+  const {navigator} = await renderScreen('capture', {projectId}, app);
+  const holdAt = (pose, durationMs = LOCK_TIME_MS) =>
+    act(async () => services.motionSource.holdPose(pose, durationMs));
+  await holdAt(buildPose(), 10);
+  return {
+    ...app,
+    projectId,
+    navigator,
+    holdAt,
+    camera: services.cameraEngine,
+    getDocument: () => store.getState().projectDocuments[projectId],
+  };
+};
+
+const renderWithFrames = async frameCount => {
+  const capture = await renderCapture();
+  for (let index = 0; index < frameCount; index += 1) {
+    await capture.holdAt(buildPose(36 * index));
+  }
+  return capture;
+};
+
+const closeScreen = () => act(async () => screen.unmount());
+
+describe('shooting', () => {
+  test('acceptance check 2: a hold on a dot counts it', async () => {
+    await renderWithFrames(1);
+
+    expect(screen.getByText('1 of 32')).toBeOnTheScreen();
+  });
+
+  test('acceptance check 3: a shot taken while moving shows its message and does not count', async () => {
+    const {holdAt, camera, services} = await renderCapture();
+    camera.onExposure = () => services.motionSource.emitPose(buildPose(3));
+
+    await holdAt(buildPose());
+
+    expect(
+      screen.getByText('Moved during the shot. Try again'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('0 of 32')).toBeOnTheScreen();
+  });
+
+  test('the camera is asked for the chosen size and format', async () => {
+    const {camera} = await renderCapture({
+      plan: buildSphericalPlan({megapixels: 48, raw: true}),
+    });
+
+    expect(camera.configuration).toMatchObject({
+      photoSize: {widthPx: 6048},
+      raw: true,
+      saveLocation: false,
+    });
+  });
+
+  test('a bracket shows each exposure as it fires', async () => {
+    const {holdAt, camera} = await renderCapture({
+      plan: buildSphericalPlan({hdr: true}),
+    });
+    camera.onExposure = () => camera.evBias < 0 && new Promise(() => {});
+
+    await holdAt(buildPose());
+
+    expect(screen.getByLabelText('Exposure 2 of 3')).toBeOnTheScreen();
+  });
+
+  test('the user is told when the camera delivers less', async () => {
+    const {holdAt, camera} = await renderCapture({
+      plan: buildSphericalPlan({megapixels: 48}),
+    });
+    camera.nextImages = [{widthPx: 3024, heightPx: 4032}];
+
+    await holdAt(buildPose());
+
+    expect(
+      screen.getByText('The camera delivered 12 MP instead of 48 MP'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Undo takes back the last frame', async () => {
+    await renderWithFrames(2);
+
+    await pressControl('Undo last');
+
+    expect(screen.getByText('1 of 32')).toBeOnTheScreen();
+  });
+
+  test('three blurred attempts lead to the offer to keep the best', async () => {
+    const {holdAt, camera} = await renderCapture();
+    camera.nextImages = Array(3).fill({sharpness: 10});
+    for (let count = 0; count < 3; count += 1) {
+      await holdAt(buildPose());
+    }
+
+    await pressControl('Keep the best attempt');
+
+    expect(screen.getByText('1 of 32')).toBeOnTheScreen();
+  });
+
+  test('first-use guidance holds back the first shot', async () => {
+    const {holdAt, camera} = await renderCapture({isIntroduced: false});
+    await holdAt(buildPose());
+    expect(screen.getByText('Turn around the phone')).toBeOnTheScreen();
+    expect(camera.photoCount).toBe(0);
+
+    await pressControl('Got it');
+    await holdAt(buildPose());
+    expect(camera.photoCount).toBe(1);
+  });
+
+  test('the screen stays awake until it closes', async () => {
+    const {services} = await renderCapture();
+    expect(services.keepAwake.isHeld()).toBe(true);
+
+    await closeScreen();
+    expect(services.keepAwake.isHeld()).toBe(false);
+  });
+
+  test('the screen may sleep if Settings say so', async () => {
+    const {services} = await renderCapture({
+      prepareApp: ({store}) =>
+        store.dispatch(settingsChanged({keepAwake: false})),
+    });
+
+    expect(services.keepAwake.isHeld()).toBe(false);
+  });
+});
+
+describe('states', () => {
+  test('camera access denied', async () => {
+    await renderCapture({
+      prepareApp: ({services}) =>
+        (services.permissions.statuses.camera = 'denied'),
+    });
+
+    expect(screen.getByLabelText('Open Settings')).toBeOnTheScreen();
+  });
+
+  test('no motion sensor', async () => {
+    await renderCapture({
+      prepareApp: ({services}) => (services.motionSource.isAvailable = false),
+    });
+
+    expect(screen.getByText('No motion sensor')).toBeOnTheScreen();
+  });
+
+  test('a deleted project', async () => {
+    await renderScreen('capture', {projectId: 'missing'});
+
+    expect(screen.getByText("This capture can't be opened")).toBeOnTheScreen();
+  });
+
+  test('a failed camera can be restarted', async () => {
+    const {holdAt, camera} = await renderCapture();
+    await act(async () => camera.emitStatus('failed'));
+    expect(screen.getByText("The camera isn't responding")).toBeOnTheScreen();
+
+    await pressControl('Try again');
+    await holdAt(buildPose());
+    expect(screen.getByText('1 of 32')).toBeOnTheScreen();
+  });
+
+  test('a call pauses the capture', async () => {
+    const {camera} = await renderWithFrames(1);
+
+    await act(async () => camera.emitStatus('interrupted'));
+
+    expect(screen.getByText('Capture paused')).toBeOnTheScreen();
+  });
+
+  test('back from the background, the user lines up with a frame', async () => {
+    const {services, holdAt} = await renderWithFrames(1);
+
+    await act(async () => services.appLifecycle.setInForeground(false));
+    await act(async () => services.appLifecycle.setInForeground(true));
+    await holdAt(buildPose(36));
+
+    expect(screen.getByText('Line up with this frame')).toBeOnTheScreen();
+  });
+
+  test('full storage offers to finish with the frames taken', async () => {
+    const {services, holdAt, getDocument} = await renderWithFrames(2);
+    services.files.freeBytes = 1e6;
+    await holdAt(buildPose(72));
+    expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+
+    await pressControl('Finish');
+    expect(getDocument().project.status).toBe('ready');
+  });
+
+  test('lost planar tracking offers to line up again', async () => {
+    const {holdAt} = await renderCapture({plan: buildPlanarPlan()});
+    await pressControl('Start here');
+
+    await holdAt(buildPose());
+
+    expect(screen.getByText('Lost track. Slide back slowly')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Line up again')).toBeOnTheScreen();
+  });
+});
+
+describe('leaving', () => {
+  test('Finish opens the project, ready to stitch', async () => {
+    const {navigator, projectId, getDocument, camera} = await renderWithFrames(
+      2,
+    );
+
+    await pressControl('Finish');
+
+    expect(navigator.openTab).toHaveBeenCalledWith('projects', {
+      name: 'projectDetail',
+      params: {projectId},
+    });
+    expect(getDocument().project.status).toBe('ready');
+    expect(camera.isMeteringLocked).toBe(false);
+  });
+
+  test('Finish with one frame asks for another', async () => {
+    const {navigator} = await renderWithFrames(1);
+
+    await pressControl('Finish');
+
+    expect(screen.getByText('Not enough to stitch yet')).toBeOnTheScreen();
+    expect(navigator.openTab).not.toHaveBeenCalled();
+  });
+
+  test('without a frame, no project is left behind', async () => {
+    const {services} = await renderCapture();
+
+    await closeScreen();
+
+    expect(await services.files.listDirectory('projects')).toEqual([]);
+  });
+
+  test('with frames taken, the system back action asks first', async () => {
+    const {navigator} = await renderWithFrames(1);
+    const [handleBack] = navigator.setBackHandler.mock.lastCall;
+
+    await act(async () => handleBack());
+
+    expect(screen.getByText('Leave this capture?')).toBeOnTheScreen();
+  });
+
+  test('"Save for later" keeps the capture open to resume', async () => {
+    const {getDocument} = await renderWithFrames(1);
+
+    await pressControl('Close');
+    await pressControl('Save for later');
+    await closeScreen();
+
+    expect(getDocument()).toMatchObject({
+      project: {status: 'capturing'},
+      frames: [{}],
+    });
+  });
+
+  test('"Discard capture" deletes the project and its files', async () => {
+    const {services} = await renderWithFrames(1);
+
+    await pressControl('Close');
+    await pressControl('Discard capture');
+
+    expect(await services.files.listDirectory('projects')).toEqual([]);
+  });
+
+  test('a retake returns to the project by itself', async () => {
+    const capture = await renderWithFrames(2);
+    const {projectId, store, holdAt} = capture;
+    await closeScreen();
+    await store.dispatch(finishCapture(projectId));
+    const {navigator} = await renderScreen(
+      'capture',
+      {projectId, retakeTargetId: 'target-1'},
+      capture,
+    );
+    await holdAt(buildPose());
+
+    await pressControl('Lined up');
+    await holdAt(buildPose(36));
+
+    expect(navigator.pop).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('Rig Guide', () => {
+  const renderRigCapture = async () => {
+    const capture = await renderCapture({plan: buildRigPlan()});
+    await pressControl('Start here');
+    await capture.holdAt(buildPose(), 10);
+    return capture;
+  };
+  const tapScreen = point =>
+    act(async () => fireGestureHandler(getByGestureTestId('rig-tap'), [point]));
+
+  test('a tap on a dot marks it', async () => {
+    const {width, height} = Dimensions.get('window');
+    await renderRigCapture();
+
+    await tapScreen({x: width / 2 + 10, y: height / 2});
+
+    expect(screen.getByText('1 of 4')).toBeOnTheScreen();
+  });
+
+  test('a tap beside the dots marks nothing', async () => {
+    await renderRigCapture();
+
+    await tapScreen({x: 20, y: 200});
+
+    expect(screen.getByText('0 of 4')).toBeOnTheScreen();
+  });
+
+  test('Finish leaves the project waiting for its photos', async () => {
+    const {holdAt, getDocument} = await renderRigCapture();
+    await holdAt(buildPose(), 1200);
+    await holdAt(buildPose(27.7), 1200);
+
+    await pressControl('Finish');
+
+    expect(getDocument().project.status).toBe('draft');
+  });
+});
