@@ -13,6 +13,8 @@ namespace cyclora {
 namespace {
 
 constexpr int kMaxAncillaryChunkCount = 32;
+// An interlaced image is held whole, as RGBA and as RGB.
+constexpr int kInterlacedSamplesPerPixel = 7;
 
 // A libpng reader over a ByteSource, which must outlive it.
 class PngDecoder {
@@ -33,13 +35,17 @@ class PngDecoder {
       png_set_chunk_cache_max(png_, kMaxAncillaryChunkCount);
       png_read_info(png_, info_);
     });
-    return {
-        .format = ImageFormat::Png,
-        .storedSize = createImageSize(png_get_image_width(png_, info_), png_get_image_height(png_, info_)),
-        .bitDepth = png_get_bit_depth(png_, info_) == 16 ? 16 : 8,
-        .exif = getExif(),
-        .xmp = getXmp(),
-        .iccProfile = getIccProfile()};
+    const cv::Size size =
+        createImageSize(png_get_image_width(png_, info_), png_get_image_height(png_, info_));
+    const int bitDepth = png_get_bit_depth(png_, info_) == 16 ? 16 : 8;
+    return {.format = ImageFormat::Png,
+            .storedSize = size,
+            .bitDepth = bitDepth,
+            .exif = getExif(),
+            .xmp = getXmp(),
+            .iccProfile = getIccProfile(),
+            .decoderBufferBytes =
+                isInterlaced() ? countPixels(size) * kInterlacedSamplesPerPixel * bitDepth / 8 : 0};
   }
 
   // Selects RGB or RGBA rows, and returns their type.
@@ -54,7 +60,7 @@ class PngDecoder {
     return CV_MAKETYPE(png_get_bit_depth(png_, info_) == 16 ? CV_16U : CV_8U, png_get_channels(png_, info_));
   }
 
-  bool isInterlaced() const { return passCount_ > 1; }
+  bool isInterlaced() const { return png_get_interlace_type(png_, info_) != PNG_INTERLACE_NONE; }
 
   // `rows` is the whole image if it is interlaced.
   void readRows(cv::Mat& rows, const JobContext& context) {

@@ -4,9 +4,9 @@
 
 #include <algorithm>
 
-#include "core/error.hpp"
 #include "io/block_row_writer.hpp"
 #include "io/png/png_format.hpp"
+#include "io/png/residual_deflate.hpp"
 
 namespace cyclora {
 namespace {
@@ -19,8 +19,6 @@ constexpr std::uint8_t kRgbColorType = 2;
 constexpr std::uint8_t kRgbaColorType = 6;
 constexpr std::uint16_t kZlibHeader = 0x7801;
 constexpr std::uint16_t kEmptyFinalDeflateBlock = 0x0300;
-// deflateBound does not count the empty stored block that a flush appends.
-constexpr int kFlushByteCount = 16;
 
 Bytes buildChunk(std::string_view type, ByteSpan content) {
   Bytes chunk;
@@ -92,24 +90,6 @@ Bytes filterBlock(const cv::Mat& block) {
   return filtered;
 }
 
-// Filtered photographs have few repeated strings, so searching for more than runs gains nothing.
-Bytes deflateBlock(Bytes& input) {
-  z_stream stream{};
-  if (deflateInit2(&stream, Z_BEST_SPEED, Z_DEFLATED, -MAX_WBITS, MAX_MEM_LEVEL, Z_RLE) != Z_OK) {
-    throw EngineError(ErrorCode::WriteFailed, "deflateInit2 failed");
-  }
-  Bytes output(deflateBound(&stream, input.size()) + kFlushByteCount);
-  stream.next_in = input.data();
-  stream.avail_in = input.size();
-  stream.next_out = output.data();
-  stream.avail_out = output.size();
-  const bool isComplete = deflate(&stream, Z_SYNC_FLUSH) == Z_OK && stream.avail_out > 0;
-  output.resize(stream.total_out);
-  deflateEnd(&stream);
-  if (!isComplete) throw EngineError(ErrorCode::WriteFailed, "deflate failed");
-  return output;
-}
-
 int chooseBlockRowCount(const WriteOptions& options) {
   return std::max(kBlockByteCount / (options.size.width * CV_ELEM_SIZE(options.type)), kMinBlockRowCount);
 }
@@ -139,9 +119,9 @@ class PngWriter final : public BlockRowWriter {
   void encodeBlocks(int /*firstRow*/, const cv::Mat& rows) override {
     std::vector<Checksum> checksums(divideRoundingUp(rows.rows, blockRowCount_));
     appendEncodedBlocks(rows, [&](const cv::Mat& block, int index) {
-      Bytes filtered = filterBlock(convertToBigEndian(block));
+      const Bytes filtered = filterBlock(convertToBigEndian(block));
       checksums[index] = {adler32(1, filtered.data(), filtered.size()), filtered.size()};
-      return buildChunk("IDAT", deflateBlock(filtered));
+      return buildChunk("IDAT", deflateResiduals(filtered));
     });
     for (const auto& [value, byteCount] : checksums) {
       streamChecksum_ = adler32_combine(streamChecksum_, value, static_cast<z_off_t>(byteCount));
