@@ -39,3 +39,13 @@ foreach(AREA analysis api compositing core io registration)
     add_test(NAME ${AREA} COMMAND ${AREA}_tests)
   endif()
 endforeach()
+
+# The tests of io compare with these libraries directly.
+find_package(JPEG REQUIRED)
+find_package(ZLIB REQUIRED)
+target_link_libraries(io_tests PRIVATE JPEG::JPEG ZLIB::ZLIB)
+
+option(CYCLORA_FUZZ "Instrument the engine and add the libFuzzer targets; needs Clang" OFF)
+if(CYCLORA_FUZZ)
+  add_subdirectory(${ENGINE_DIRECTORY}/tests/fuzz fuzz)
+endif()

@@ -1,7 +1,7 @@
 #include "io/bytes.hpp"
 
 #include <algorithm>
-#include <cstring>
+#include <bit>
 #include <string>
 
 #include "core/error.hpp"
@@ -34,19 +34,9 @@ std::uint64_t ByteReader::readUnsigned(int byteCount) {
   return value;
 }
 
-float ByteReader::readFloat() {
-  const auto bits = static_cast<std::uint32_t>(readUnsigned(4));
-  float value = 0;
-  std::memcpy(&value, &bits, sizeof value);
-  return value;
-}
+float ByteReader::readFloat() { return std::bit_cast<float>(static_cast<std::uint32_t>(readUnsigned(4))); }
 
-double ByteReader::readDouble() {
-  const std::uint64_t bits = readUnsigned(8);
-  double value = 0;
-  std::memcpy(&value, &bits, sizeof value);
-  return value;
-}
+double ByteReader::readDouble() { return std::bit_cast<double>(readUnsigned(8)); }
 
 std::string_view ByteReader::readText() {
   const std::string_view remainingText = viewAsText(remainingBytes_);
@@ -64,6 +54,14 @@ std::string_view viewAsText(ByteSpan bytes) {
 }
 
 void appendBytes(Bytes& output, ByteSpan bytes) { output.insert(output.end(), bytes.begin(), bytes.end()); }
+
+void appendFloat(Bytes& output, float value) {
+  appendUnsigned(output, std::bit_cast<std::uint32_t>(value), 4);
+}
+
+void appendDouble(Bytes& output, double value) {
+  appendUnsigned(output, std::bit_cast<std::uint64_t>(value), 8);
+}
 
 void swapSampleBytes(std::span<std::uint16_t> samples) {
   for (std::uint16_t& sample : samples) sample = static_cast<std::uint16_t>(sample << 8 | sample >> 8);

@@ -40,6 +40,10 @@ void appendText(Bytes& output, std::string_view text);
 void appendUnsigned(Bytes& output, std::uint64_t value, int byteCount,
                     ByteOrder order = ByteOrder::BigEndian);
 
+// Both are big-endian.
+void appendFloat(Bytes& output, float value);
+void appendDouble(Bytes& output, double value);
+
 void swapSampleBytes(std::span<std::uint16_t> samples);
 
 constexpr int divideRoundingUp(int dividend, int divisor) { return (dividend + divisor - 1) / divisor; }

@@ -109,9 +109,9 @@ cv::Matx33f buildColorMatrix(const TiffDirectory& main, const cv::Vec3d& whiteBa
 
 std::vector<std::uint16_t> buildToneCurve(const TiffDirectory& main) {
   constexpr int kMaxValue = 65535;
+  const double exposureEv = getNumber(main, TiffTag::BaselineExposure).value_or(0) + kRawExposureOffsetEv;
   // A negative exposure would turn clipped highlights grey.
-  const double gain = std::exp2(
-      std::clamp(getNumber(main, TiffTag::BaselineExposure).value_or(0), 0.0, kMaxBaselineExposureEv));
+  const double gain = std::exp2(std::clamp(exposureEv, 0.0, kMaxBaselineExposureEv));
   // Maps `gain` to 1, with a slope of 1 where the shoulder starts.
   const double compression = 1 / (1 - kShoulderStart) - 1 / (gain - kShoulderStart);
   std::vector<std::uint16_t> curve(kMaxValue + 1);

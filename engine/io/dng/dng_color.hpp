@@ -10,6 +10,10 @@
 // `main` is the first directory of a DNG file.
 namespace cyclora {
 
+// Added to a file's baseline exposure. Cameras expose middle grey lower than sRGB places it, to keep
+// highlights.
+constexpr double kRawExposureOffsetEv = 0.5;
+
 // Returns the RGB multipliers, with green at 1.
 cv::Vec3d getAsShotWhiteBalance(const TiffDirectory& main);
 

@@ -37,7 +37,7 @@ cv::Rect getActiveArea(const TiffDirectory& raw, cv::Size rawSize) {
   return limitArea({edges[1], edges[0], edges[3] - edges[1], edges[2] - edges[0]}, {{}, rawSize});
 }
 
-cv::Rect getCrop(const TiffDirectory& raw, const cv::Rect& activeArea) {
+cv::Rect getDefaultCrop(const TiffDirectory& raw, const cv::Rect& activeArea) {
   const std::vector<double> origin = getNumbers(raw, TiffTag::DefaultCropOrigin);
   const std::vector<double> size = getNumbers(raw, TiffTag::DefaultCropSize);
   if (origin.size() != 2 || size.size() != 2) return activeArea;
@@ -73,7 +73,9 @@ bool hasSupportedSamples(const DngImage& image) {
   const bool isSupportedCompression = image.compression == kDngUncompressed ||
                                       image.compression == kDngLosslessJpeg ||
                                       (image.compression == kDngLossyJpeg && image.samplesPerPixel == 3);
-  return isSupportedCompression && image.bitsPerSample >= 8 && image.bitsPerSample <= 16 &&
+  return isSupportedCompression &&
+         getInteger(image.raw, TiffTag::TileWidth, kMinTileSidePx) >= kMinTileSidePx &&
+         image.bitsPerSample >= 8 && image.bitsPerSample <= 16 &&
          getInteger(image.raw, TiffTag::SampleFormat, 1) == 1 &&
          (image.samplesPerPixel == 1 || getInteger(image.raw, TiffTag::PlanarConfiguration, 1) == 1);
 }
@@ -105,11 +107,10 @@ DngImage readDngImage(const ByteSource& file) {
   DngImage image{.byteOrder = header.order,
                  .main = readTiffDirectory(file, header, header.firstDirectoryOffset)};
   image.raw = findRawDirectory(file, header, image.main);
-  image.rawSize = createImageSize(getNumber(image.raw, TiffTag::ImageWidth).value_or(0),
-                                  getNumber(image.raw, TiffTag::ImageLength).value_or(0));
+  image.rawSize = getImageSize(image.raw);
   checkFrameSize(image.rawSize);
   image.activeArea = getActiveArea(image.raw, image.rawSize);
-  image.crop = getCrop(image.raw, image.activeArea);
+  image.crop = getDefaultCrop(image.raw, image.activeArea);
   image.compression = getInteger(image.raw, TiffTag::Compression, kDngUncompressed);
   image.bitsPerSample = getInteger(image.raw, TiffTag::BitsPerSample, 0);
   image.samplesPerPixel = getInteger(image.raw, TiffTag::SamplesPerPixel, 1);

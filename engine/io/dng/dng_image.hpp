@@ -9,6 +9,8 @@ namespace cyclora {
 constexpr int kDngUncompressed = 1;
 constexpr int kDngLosslessJpeg = 7;
 constexpr int kDngLossyJpeg = 34892;
+// LibRaw, which gets each compressed tile as an image, refuses smaller ones.
+constexpr int kMinTileSidePx = 32;
 
 // The samples of one colour: a site of the 2 x 2 Bayer pattern, or a plane of a demosaiced file.
 struct RawChannel {

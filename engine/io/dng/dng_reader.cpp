@@ -7,6 +7,7 @@
 #include "io/dng/dng_format.hpp"
 #include "io/dng/raw_developer.hpp"
 #include "io/dng/raw_samples.hpp"
+#include "io/image_limits.hpp"
 #include "io/metadata/exif.hpp"
 #include "io/row_readers.hpp"
 #include "io/system_codecs.hpp"
@@ -16,6 +17,8 @@ namespace {
 
 // Rows of sensor values; a multiple of the largest reduction.
 constexpr int kTaskRowCount = 64;
+// The system's 16-bit RGB image and a rotated copy.
+constexpr int kSystemBytesPerPixel = 12;
 
 class DngReader final : public BlockRowReader {
  public:
@@ -99,7 +102,9 @@ ImageInfo readDngInfo(const ByteSource& file) {
           .colorSpace = ColorSpace::DisplayP3,
           .rawWhiteBalance = getAsShotWhiteBalance(image.main),
           .exif = serializeExif(readExif(file)),
-          .xmp = getText(image.main, TiffTag::Xmp)};
+          .xmp = getText(image.main, TiffTag::Xmp),
+          .decoderBufferBytes = image.channels.empty() ? countPixels(image.rawSize) * kSystemBytesPerPixel
+                                                       : estimateRawBufferBytes(file, image)};
 }
 
 std::unique_ptr<RowReader> openDngReader(const std::filesystem::path& path, const DecodeOptions& options,

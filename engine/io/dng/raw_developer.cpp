@@ -93,9 +93,10 @@ void RawDeveloper::demosaicBand(const cv::Mat& samples, int firstRow, cv::Mat& o
 // Averages the samples of each colour within an output pixel, which needs no interpolation.
 void RawDeveloper::binBand(const cv::Mat& samples, int firstRow, cv::Mat& output) const {
   const bool isMosaic = image_->samplesPerPixel == 1;
+  // `reducedSamples` may be views of this matrix.
+  const cv::Mat mosaic = isMosaic ? padMosaic(samples, 0) : cv::Mat();
   std::vector<cv::Mat> reducedSamples;
   if (isMosaic) {
-    const cv::Mat mosaic = padMosaic(samples, 0);
     for (const int parity : {0, 1})
       reducedSamples.push_back(reduceSamples(viewSiteRows(mosaic, parity), reduction_ / 2));
   } else {

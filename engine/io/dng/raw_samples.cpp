@@ -142,6 +142,14 @@ class RawSampleReader final : public BlockRowReader {
 
 }  // namespace
 
+std::int64_t estimateRawBufferBytes(const ByteSource& file, const DngImage& image) {
+  const cv::Size tileSize = readTileLayout(file, image).tileSize;
+  if (image.compression == kDngUncompressed) return 0;
+  // LibRaw holds the compressed and the unpacked tile beside the row.
+  return (countPixels({image.rawSize.width, tileSize.height}) + 2 * countPixels(tileSize)) *
+         CV_ELEM_SIZE(CV_16UC(image.samplesPerPixel));
+}
+
 std::unique_ptr<RowReader> openRawSamples(std::shared_ptr<const ByteSource> file,
                                           std::shared_ptr<const DngImage> image, const JobContext& context) {
   TileLayout layout = readTileLayout(*file, *image);

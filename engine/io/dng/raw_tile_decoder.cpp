@@ -14,9 +14,6 @@
 namespace cyclora {
 namespace {
 
-// LibRaw refuses smaller images, and a strip may be shorter.
-constexpr int kMinHeightPx = 32;
-
 Bytes buildTileFile(const DngImage& image, ByteSpan data, cv::Size tileSize) {
   Exif structure;
   TiffDirectory& directory = structure.image;
@@ -28,7 +25,8 @@ Bytes buildTileFile(const DngImage& image, ByteSpan data, cv::Size tileSize) {
   if (image.compression == kDngLossyJpeg && image.raw.contains(TiffTag::OpcodeList2)) {
     directory[TiffTag::OpcodeList2] = image.raw.at(TiffTag::OpcodeList2);
   }
-  const int height = std::max(tileSize.height, kMinHeightPx);
+  // Rows that a short strip lacks stay unwritten.
+  const int height = std::max(tileSize.height, kMinTileSidePx);
   directory[TiffTag::NewSubfileType] = createTiffField(TiffType::Long, {0});
   directory[TiffTag::Make] = directory[TiffTag::Model] = createTiffField(TiffType::Ascii, {'D', 'N', 'G', 0});
   directory[TiffTag::DngVersion] = createTiffField(TiffType::Byte, {1, 4, 0, 0});

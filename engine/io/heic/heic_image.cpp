@@ -50,7 +50,7 @@ cv::Size getTileSize(const HeifItem& tile) {
 }
 
 // The clean aperture is a size and an offset from the centre, as four fractions.
-cv::Rect getCrop(const HeifItem& item, cv::Size size) {
+cv::Rect getCleanAperture(const HeifItem& item, cv::Size size) {
   ByteReader reader(findProperty(item, "clap"));
   if (reader.getRemainingBytes().empty()) return {{}, size};
   std::array<double, 4> values{};
@@ -105,7 +105,7 @@ HeicGrid readHeicGrid(const ByteSource& file, const HeifContainer& container) {
                                                  .tileSize = getTileSize(item),
                                                  .tileIds = {container.primaryItemId}};
   checkFrameSize(grid.tileSize);
-  grid.crop = getCrop(item, grid.size);
+  grid.crop = getCleanAperture(item, grid.size);
   return grid;
 }
 

@@ -7,6 +7,7 @@
 #include "core/parallel.hpp"
 #include "io/heic/heic_format.hpp"
 #include "io/heic/heic_image.hpp"
+#include "io/image_limits.hpp"
 #include "io/row_readers.hpp"
 #include "io/system_codecs.hpp"
 
@@ -16,6 +17,8 @@ namespace {
 constexpr int kMaxFileTypeByteCount = 256;
 // Starting a phone's decoder costs more than decoding one tile.
 constexpr int kMaxRunWidthPx = 4096;
+// RGB in the reader, and the system decoder's own copies.
+constexpr int kTileRowBytesPerPixel = 12;
 
 // Returns the data of the first item of this kind that describes the primary image or the whole file.
 Bytes readMetadataItem(const ByteSource& file, const HeifContainer& container, std::string_view type,
@@ -127,7 +130,8 @@ ImageInfo readHeicInfo(const ByteSource& file) {
           .exif = extractTiffStructure(readMetadataItem(file, container, "Exif", "")),
           .xmp = std::string(viewAsText(readMetadataItem(file, container, "mime", kXmpContentType))),
           .iccProfile =
-              iccProfile.empty() ? getItemProfile(getItem(container, grid.tileIds.front())) : iccProfile};
+              iccProfile.empty() ? getItemProfile(getItem(container, grid.tileIds.front())) : iccProfile,
+          .decoderBufferBytes = countPixels({grid.size.width, grid.tileSize.height}) * kTileRowBytesPerPixel};
 }
 
 std::unique_ptr<RowReader> openHeicReader(std::shared_ptr<const ByteSource> file, const JobContext& context) {

@@ -205,6 +205,11 @@ std::string getText(const TiffDirectory& directory, TiffTag tag) {
   return std::string(ByteReader(getBytes(directory, tag)).readText());
 }
 
+cv::Size getImageSize(const TiffDirectory& directory) {
+  return createImageSize(getNumber(directory, TiffTag::ImageWidth).value_or(0),
+                         getNumber(directory, TiffTag::ImageLength).value_or(0));
+}
+
 TiffField createTiffField(TiffType type, const std::vector<std::int64_t>& values) {
   TiffField field{.type = type};
   for (const std::int64_t value : values) {

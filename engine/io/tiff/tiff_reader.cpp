@@ -27,6 +27,14 @@ bool hasPlainSamples(const TiffDirectory& image) {
          getInteger(image, TiffTag::PlanarConfiguration, PLANARCONFIG_CONTIG) == PLANARCONFIG_CONTIG;
 }
 
+// libtiff splits an uncompressed strip, but holds a compressed one whole.
+std::int64_t estimateBlockRowBytes(const TiffDirectory& image, cv::Size size) {
+  const bool isCompressed = getInteger(image, TiffTag::Compression, kTiffUncompressed) != kTiffUncompressed;
+  const int stripRowCount = isCompressed ? getInteger(image, TiffTag::RowsPerStrip, size.height) : 1;
+  const int rowCount = std::min(getInteger(image, TiffTag::TileLength, stripRowCount), size.height);
+  return countPixels({size.width, rowCount}) * CV_ELEM_SIZE(CV_16UC4);
+}
+
 // An open libtiff handle.
 class TiffFile {
  public:
@@ -163,14 +171,15 @@ ImageInfo readTiffInfo(const ByteSource& file) {
   if (getInteger(image, TiffTag::SampleFormat, SAMPLEFORMAT_UINT) != SAMPLEFORMAT_UINT) {
     throw EngineError(ErrorCode::UnsupportedFormat, "TIFF samples are not unsigned integers");
   }
+  const cv::Size size = getImageSize(image);
   const ByteSpan iccProfile = getBytes(image, TiffTag::IccProfile);
   return {.format = ImageFormat::Tiff,
-          .storedSize = createImageSize(getNumber(image, TiffTag::ImageWidth).value_or(0),
-                                        getNumber(image, TiffTag::ImageLength).value_or(0)),
+          .storedSize = size,
           .bitDepth = hasPlainSamples(image) ? getInteger(image, TiffTag::BitsPerSample, 8) : 8,
           .exif = serializeExif(readExif(file)),
           .xmp = getText(image, TiffTag::Xmp),
-          .iccProfile = {iccProfile.begin(), iccProfile.end()}};
+          .iccProfile = {iccProfile.begin(), iccProfile.end()},
+          .decoderBufferBytes = estimateBlockRowBytes(image, size)};
 }
 
 std::unique_ptr<RowReader> openTiffReader(const std::filesystem::path& path, const JobContext& context) {
