@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
+import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -325,7 +326,12 @@ describe('Rig Guide', () => {
     return capture;
   };
   const tapScreen = point =>
-    act(async () => fireGestureHandler(getByGestureTestId('rig-tap'), [point]));
+    act(async () =>
+      fireGestureHandler(getByGestureTestId('rig-tap'), [
+        {state: State.BEGAN},
+        {state: State.ACTIVE, ...point},
+      ]),
+    );
 
   test('a tap on a dot marks it', async () => {
     const {width, height} = Dimensions.get('window');

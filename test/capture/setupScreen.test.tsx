@@ -185,7 +185,7 @@ describe('Start', () => {
     const {services, persistor} = await renderSetup();
     await pressControl('5× lens');
     await pressControl('Arc');
-    await persistor.flush();
+    await act(() => persistor.flush());
 
     const {store} = await launchTestApp(services);
 
@@ -200,9 +200,10 @@ describe('Rig Guide', () => {
   test('acceptance check 5: typing 50 mm shows the field of view, the step and the shot count', async () => {
     await renderRigSetup();
 
+    await pressControl('360° band');
     await fillField('Focal length', '50');
 
-    ['40° × 27°', '27.7°', '88'].forEach(text =>
+    ['40° × 27°', '27.7°', '13'].forEach(text =>
       expect(screen.getByText(text)).toBeOnTheScreen(),
     );
   });
