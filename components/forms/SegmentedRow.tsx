@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.s,
   },
-  control: {maxWidth: '100%'},
+  control: {minWidth: '66%', maxWidth: '100%'},
 });

@@ -6,9 +6,6 @@ import {
 } from '../driver/captureSteps';
 import type {Scenario} from './scenario';
 
-/** Small photos, which also make the camera deliver less than was chosen. */
-const QUICK_CAMERA = {deliveredScale: 0.25};
-const TOAST_DURATION_MS = 4000;
 
 export const CAPTURE_SCENARIOS: Scenario[] = [
   {
@@ -55,14 +52,14 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
   },
   {
     name: 'capture-spherical',
-    options: {controls: {...QUICK_CAMERA, scene: 'maskonaive'}},
+    options: {controls: {scene: 'maskonaive'}},
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await phone.tap('Start');
+      await phone.waitForText('Got it');
       await takeScreenshot('capture-guidance');
       await phone.tap('Got it');
-      await phone.waitForText('The camera delivered');
-      await takeScreenshot('capture-reduced-resolution');
+      await captureTargets(phone, 1);
       await phone.tap('Finish');
       await takeScreenshot('capture-too-few');
       await phone.tap('Keep shooting');
@@ -97,12 +94,14 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
   },
   {
     name: 'capture-rejected',
-    options: {controls: QUICK_CAMERA, settings: {blurThreshold: 0}},
+    options: {controls: {deliveredScale: 0.5}, settings: {megapixels: 48}},
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await startFirstCapture(phone);
+      await phone.waitForText('The camera delivered');
+      await takeScreenshot('capture-reduced-resolution');
       await captureTargets(phone, 2);
-      await phone.page.waitForTimeout(TOAST_DURATION_MS);
+      await phone.page.getByText('The camera delivered').waitFor({state: 'hidden'});
       await phone.setControls({driftsInNextPhoto: true});
       await aimPhone(phone, {yawDeg: 72});
       await phone.waitForText('Moved during the shot');
@@ -119,16 +118,16 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
   },
   {
     name: 'capture-planar',
-    options: {controls: QUICK_CAMERA, settings: {captureMode: 'planar'}},
+    options: {settings: {captureMode: 'planar'}},
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await phone.tap('Start');
+      await phone.waitForText('Got it');
       await takeScreenshot('capture-planar-guidance');
       await phone.tap('Got it');
       await takeScreenshot('capture-planar-start');
       await phone.tap('Start here');
       await captureTargets(phone, 4);
-      await phone.page.waitForTimeout(TOAST_DURATION_MS);
       await takeScreenshot('capture-planar-complete');
       await phone.tap('Add a row');
       await captureTargets(phone, 5);
@@ -156,14 +155,12 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
   },
   {
     name: 'capture-telephoto',
-    options: {controls: QUICK_CAMERA},
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await phone.tap('5× lens');
       await startFirstCapture(phone);
       await captureTargets(phone, 3);
       await aimPhone(phone, {yawDeg: 20, pitchDeg: 1});
-      await phone.page.waitForTimeout(TOAST_DURATION_MS);
       await takeScreenshot('capture-telephoto');
     },
   },

@@ -78,7 +78,6 @@ export const CaptureFooter: FC<CaptureFooterProps> = props => {
         {!isRetake && (
           <IconButton
             icon="rollback"
-            variant="overlay"
             size={BUTTON_SIZE}
             accessibilityLabel={translate('undo')}
             isDisabled={!document.targets.some(isCaptured)}

@@ -84,7 +84,6 @@ export const CaptureHeader: FC<CaptureHeaderProps> = ({
       <View style={styles.side}>
         <IconButton
           icon="close"
-          variant="overlay"
           accessibilityLabel={translateCommon('close')}
           onPress={onClose}
         />

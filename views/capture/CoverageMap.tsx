@@ -62,7 +62,9 @@ export const CoverageMap: FC<CoverageMapProps> = memo(
 
 const styles = StyleSheet.create({
   card: {
-    padding: SPACING.xs + 2,
+    padding: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.separator,
     borderRadius: RADII.m,
     backgroundColor: colors.overlay,
   },

@@ -16,6 +16,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: SPACING.s,
     paddingHorizontal: SPACING.m,
     borderRadius: RADII.round,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.overlay,
   },
 }));

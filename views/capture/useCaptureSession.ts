@@ -1,6 +1,10 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
-import {NO_ROTATION, ORIGIN} from '../../domain/capture/viewpoint';
+import {
+  measureMotionDeg,
+  NO_ROTATION,
+  ORIGIN,
+} from '../../domain/capture/viewpoint';
 import {useServices} from '../../helpers/services';
 import {
   openCaptureSession,
@@ -15,6 +19,28 @@ const INITIAL_READING: Reading = {
   position: ORIGIN,
   speedRatio: 0,
   lockFraction: 0,
+};
+
+/** About a tenth of a point behind a telephoto lens. */
+const MIN_VISIBLE_MOTION_DEG = 0.005;
+const MIN_VISIBLE_SPEED_CHANGE = 0.05;
+
+const isVisiblyDifferent = (shown: Reading, next: Reading): boolean =>
+  next.lockFraction !== shown.lockFraction ||
+  Math.abs(next.speedRatio - shown.speedRatio) > MIN_VISIBLE_SPEED_CHANGE ||
+  measureMotionDeg(shown, next) > MIN_VISIBLE_MOTION_DEG;
+
+/** A phone at rest, as on a tripod, then redraws nothing. */
+const createReadingWriter = (
+  reading: SharedValue<Reading>,
+): ((next: Reading) => void) => {
+  let shown = INITIAL_READING;
+  return next => {
+    if (isVisiblyDifferent(shown, next)) {
+      shown = next;
+      reading.set(next);
+    }
+  };
 };
 
 interface OpenSession {
@@ -35,7 +61,7 @@ export const useCaptureSession = (
 
   const openSession = useEffectEvent(() =>
     dispatch(
-      openCaptureSession({...options, onReading: value => reading.set(value)}),
+      openCaptureSession({...options, onReading: createReadingWriter(reading)}),
     ),
   );
   useEffect(() => {

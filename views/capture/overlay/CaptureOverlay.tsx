@@ -16,13 +16,7 @@ import type {CaptureDocument} from '../../../store/capture/captureGrid';
 import type {Reading} from '../../../store/capture/captureSession';
 import {selectCaptureSession} from '../../../store/capture/sessionSlice';
 import {useAppSelector} from '../../../store/hooks';
-import {
-  drawDots,
-  drawEdgeArrow,
-  drawFrames,
-  drawReticle,
-  drawRigFootprints,
-} from './drawing';
+import {drawDots, drawFrames, drawReticle, drawRigFootprints} from './drawing';
 import {GridBackdrop} from './GridBackdrop';
 import type {OverlayLayout} from './layout';
 import {RigTapTarget} from './RigTapTarget';
@@ -59,7 +53,9 @@ export const CaptureOverlay: FC<CaptureOverlayProps> = ({
     useAppSelector(selectCaptureSession);
   const frames = usePaintedFrames(document);
   const dots = useMemo(() => buildDots(targets, settings), [targets, settings]);
-  const brightTargetId = lockedTargetId ?? nextTargetId;
+  const brightDot = dots.find(
+    ({targetId}) => targetId === (lockedTargetId ?? nextTargetId),
+  );
   const isRejected = rejection !== null;
   const dotDistance =
     layout.focalLength * convertToRadians(computeGridStep(settings).yawStepDeg);
@@ -89,18 +85,14 @@ export const CaptureOverlay: FC<CaptureOverlayProps> = ({
     (canvas: SkCanvas, current: Reading) => {
       'worklet';
       const camera = getSceneCamera(current, layout);
-      const markers = {dots, brightTargetId, dotScale};
-      const brightDot = dots.find(({targetId}) => targetId === brightTargetId);
+      const markers = {dots, brightDot, dotScale};
       if (mode === 'rig') {
         drawRigFootprints(canvas, markers, camera, footprintMargin);
       }
       drawDots(canvas, markers, camera);
       drawReticle(canvas, layout.center, current.lockFraction, isRejected);
-      if (brightDot) {
-        drawEdgeArrow(canvas, brightDot, camera);
-      }
     },
-    [brightTargetId, dotScale, dots, footprintMargin, isRejected, layout, mode],
+    [brightDot, dotScale, dots, footprintMargin, isRejected, layout, mode],
   );
   const framesPicture = usePicture(reading, drawBehindWindow);
   const markersPicture = usePicture(reading, drawOverWindow);

@@ -14,28 +14,24 @@ uniform float3 position;
 uniform float isPlanar;
 // Radians on the sphere; distances to the surface on the plane.
 uniform float spacing;
-
-float2 getGridPoint(float2 point) {
-  float3 ray = screenToDirection * float3(point, 1);
-  if (isPlanar > 0) {
-    return position.xy + ray.xy * (1 - position.z) / max(ray.z, 1e-4);
-  }
-  return float2(atan(ray.x, ray.z), atan(ray.y, length(ray.xz)));
-}
-
-// Signed distance to the nearest line of each family, in grid units.
-float2 getLineOffset(float2 gridPoint) {
-  return (fract(gridPoint / spacing + 0.5) - 0.5) * spacing;
-}
+uniform float focalLength;
 
 half4 main(float2 point) {
-  float2 gridPoint = getGridPoint(point);
-  float2 stepX = getLineOffset(getGridPoint(point + float2(1, 0)) - gridPoint);
-  float2 stepY = getLineOffset(getGridPoint(point + float2(0, 1)) - gridPoint);
-  float2 unitsPerPoint = max(sqrt(stepX * stepX + stepY * stepY), 1e-6);
-  float2 coverage = saturate(1 - abs(getLineOffset(gridPoint)) / unitsPerPoint);
+  float3 ray = screenToDirection * float3(point, 1);
+  // The position on the grid, and the points on screen that one grid unit spans there.
+  float2 gridPoint;
+  float2 scale;
+  if (isPlanar > 0) {
+    gridPoint = position.xy + ray.xy * (1 - position.z) / max(ray.z, 1e-4);
+    scale = float2(focalLength);
+  } else {
+    float radius = length(ray.xz);
+    gridPoint = float2(atan(ray.x, ray.z), atan(ray.y, radius));
+    scale = focalLength * float2(radius, length(ray));
+  }
+  float2 lineDistance = abs(fract(gridPoint / spacing + 0.5) - 0.5) * spacing * scale;
   // Meridians fade where they crowd together at the poles.
-  coverage *= saturate(spacing / unitsPerPoint / 16);
+  float2 coverage = saturate(1 - lineDistance) * saturate(spacing * scale / 16);
   return half4(0.11 * max(coverage.x, coverage.y));
 }
 `);
@@ -68,6 +64,7 @@ export const GridBackdrop: FC<GridBackdropProps> = ({
       position: [position.x, position.y, position.z],
       isPlanar: isPlanar ? 1 : 0,
       spacing,
+      focalLength: layout.focalLength,
     };
   });
   return (

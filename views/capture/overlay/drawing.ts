@@ -17,13 +17,14 @@ import {
   getFootprintMatrix,
   listVisible,
   type Dot,
+  type EdgeArrow,
   type Footprint,
   type SceneCamera,
 } from './scene';
 
 const UNIT_SQUARE = {x: -0.5, y: -0.5, width: 1, height: 1};
 const RING_RADIUS = 32;
-const DOT_RADII = {captured: 5, pending: 7, next: 11, aimed: 17};
+const DOT_RADII = {captured: 5, pending: 7, bright: 11, aimed: 17};
 const ARROW_RADIUS = 16;
 /** A dot grows to its aimed size within this distance of the ring's centre. */
 const DOT_GROWTH_DISTANCE = 2.5 * RING_RADIUS;
@@ -71,7 +72,7 @@ const drawFootprint = (
 export interface Markers {
   dots: Dot[];
   /** The target that is being shot, or else the next one. */
-  brightTargetId: string | null;
+  brightDot: Dot | undefined;
   /** Below 1 where the dots of a long lens would touch. */
   dotScale: number;
 }
@@ -79,7 +80,7 @@ export interface Markers {
 /** Rig Guide has no photos to paint, so it shows the area of each marked shot and of the next one. */
 export const drawRigFootprints = (
   canvas: SkCanvas,
-  {dots, brightTargetId}: Markers,
+  {dots, brightDot}: Markers,
   camera: SceneCamera,
   margin: number,
 ): void => {
@@ -90,7 +91,7 @@ export const drawRigFootprints = (
         PAINTS.markedFootprint,
         PAINTS.markedOutline,
       ]);
-    } else if (item.targetId === brightTargetId) {
+    } else if (item.targetId === brightDot?.targetId) {
       drawFootprint(canvas, item, camera, [
         PAINTS.nextFootprint,
         PAINTS.nextOutline,
@@ -110,34 +111,70 @@ const drawDot = (
   canvas.drawCircle(x, y, radius, paint);
 };
 
+const getDotRadius = (
+  point: Point,
+  restingRadius: number,
+  dotScale: number,
+  {layout}: SceneCamera,
+): number => {
+  'worklet';
+  const distance = Math.hypot(
+    point.x - layout.center.x,
+    point.y - layout.center.y,
+  );
+  const nearness = clampNumber(
+    1 - distance / (DOT_GROWTH_DISTANCE * dotScale),
+    0,
+    1,
+  );
+  return (
+    dotScale * (restingRadius + (DOT_RADII.aimed - restingRadius) * nearness)
+  );
+};
+
+const drawArrow = (canvas: SkCanvas, {point, angleRad}: EdgeArrow): void => {
+  'worklet';
+  drawDot(canvas, point, ARROW_RADIUS, PAINTS.capturedDot);
+  canvas.save();
+  canvas.translate(point.x, point.y);
+  canvas.rotate(convertToDegrees(angleRad), 0, 0);
+  canvas.drawLine(-7, 0, 7, 0, PAINTS.arrow);
+  canvas.drawLine(1, -6, 7, 0, PAINTS.arrow);
+  canvas.drawLine(1, 6, 7, 0, PAINTS.arrow);
+  canvas.restore();
+};
+
+/** An arrow at the edge stands in for the bright dot while that is out of view. */
 export const drawDots = (
   canvas: SkCanvas,
-  {dots, brightTargetId, dotScale}: Markers,
+  {dots, brightDot, dotScale}: Markers,
   camera: SceneCamera,
 ): void => {
   'worklet';
-  const {center} = camera.layout;
+  const arrow = brightDot && findEdgeArrow(brightDot.center, camera);
   for (const {item, point} of listVisible(dots, camera, DOT_RADII.aimed)) {
-    const isNext = item.targetId === brightTargetId;
-    if (item.isCaptured && !isNext) {
+    if (item.targetId === brightDot?.targetId) {
+      if (!arrow) {
+        drawDot(
+          canvas,
+          point,
+          getDotRadius(point, DOT_RADII.bright, dotScale, camera),
+          PAINTS.brightDot,
+        );
+      }
+    } else if (item.isCaptured) {
       drawDot(canvas, point, DOT_RADII.captured * dotScale, PAINTS.capturedDot);
     } else {
-      const distance = Math.hypot(point.x - center.x, point.y - center.y);
-      const nearness = clampNumber(
-        1 - distance / (DOT_GROWTH_DISTANCE * dotScale),
-        0,
-        1,
-      );
-      const restingRadius = isNext ? DOT_RADII.next : DOT_RADII.pending;
-      const radius =
-        restingRadius + (DOT_RADII.aimed - restingRadius) * nearness;
       drawDot(
         canvas,
         point,
-        radius * dotScale,
-        isNext ? PAINTS.nextDot : PAINTS.pendingDot,
+        getDotRadius(point, DOT_RADII.pending, dotScale, camera),
+        PAINTS.pendingDot,
       );
     }
+  }
+  if (arrow) {
+    drawArrow(canvas, arrow);
   }
 };
 
@@ -164,24 +201,5 @@ export const drawReticle = (
       height: diameter,
     };
     canvas.drawArc(bounds, -90, 360 * lockFraction, false, PAINTS.lockRing);
-  }
-};
-
-export const drawEdgeArrow = (
-  canvas: SkCanvas,
-  target: Footprint,
-  camera: SceneCamera,
-): void => {
-  'worklet';
-  const arrow = findEdgeArrow(target.center, camera);
-  if (arrow) {
-    drawDot(canvas, arrow.point, ARROW_RADIUS, PAINTS.capturedDot);
-    canvas.save();
-    canvas.translate(arrow.point.x, arrow.point.y);
-    canvas.rotate(convertToDegrees(arrow.angleRad), 0, 0);
-    canvas.drawLine(-7, 0, 7, 0, PAINTS.arrow);
-    canvas.drawLine(1, -6, 7, 0, PAINTS.arrow);
-    canvas.drawLine(1, 6, 7, 0, PAINTS.arrow);
-    canvas.restore();
   }
 };

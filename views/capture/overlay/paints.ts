@@ -35,7 +35,7 @@ export const PAINTS = {
   frame: createFill(colors.onOverlay),
   shadow: createFill(colors.background, 0.3),
   pendingDot: createFill(colors.onOverlay, 0.55),
-  nextDot: createFill(colors.onOverlay),
+  brightDot: createFill(colors.onOverlay),
   capturedDot: createFill(colors.accent),
   ringShadow: createStroke(colors.background, 0.2, 6),
   ring: createStroke(colors.onOverlay, 0.8, 2.5),
