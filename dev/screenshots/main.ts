@@ -8,6 +8,7 @@ import {openPhone, type Phone} from '../driver/phone';
 import {startPreviewServer, type PreviewAddress} from '../driver/previewServer';
 import {runMain} from '../node/runMain';
 import {CAPTURE_SCENARIOS} from './captureScenarios';
+import {EDITOR_SCENARIOS} from './editorScenarios';
 import {PROJECT_SCENARIOS} from './projectScenarios';
 import type {Scenario, TakeScreenshot} from './scenario';
 import {SETTINGS_SCENARIOS} from './settingsScenarios';
@@ -17,7 +18,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 /** Long enough for layout, images and transitions. */
 const SETTLE_TIME_MS = 600;
 
-const SCENARIOS = [...CAPTURE_SCENARIOS, ...PROJECT_SCENARIOS, ...VIEWER_SCENARIOS, ...SETTINGS_SCENARIOS];
+const SCENARIOS = [...CAPTURE_SCENARIOS, ...PROJECT_SCENARIOS, ...EDITOR_SCENARIOS, ...VIEWER_SCENARIOS, ...SETTINGS_SCENARIOS];
 
 const STANDARD = {width: 390, height: 844, appearance: 'dark', language: 'system', textScale: 1} as const;
 

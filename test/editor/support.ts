@@ -34,7 +34,9 @@ export const openEditor = async ({
 
 /** Needs fake timers. Also waits for the animation that the press starts. */
 export const press = async label => {
-  await act(async () => fireEvent.press(screen.getByLabelText(label)));
+  await act(async () => {
+    fireEvent.press(screen.getByLabelText(label));
+  });
   await advanceTime(500);
 };
 

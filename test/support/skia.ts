@@ -1,6 +1,5 @@
 import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
 import {drawOffscreen} from '@shopify/react-native-skia/lib/commonjs/headless';
-import {act} from '@testing-library/react-native';
 import fs from 'node:fs';
 
 const describePixels = (width, height) => ({
@@ -38,7 +37,12 @@ export const readChannel = (image, channelIndex = 1) =>
 /** Draws Skia elements as a `Canvas` would, and returns the green channel. */
 export const drawElement = async (element, {width, height}) => {
   const surface = Skia.Surface.Make(width, height);
-  const levels = readChannel(await act(() => drawOffscreen(surface, element)));
+  // Skia renders with a React root of its own, whose promise would never resolve inside `act`.
+  const {IS_REACT_ACT_ENVIRONMENT} = globalThis;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  const levels = readChannel(await drawOffscreen(surface, element));
+  await new Promise(resolve => setTimeout(resolve));
+  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT});
   surface.dispose();
   return levels;
 };

@@ -2,9 +2,10 @@ import {useMemo} from 'react';
 import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 import {
   cancelAnimation,
+  Easing,
   useAnimatedReaction,
+  useReducedMotion,
   useSharedValue,
-  withDecay,
   withTiming,
 } from 'react-native-reanimated';
 import type {Point} from '../../domain/geometry';
@@ -13,13 +14,17 @@ import type {Camera} from './camera';
 
 const MAX_TAP_DISTANCE = 10;
 const DOUBLE_TAP_DELAY_MS = 250;
-const FLING_DECELERATION = 0.996;
+
+/** An exponential decay. Unlike `withDecay`, it travels equally far at every frame rate. */
+const FLING = {duration: 2000, easing: Easing.out(Easing.exp)};
+const FLING_TIME_CONSTANT_S = FLING.duration / 1000 / (10 * Math.LN2);
 
 /** Drag with inertia, pinch, double tap to zoom, and a single tap that calls `onTap`. */
 export const useViewGestures = (
   {moveView, panView, getDoubleTapScale}: Camera,
   onTap: () => void,
 ): ComposedGesture => {
+  const isMotionReduced = useReducedMotion();
   // Animations drive these two totals, and each change of a total is applied to the camera.
   const flingDistance = useSharedValue(0);
   const zoomExponent = useSharedValue(0);
@@ -64,13 +69,16 @@ export const useViewGestures = (
       )
       .onEnd(({velocityX, velocityY}) => {
         const velocity = Math.hypot(velocityX, velocityY);
-        if (velocity > 0) {
+        if (velocity > 0 && !isMotionReduced) {
           flingDirection.set({
             x: velocityX / velocity,
             y: velocityY / velocity,
           });
           flingDistance.set(
-            withDecay({velocity, deceleration: FLING_DECELERATION}),
+            withTiming(
+              flingDistance.get() + velocity * FLING_TIME_CONSTANT_S,
+              FLING,
+            ),
           );
         }
       });
@@ -103,6 +111,7 @@ export const useViewGestures = (
     flingDirection,
     flingDistance,
     getDoubleTapScale,
+    isMotionReduced,
     moveView,
     onTap,
     panView,
