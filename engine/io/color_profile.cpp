@@ -12,7 +12,7 @@ namespace {
 using Handle = std::shared_ptr<void>;
 using CurveParameters = std::array<double, 5>;
 
-constexpr cmsCIExyY kD65{0.3127, 0.3290, 1};
+constexpr cmsCIExyY kD65WhitePoint{0.3127, 0.3290, 1};
 // ICC parametric curves: (a * x + b)^gamma from x = d, and c * x below; as {gamma, a, b, c, d}.
 constexpr CurveParameters kSrgbCurve{2.4, 1 / 1.055, 0.055 / 1.055, 1 / 12.92, 0.04045};
 constexpr CurveParameters kAdobeRgbCurve{563.0 / 256, 1, 0, 0, 0};
@@ -27,7 +27,7 @@ Bytes createRgbProfile(const char* description, const cmsCIExyYTRIPLE& primaries
                        const CurveParameters& curveParameters) {
   cmsToneCurve* curve = cmsBuildParametricToneCurve(nullptr, kParametricCurveType, curveParameters.data());
   const std::array curves = {curve, curve, curve};
-  const Handle profile(cmsCreateRGBProfile(&kD65, &primaries, curves.data()), cmsCloseProfile);
+  const Handle profile(cmsCreateRGBProfile(&kD65WhitePoint, &primaries, curves.data()), cmsCloseProfile);
   cmsFreeToneCurve(curve);
 
   cmsMLU* text = cmsMLUalloc(nullptr, 1);
