@@ -21,6 +21,11 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/.dev-data/'],
   testEnvironment: '<rootDir>/test/support/environment.js',
   resolver: '<rootDir>/test/support/resolver.js',
+  // As on the phone, where Babel turns the source's gesture callbacks into worklets.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/react-native-skia/jestSetup.js',

@@ -1,5 +1,10 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import {
+  dragFinger,
+  getControlPoint,
+  liftFinger,
+} from '../../dev/driver/gestures';
 import {launchPhone} from './support/launchPhone';
 
 test('import → groups → stitch → edit → export → view', async () => {
@@ -40,6 +45,25 @@ test('a stitch that is killed while rendering finishes after the relaunch', asyn
 
   await phone.waitForText(/6 frames · [\d.]+\sMP/);
   expect(fs.readdirSync(path.join(phone.dataDirectory, 'temporary'))).toEqual(
+    [],
+  );
+});
+
+test('a project is swiped away and deleted with its files', async () => {
+  const phone = await launchPhone();
+  await phone.tap('Import photos');
+  await phone.pickAlbum('noOverlap');
+  await phone.waitForText("Frames don't overlap");
+  await phone.tap('Back');
+
+  const from = await getControlPoint(phone, 'Panorama 1');
+  await dragFinger(phone, from, {...from, x: from.x - 150});
+  await liftFinger(phone);
+  await phone.tap('Delete Panorama 1');
+  await phone.tap('Delete');
+
+  await phone.waitForText('No panoramas yet');
+  expect(fs.readdirSync(path.join(phone.dataDirectory, 'projects'))).toEqual(
     [],
   );
 });

@@ -173,6 +173,12 @@ describe('after the stitch', () => {
     ]);
   });
 
+  test('the Editor does not open for a result that was there before', async () => {
+    const {navigator} = await renderDetail(({stitch}) => stitch());
+
+    expect(navigator.push).not.toHaveBeenCalled();
+  });
+
   test('the Editor does not open over another screen', async () => {
     const {navigator, stitch} = await renderDetail();
     await act(async () => navigator.setVisible(false));

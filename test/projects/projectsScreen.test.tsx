@@ -123,10 +123,14 @@ test('of 500 projects only the newest are rendered at first', async () => {
   expect(screen.getAllByText(/^Project \d/).length).toBeLessThan(20);
 });
 
-test('the swipe action deletes only after confirmation', async () => {
+test('a project is deleted only after confirmation', async () => {
   const {store} = await renderImportedProject();
 
-  await pressControl('Delete Panorama 1');
+  await act(async () =>
+    fireEvent(screen.getByLabelText('Panorama 1'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'delete'},
+    }),
+  );
   expect(selectProjectSummaries(store.getState())).toHaveLength(1);
 
   await pressControl('Delete');

@@ -166,3 +166,25 @@ test('a setting that the command line sets is read by its next run', () => {
 
   expect(runAutomation(engine, ['get-setting', 'overlapPct']).output).toBe(40);
 });
+
+test('a project is stitched again after the data directory has moved', async () => {
+  const engine = startRealEngine();
+  const {project} = await importAndStitch(
+    engine,
+    'photos',
+    await renderRow(engine, 'citadella', 3),
+  );
+  const moved = startRealEngine();
+  fs.renameSync(
+    path.join(engine.dataDirectory, 'projects'),
+    path.join(moved.dataDirectory, 'projects'),
+  );
+  const {stitch, getDocument} = bindProject(
+    await launchTestApp(moved.services),
+    project.id,
+  );
+
+  await stitch({deghost: false});
+
+  expect(getDocument().jobs).toMatchObject([{state: 'done'}]);
+});

@@ -67,24 +67,20 @@ const usePreparation = (
 const useEditorAfterStitch = (document: ProjectDocument | undefined): void => {
   const navigator = useNavigator();
   const isVisible = useIsScreenVisible();
-  const status = document?.project.status;
-  const previousStatus = useRef(status);
-  const openResult = useEffectEvent(() => {
-    const [job, ...otherJobs] = document?.jobs ?? [];
-    const panorama = document?.panoramas.find(({jobId}) => jobId === job?.id);
-    if (isVisible && panorama && otherJobs.length === 0) {
-      navigator.push({
-        name: 'editor',
-        params: {projectId: job.projectId, panoramaId: panorama.id},
-      });
+  const projectId = document?.project.id;
+  const panoramaId = document?.panoramas.at(-1)?.id;
+  const hasLoaded = useRef(false);
+  const openEditor = useEffectEvent((params: ScreenParams['editor']) => {
+    if (isVisible && document?.jobs.length === 1) {
+      navigator.push({name: 'editor', params});
     }
   });
   useEffect(() => {
-    if (previousStatus.current === 'stitching' && status === 'stitched') {
-      openResult();
+    if (hasLoaded.current && projectId && panoramaId) {
+      openEditor({projectId, panoramaId});
     }
-    previousStatus.current = status;
-  }, [status]);
+    hasLoaded.current = projectId !== undefined;
+  }, [panoramaId, projectId]);
 };
 
 export const ProjectDetail: FC<ScreenParams['projectDetail']> = ({
