@@ -18,7 +18,7 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await takeScreenshot('viewer-home-empty');
       await phone.setControls({engineHold: {type: 'buildTilePyramid', fraction: 0.3}});
       await openFromLibrary(phone, 'sphere');
-      await phone.waitForText('Preparing');
+      await phone.waitForText('takes a moment');
       await takeScreenshot('viewer-preparing');
       await phone.setControls({engineHold: null});
       await phone.waitForText('360° × 180°');

@@ -17,6 +17,7 @@ import type {AppThunk, RootState} from '../types';
 import {
   libraryPanoramaOpened,
   libraryPanoramasRemoved,
+  selectLibraryPanorama,
   selectLibraryPanoramas,
 } from './slice';
 
@@ -36,7 +37,7 @@ const removeUnlistedDirectories =
   };
 
 /** Makes the panorama the most recent one, and removes the files of those that no longer fit. */
-export const recordLibraryPanorama =
+const recordLibraryPanorama =
   (panorama: Omit<LibraryPanorama, 'openedAt'>): AppThunk<Promise<void>> =>
   (dispatch, getState) => {
     const previousIds = selectIds(getState());
@@ -87,6 +88,16 @@ export const openLibraryFile =
       result: dispatch(keepAwakeDuring(cacheFile())),
       cancel: task.cancel,
     };
+  };
+
+/** Makes a photo that is opened again the most recent one. */
+export const reopenLibraryPanorama =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const panorama = selectLibraryPanorama(getState(), id);
+    if (panorama) {
+      await dispatch(recordLibraryPanorama(panorama));
+    }
   };
 
 /** The photos stay in the library. */

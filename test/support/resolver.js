@@ -6,7 +6,7 @@ const DEVICE_ONLY_MODULE =
 
 const needsDevice = (request, directory) =>
   `${directory} ${request}`.includes('react-native-worklets') ||
-  directory.endsWith('react-native-skia/lib/commonjs/sksg') ||
+  directory.endsWith('react-native-skia/lib/module/sksg') ||
   (directory.includes('react-native-reanimated') &&
     DEVICE_ONLY_MODULE.test(request));
 

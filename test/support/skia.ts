@@ -1,5 +1,8 @@
 import {AlphaType, ColorType, Skia} from '@shopify/react-native-skia';
-import {drawOffscreen} from '@shopify/react-native-skia/lib/commonjs/headless';
+import {
+  drawOffscreen,
+  getSkiaExports,
+} from '@shopify/react-native-skia/lib/module/headless';
 import fs from 'node:fs';
 
 const describePixels = (width, height) => ({
@@ -36,7 +39,7 @@ export const readChannel = (image, channelIndex = 1) =>
 
 /** Draws Skia elements as a `Canvas` would, and returns the green channel. */
 export const drawElement = async (element, {width, height}) => {
-  const surface = Skia.Surface.Make(width, height);
+  const surface = getSkiaExports().Skia.Surface.Make(width, height);
   // Skia renders with a React root of its own, whose promise would never resolve inside `act`.
   const {IS_REACT_ACT_ENVIRONMENT} = globalThis;
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -61,6 +64,3 @@ export const stubSkiaFileLoading = () =>
           : createImage(4, 4, () => 128).encodeToBytes(),
       ),
     );
-
-/** Stands in for a shared value that does not change. */
-export const createConstant = value => ({value, get: () => value});

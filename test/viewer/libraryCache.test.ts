@@ -4,7 +4,10 @@ import {
   MAX_CACHE_BYTES,
   MAX_CACHED_PANORAMA_COUNT,
 } from '../../domain/viewer/libraryPanorama';
-import {openLibraryFile} from '../../store/viewer/libraryPanoramas';
+import {
+  openLibraryFile,
+  reopenLibraryPanorama,
+} from '../../store/viewer/libraryPanoramas';
 import {selectLibraryPanoramas} from '../../store/viewer/slice';
 import {launchTestApp} from '../support/testApp';
 
@@ -40,6 +43,16 @@ test('the files of the oldest photo go when the cache is full', async () => {
 
   expect(await listCachedIds(app)).toHaveLength(MAX_CACHED_PANORAMA_COUNT);
   expect(await listCachedIds(app)).not.toContain(oldestId);
+});
+
+test('a photo that is opened again becomes the most recent', async () => {
+  const app = await launchTestApp();
+  const id = await openPhoto(app, 'Lake.jpg');
+  await openPhoto(app, 'Ridge.jpg');
+
+  await app.store.dispatch(reopenLibraryPanorama(id));
+
+  expect(listNames(app)).toEqual(['Lake.jpg', 'Ridge.jpg']);
 });
 
 test('a photo larger than the whole cache stays alone', () => {

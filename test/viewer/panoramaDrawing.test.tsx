@@ -1,13 +1,9 @@
+import {makeMutable} from 'react-native-reanimated';
 import {getSphereViewMatrix, NO_ROTATION} from '../../domain/viewer/sphereView';
 import {getTilePath, getTilePixelRect} from '../../domain/viewer/tiles';
 import {compareDrawOrder, selectTiles} from '../../domain/viewer/tileSelection';
 import {PanoramaDrawing} from '../../views/viewer/PanoramaDrawing';
-import {
-  createConstant,
-  createImage,
-  drawElement,
-  listDifferences,
-} from '../support/skia';
+import {createImage, drawElement, listDifferences} from '../support/skia';
 import {ARC_BOUNDS, buildGeometry, buildPyramid, buildView} from './builders';
 
 const VIEWPORT = {width: 100, height: 100};
@@ -25,7 +21,7 @@ const drawPanorama = (pyramid, baseImage, tiles, view) =>
       pyramid={pyramid}
       baseImage={baseImage}
       tiles={tiles}
-      viewMatrix={createConstant(getViewMatrix(view))}
+      viewMatrix={makeMutable(getViewMatrix(view))}
     />,
     VIEWPORT,
   );

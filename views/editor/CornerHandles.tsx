@@ -16,7 +16,7 @@ import {EditedPicture, type LoadedPreview} from './EditedPicture';
 const {accent: ACCENT, onOverlay: WHITE} = THEMES.dark.colors;
 const HANDLE_DIAMETER = 20;
 const LOUPE_RADIUS = 48;
-const LOUPE_ZOOM = 2.5;
+const LOUPE_ZOOM = 2;
 
 /** From the handle to the middle of the loupe, which the finger must not cover. */
 const LOUPE_DISTANCE = 88;
@@ -31,6 +31,11 @@ const LOUPE_CLIP = {
   ry: LOUPE_RADIUS,
 };
 const CROSSHAIR_PATH = 'M-9 0H9M0 -9V9';
+
+const closePolygon = (points: Point[]): Point[] => {
+  'worklet';
+  return [...points, points[0]];
+};
 
 /** Puts the loupe above the handle, or beside it where there is no room. */
 const getLoupeCenter = (handle: Point, viewport: Viewport): Point => {
@@ -65,10 +70,7 @@ export const CornerHandles: FC<CornerHandlesProps> = ({
   const positions = useDerivedValue(() =>
     getCornerPositions(source, edit.get().corners, viewMatrix.get()),
   );
-  const outline = useDerivedValue(() => [
-    ...positions.get(),
-    positions.get()[0],
-  ]);
+  const outline = useDerivedValue(() => closePolygon(positions.get()));
   const draggedPosition = useDerivedValue(() => {
     const handle = grab.get();
     return handle?.kind === 'corner' ? positions.get()[handle.index] : null;
@@ -87,6 +89,11 @@ export const CornerHandles: FC<CornerHandlesProps> = ({
       viewMatrix.get(),
     );
   });
+  const loupeOutline = useDerivedValue(() =>
+    closePolygon(
+      getCornerPositions(source, edit.get().corners, loupeMatrix.get()),
+    ),
+  );
 
   return (
     <>
@@ -118,9 +125,16 @@ export const CornerHandles: FC<CornerHandlesProps> = ({
             edit={edit}
             viewMatrix={loupeMatrix}
           />
+          <Points
+            points={loupeOutline}
+            mode="polygon"
+            style="stroke"
+            strokeWidth={1}
+            color={ACCENT}
+          />
         </Group>
         <Group style="stroke">
-          <Path path={CROSSHAIR_PATH} strokeWidth={1.5} color={ACCENT} />
+          <Path path={CROSSHAIR_PATH} strokeWidth={1.5} color={WHITE} />
           <Circle
             cx={0}
             cy={0}

@@ -48,13 +48,18 @@ export const EditorLayout: FC<EditorLayoutProps> = ({
           scrollEnabled={isLandscape}
           alwaysBounceVertical={false}
           aria-hidden={isBusy}
-          contentContainerStyle={styles.controls}>
+          contentContainerStyle={[
+            styles.controls,
+            isLandscape && styles.centered,
+          ]}>
           {tools}
-          <View style={[styles.footer, isLandscape && styles.sideFooter]}>
-            {footer}
-          </View>
+          <View style={styles.footer}>{footer}</View>
         </ScrollView>
-        {isBusy && <View style={styles.progress}>{progress}</View>}
+        {isBusy && (
+          <View style={[styles.progress, isLandscape && styles.centered]}>
+            {progress}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -73,13 +78,13 @@ const styles = StyleSheet.create({
     gap: SPACING.l,
     paddingVertical: SPACING.m,
   },
+  centered: {justifyContent: 'center'},
   footer: {
     flexDirection: 'row',
     gap: SPACING.s,
     paddingHorizontal: SPACING.l,
     paddingTop: SPACING.xs,
   },
-  sideFooter: {paddingTop: 0},
   progress: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'flex-end',

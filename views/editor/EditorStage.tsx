@@ -171,6 +171,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.s,
     paddingBottom: SPACING.xs,
-    pointerEvents: 'box-none',
+    alignSelf: 'center',
   },
 });

@@ -192,5 +192,5 @@ export const PanoramaEditor: FC<{projectId: string; panorama: Panorama}> = ({
 };
 
 const styles = StyleSheet.create({
-  footerButton: {flexGrow: 1, flexShrink: 1, flexBasis: 120},
+  footerButton: {flexGrow: 1, flexShrink: 1, minWidth: '36%'},
 });

@@ -1,10 +1,8 @@
 import type {SkImage} from '@shopify/react-native-skia';
-import {useEffect, useState, type FC} from 'react';
+import {useState, type FC} from 'react';
 import {scheduleOnUI} from 'react-native-worklets';
 import type {Viewport} from '../../domain/rect';
-import {useIsScreenVisible} from '../../helpers/navigation';
-import {useServices} from '../../helpers/services';
-import {useSetting} from '../../store/hooks';
+import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {Compass} from './Compass';
 import {LookModeSwitch, type LookMode} from './LookModeSwitch';
 import {PanoramaStage} from './PanoramaStage';
@@ -22,19 +20,6 @@ interface PanoramaViewProps {
   hasTabBar: boolean;
 }
 
-/** Nobody touches the screen in motion mode, so the system would lock it. */
-const useKeepAwake = (isEnabled: boolean): void => {
-  const {keepAwake} = useServices();
-  const isAllowed = useSetting('keepAwake');
-  const isVisible = useIsScreenVisible();
-  useEffect(() => {
-    if (isEnabled && isAllowed && isVisible) {
-      const lock = keepAwake.acquireLock();
-      return () => lock.remove();
-    }
-  }, [isAllowed, isEnabled, isVisible, keepAwake]);
-};
-
 /** Looks around from the middle of a spherical or cylindrical panorama. */
 export const SpherePanoramaView: FC<PanoramaViewProps> = ({
   panorama,
@@ -47,6 +32,7 @@ export const SpherePanoramaView: FC<PanoramaViewProps> = ({
   const camera = useSphereCamera(tilePyramid.geometry, viewport);
   const [mode, setMode] = useState<LookMode>('drag');
   const hasSensor = useDeviceMotion(camera, mode === 'motion');
+  // Nobody touches the screen in motion mode, so the system would lock it.
   useKeepAwake(hasSensor && mode === 'motion');
 
   return (

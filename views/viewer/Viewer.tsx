@@ -1,4 +1,4 @@
-import {useCallback, type FC, type ReactElement} from 'react';
+import {useCallback, useEffect, type FC, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useViewport} from '../../components/layout/useViewport';
 import {useSkiaImage} from '../../components/skia/useSkiaImage';
@@ -10,7 +10,10 @@ import type {PickedFile} from '../../services/photoLibrary';
 import type {ProgressListener} from '../../services/stitching/context';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {useProject} from '../../store/projects/useProject';
-import {openLibraryFile} from '../../store/viewer/libraryPanoramas';
+import {
+  openLibraryFile,
+  reopenLibraryPanorama,
+} from '../../store/viewer/libraryPanoramas';
 import {selectLibraryPanorama} from '../../store/viewer/slice';
 import {FlatPanoramaView, SpherePanoramaView} from './PanoramaView';
 import type {ViewedPanorama} from './viewedPanorama';
@@ -84,7 +87,11 @@ const ProjectViewer: FC<
 };
 
 const RecentViewer: FC<TabBarProps & {id: string}> = ({id, hasTabBar}) => {
+  const dispatch = useAppDispatch();
   const panorama = useAppSelector(state => selectLibraryPanorama(state, id));
+  useEffect(() => {
+    dispatch(reopenLibraryPanorama(id));
+  }, [dispatch, id]);
   const failure = <ViewerFailure errorCode="fileNotFound" hint="recentHint" />;
   return panorama ? (
     <PreparedViewer

@@ -128,7 +128,7 @@ export const ViewerControls: FC<ViewerControlsProps> = ({
     opacity: withTiming(areVisible ? 1 : 0, {duration: DURATIONS_MS.fade}),
   }));
   // Faded buttons let touches through to the picture.
-  const rowStyle = [styles.row, !areVisible && styles.untouchable];
+  const rowStyle = [styles.row, fadeStyle, !areVisible && styles.untouchable];
   const margins = {
     paddingTop: Math.max(insets.top + SPACING.xs, SPACING.l),
     paddingBottom: Math.max(insets.bottom + SPACING.xs, SPACING.l),
@@ -137,20 +137,18 @@ export const ViewerControls: FC<ViewerControlsProps> = ({
   };
 
   return (
-    <Animated.View
-      aria-hidden={!areVisible}
-      style={[styles.controls, margins, fadeStyle]}>
-      <View style={rowStyle}>
+    <View aria-hidden={!areVisible} style={[styles.controls, margins]}>
+      <Animated.View style={rowStyle}>
         <TitleRow panorama={panorama} />
-      </View>
-      <View style={rowStyle}>
+      </Animated.View>
+      <Animated.View style={rowStyle}>
         <View style={styles.corner}>{compass}</View>
         {modeSwitch}
         <View style={styles.corner}>
           {hasTabBar && <FullScreenButton onPress={showControls} />}
         </View>
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </View>
   );
 };
 
