@@ -49,3 +49,5 @@ option(CYCLORA_FUZZ "Instrument the engine and add the libFuzzer targets; needs 
 if(CYCLORA_FUZZ)
   add_subdirectory(${ENGINE_DIRECTORY}/tests/fuzz fuzz)
 endif()
+
+add_subdirectory(../phone/binding binding)
