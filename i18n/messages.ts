@@ -84,7 +84,7 @@ export const stageMessages = defineMessages('stage', {
   reading: 'Reading frames',
   matching: 'Matching frames',
   aligning: 'Aligning',
-  fusing: 'Balancing exposures',
+  fusing: 'Fusing exposures',
   seaming: 'Finding seams',
   blending: 'Blending',
   saving: 'Saving',

@@ -32,24 +32,37 @@ export const addEngineControls = (
       return {result, pause: () => {}, resume: () => {}, cancel: () => {}};
     }
 
-    let isHeld = false;
+    // The engine may run on past a pause, so a hold also withholds its progress and its result.
+    let hold: Promise<void> | null = null;
+    let releaseHold = () => {};
     const task = stitcher.startRequest(type, params, progress => {
+      if (hold) {
+        return;
+      }
       onProgress?.(progress);
       const {engineHold} = controls.get();
       if (
         engineHold?.type === type &&
         progress.fraction >= engineHold.fraction
       ) {
-        isHeld = true;
+        hold = new Promise(resolve => (releaseHold = resolve));
         task.pause();
       }
     });
     const subscription = controls.subscribe(({engineHold}) => {
-      if (isHeld && !engineHold) {
-        isHeld = false;
+      if (hold && !engineHold) {
+        hold = null;
+        releaseHold();
         task.resume();
       }
     });
-    return {...task, result: task.result.finally(subscription.remove)};
+    return {
+      ...task,
+      cancel: () => {
+        releaseHold();
+        task.cancel();
+      },
+      result: task.result.finally(() => hold).finally(subscription.remove),
+    };
   },
 });

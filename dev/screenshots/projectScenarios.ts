@@ -96,7 +96,7 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await takeScreenshot('detail-rename');
       await phone.tap('Save');
       await phone.tap('Stitch');
-      await phone.waitForText(/^[5-9]\d\s%$/);
+      await phone.waitForText(/^([5-9]\d|100)\s%$/);
       await takeScreenshot('detail-stitching');
       await phone.tap('Cancel');
       await takeScreenshot('detail-stitching-cancel');
@@ -145,7 +145,8 @@ export const PROJECT_SCENARIOS: Scenario[] = [
 
       await phone.setControls({engineHold: {type: 'extractVideoFrames', fraction: 0.4}});
       await importAlbum(phone, 'panVideo');
-      await phone.waitForText(/^[3-9]\d\s%$/);
+      await phone.waitForText('Picking frames');
+await phone.waitForText(/^[3-9]\d\s%$/);
       await takeScreenshot('import-video-progress');
       await phone.setControls({engineHold: null});
       await phone.waitForText('frames kept');

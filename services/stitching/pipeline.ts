@@ -25,8 +25,8 @@ import {
   type ProgressListener,
 } from './context';
 
-/** Each step's share of the time that a stitch of 12 MP frames takes. */
-export const STEP_COSTS = {align: 0.25, buildModel: 0.2, render: 0.55};
+/** Each step's share of the CPU time that a stitch of 12 MP frames takes. */
+export const STEP_COSTS = {align: 0.25, buildModel: 0.1, render: 0.65};
 
 type QueryContext = Pick<PipelineContext, 'stitcher'>;
 

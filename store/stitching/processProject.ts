@@ -115,7 +115,7 @@ const alignAndRunJobs =
       1 - STEP_COSTS.align,
     ]);
     alignContext.onProgress({
-      stage: isAligned ? 'fusing' : 'reading',
+      stage: isAligned ? 'aligning' : 'reading',
       fraction: 0,
     });
     const hasActiveJobs = async () =>

@@ -13,6 +13,9 @@ import {
 import {pressControl, renderScreen} from '../support/renderScreen';
 import {launchTestApp} from '../support/testApp';
 
+// A list renders further rows from a timer, which would fire outside `act`.
+jest.useFakeTimers();
+
 const renderPreview = async project => {
   const {projectId, getDocument, app} = project;
   const {navigator} = await renderScreen(

@@ -6,6 +6,9 @@ import {importTestProject} from '../support/projects';
 import {enterText, pressControl, renderScreen} from '../support/renderScreen';
 import {launchTestApp} from '../support/testApp';
 
+// A list renders further rows from a timer, which would fire outside `act`.
+jest.useFakeTimers();
+
 const buildSummary = overrides => ({
   id: 'harbour',
   name: 'Harbour',

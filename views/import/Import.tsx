@@ -6,16 +6,20 @@ import {StateMessage} from '../../components/layout/StateMessage';
 import {TopBar} from '../../components/layout/TopBar';
 import {Notice} from '../../components/Notice';
 import {TaskProgress} from '../../components/TaskProgress';
+import {WireSphere} from '../../components/WireSphere';
 import type {ErrorCode} from '../../domain/errors';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
 import {usePermissionStatus} from '../../helpers/permissions';
 import {useServices} from '../../helpers/services';
+import {SPACING} from '../../helpers/theme';
 import {commonMessages, errorMessages} from '../../i18n/messages';
 import type {ScreenParams} from '../../services/navigation';
 import {useImport} from '../../store/importing/useImport';
 import {ImportSummary} from './ImportSummary';
 import {messages} from './messages';
+
+const MARK_SIZE = 160;
 
 const FAILURE_ADVICE: Partial<Record<ErrorCode, keyof typeof messages>> = {
   notEnoughStorage: 'storageAdvice',
@@ -96,6 +100,9 @@ export const Import: FC<ScreenParams['import']> = ({source, projectId}) => {
   if (state.phase === 'importing') {
     return renderScreen(
       <View style={styles.progress}>
+        <View style={styles.mark}>
+          <WireSphere size={MARK_SIZE} />
+        </View>
         <TaskProgress
           title={translate(`${source}Progress`)}
           fraction={state.fraction}
@@ -154,5 +161,6 @@ export const Import: FC<ScreenParams['import']> = ({source, projectId}) => {
 };
 
 const styles = StyleSheet.create({
-  progress: {flexGrow: 1, justifyContent: 'center'},
+  progress: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl},
+  mark: {alignItems: 'center'},
 });

@@ -13,7 +13,7 @@ export const messages = defineMessages('import', {
   chooseVideo: 'Choose a video',
   openingLibrary: 'Waiting for your library…',
   limitedTitle: 'Limited photo access',
-  limitedBody: 'Cyclora sees only what you pick. That is all it needs.',
+  limitedBody: 'Cyclora sees only the photos you pick.',
   deniedTitle: 'Photo access is off',
   deniedBody:
     'Allow Cyclora to access your photos in Settings. They never leave this phone.',

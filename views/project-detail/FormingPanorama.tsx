@@ -8,7 +8,12 @@ import Animated, {
 import {FileImage} from '../../components/FileImage';
 import type {Frame} from '../../domain/project';
 import {useTranslate} from '../../helpers/locale';
-import {createThemedStyles, DURATIONS_MS, RADII} from '../../helpers/theme';
+import {
+  createThemedStyles,
+  DURATIONS_MS,
+  RADII,
+  THEMES,
+} from '../../helpers/theme';
 import {messages} from './messages';
 
 const MAX_FRAME_COUNT = 6;
@@ -71,7 +76,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     flexDirection: 'row',
     gap: 2,
     borderRadius: RADII.l,
-    backgroundColor: colors.surface,
+    backgroundColor: THEMES.dark.colors.surface,
     overflow: 'hidden',
   },
   image: {flex: 1, height: '100%'},

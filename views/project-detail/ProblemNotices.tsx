@@ -1,15 +1,12 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
 import {isFileErrorCode, type ErrorCode} from '../../domain/errors';
 import type {ProjectDocument} from '../../domain/project';
 import {listIncludedFrames} from '../../domain/projectDocument';
 import {useFormatters, useTranslate} from '../../helpers/locale';
-import {SPACING} from '../../helpers/theme';
 import {errorMessages} from '../../i18n/messages';
 import {useAppSelector} from '../../store/hooks';
-import {selectPresets} from '../../store/presets';
 import {selectAlignmentError} from '../../store/stitching/slice';
 import {messages} from './messages';
 import {useAddFramesAction} from './useAddFramesAction';
@@ -23,18 +20,12 @@ interface Problem {
   groupNumber: number | null;
 }
 
-const findExceededOutput = ({estimate}: StitchForm) =>
-  estimate?.outputs.find(({exceededLimitPx}) => exceededLimitPx !== null);
-
 const isShortOfStorage = ({estimate}: StitchForm): boolean =>
   !!estimate && estimate.freeBytes < estimate.requiredBytes;
 
 const foreseeErrorCode = (form: StitchForm): ErrorCode | null => {
   if (form.groups?.length === 0) {
     return 'noOverlap';
-  }
-  if (findExceededOutput(form)) {
-    return 'formatLimitExceeded';
   }
   return isShortOfStorage(form) ? 'notEnoughStorage' : null;
 };
@@ -48,11 +39,8 @@ const listProblems = (
   const {groups = []} = form;
   const problems = new Map<ErrorCode, Problem>();
   for (const {errorCode: code, groupId} of jobs) {
-    const isResolved =
-      code === 'formatLimitExceeded' &&
-      form.estimate &&
-      !findExceededOutput(form);
-    if (code && !isResolved) {
+    // The footer explains the format limit for as long as it applies.
+    if (code && code !== 'formatLimitExceeded') {
       const groupIndex = groups.findIndex(({id}) => id === groupId);
       const isOwnProblem =
         groups.length > 1 && groupIndex >= 0 && !problems.has(code);
@@ -76,9 +64,8 @@ const useAdvice = (
   form: StitchForm,
 ): string => {
   const translate = useTranslate(messages);
-  const {formatBytes, formatNumber, formatPixelSize} = useFormatters();
+  const {formatBytes} = useFormatters();
   const {estimate} = form;
-  const exceededOutput = findExceededOutput(form);
   switch (code) {
     case 'noOverlap':
       return translate(
@@ -93,13 +80,6 @@ const useAdvice = (
             free: formatBytes(estimate.freeBytes),
           })
         : translate('storageAdvice');
-    case 'formatLimitExceeded':
-      return exceededOutput?.exceededLimitPx
-        ? translate('formatLimitFigures', {
-            size: formatPixelSize(exceededOutput.geometry),
-            limit: formatNumber(exceededOutput.exceededLimitPx),
-          })
-        : translate('formatLimitAdvice');
     case 'projectionUnavailable':
       return translate('projectionAdvice');
     case 'tooManyFrames':
@@ -108,31 +88,6 @@ const useAdvice = (
     default:
       return translate(isFileErrorCode(code) ? 'fileAdvice' : 'retryAdvice');
   }
-};
-
-const FormatLimitOffer: FC<{form: StitchForm}> = ({form: {changeOptions}}) => {
-  const translate = useTranslate(messages);
-  const tiffPreset = useAppSelector(selectPresets).find(
-    ({format}) => format === 'tiff16',
-  );
-  return (
-    <View style={styles.buttons}>
-      {tiffPreset && (
-        <Button
-          label={translate('useTiff')}
-          variant="secondary"
-          style={styles.button}
-          onPress={() => changeOptions({presetId: tiffPreset.id})}
-        />
-      )}
-      <Button
-        label={translate('scaleToFit')}
-        variant="secondary"
-        style={styles.button}
-        onPress={() => changeOptions({scalesToFit: true})}
-      />
-    </View>
-  );
 };
 
 interface ProblemNoticesProps {
@@ -159,7 +114,6 @@ const ProblemNotice: FC<ProblemNoticesProps & Problem> = ({
           : translate('failedGroup', {number: groupNumber, cause})
       }
       body={useAdvice(code, document, form)}>
-      {code === 'formatLimitExceeded' && <FormatLimitOffer form={form} />}
       {code === 'noOverlap' && addFramesAction && (
         <Button variant="secondary" {...addFramesAction} />
       )}
@@ -181,8 +135,3 @@ export const ProblemNotices: FC<ProblemNoticesProps> = ({document, form}) => {
     />
   ));
 };
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: SPACING.s},
-  button: {flex: 1},
-});

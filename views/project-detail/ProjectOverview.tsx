@@ -1,4 +1,5 @@
-import {Fragment, useState, type FC, type ReactNode} from 'react';
+import {useState, type FC, type ReactNode} from 'react';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/layout/Screen';
 import {Notice} from '../../components/Notice';
@@ -103,7 +104,7 @@ export const ProjectOverview: FC<{
         />
       )}
       {sections.map(section => (
-        <Fragment key={section.groupId ?? section.stacks[0].number}>
+        <View key={section.groupId ?? section.stacks[0].number}>
           <FrameGridPreview
             projectId={project.id}
             section={section}
@@ -126,13 +127,13 @@ export const ProjectOverview: FC<{
               onPress={() => requestStitch(section.groupId)}
             />
           )}
-        </Fragment>
+        </View>
       ))}
       <FrameNotices
         document={document}
         stacks={sections.flatMap(({stacks}) => stacks)}
       />
-      <StitchOptionsForm form={form} />
+      {form.groups?.length !== 0 && <StitchOptionsForm form={form} />}
       <ConfirmSheet
         isVisible={unconfirmedStitch !== null}
         title={translate('replaceTitle')}

@@ -9,6 +9,7 @@ import {
   selectAlignmentError,
   selectStitchProgress,
 } from '../../store/stitching/slice';
+import {FormatLimitOffer} from './FormatLimitOffer';
 import {messages} from './messages';
 import type {StitchForm} from './useStitchForm';
 
@@ -65,10 +66,23 @@ export const StitchFooter: FC<StitchFooterProps> = ({
   const translate = useTranslate(messages);
   const count = form.groups?.length ?? 0;
   const firstLabel = translate(count > 1 ? 'stitchAll' : 'stitch', {count});
+  const estimateText = useEstimateText(project, form);
+  const exceededOutput = form.estimate?.outputs.find(
+    ({exceededLimitPx}) => exceededLimitPx,
+  );
+  if (exceededOutput?.exceededLimitPx) {
+    return (
+      <FormatLimitOffer
+        size={exceededOutput.geometry}
+        limitPx={exceededOutput.exceededLimitPx}
+        onChangeOptions={form.changeOptions}
+      />
+    );
+  }
   return (
     <>
       <Text variant="secondary" color="secondaryText" isCentered isTabular>
-        {useEstimateText(project, form)}
+        {estimateText}
       </Text>
       <Button
         label={
@@ -77,9 +91,6 @@ export const StitchFooter: FC<StitchFooterProps> = ({
             : firstLabel
         }
         variant={isPrimary ? 'primary' : 'secondary'}
-        isDisabled={form.estimate?.outputs.some(
-          ({exceededLimitPx}) => exceededLimitPx !== null,
-        )}
         onPress={onStitch}
       />
     </>

@@ -1,5 +1,5 @@
 import {useState, type FC, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/icons/Icon';
 import {Screen} from '../../components/layout/Screen';
@@ -33,6 +33,8 @@ const LISTED_STAGES: EngineStage[] = [
   'saving',
 ];
 const SECONDS_STEP = 5;
+/** A shorter window shows the current stage alone. */
+const MIN_HEIGHT_FOR_STAGE_LIST = 660;
 
 const useTimeHint = (progress: StitchProgress | undefined): string => {
   const translate = useTranslate(messages);
@@ -81,6 +83,7 @@ export const StitchProgressView: FC<{
   const dispatch = useAppDispatch();
   const showErrorToast = useShowErrorToast();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const {height} = useWindowDimensions();
   const {project, jobs} = document;
   const progress = useAppSelector(state =>
     selectStitchProgress(state, project.id),
@@ -92,13 +95,10 @@ export const StitchProgressView: FC<{
     frame => groupId === null || frame.groupId === groupId,
   );
   const isHdr = frames.some(({exposureIndex}) => exposureIndex > 0);
-  const getStageName = (stage: EngineStage): string =>
-    stage === 'fusing' && isHdr
-      ? translate('fusingExposures')
-      : translateStage(stage);
+  const stages = LISTED_STAGES.filter(stage => isHdr || stage !== 'fusing');
   // Reading the frames counts as the start of matching them.
   const stageIndex = progress
-    ? Math.max(0, LISTED_STAGES.indexOf(progress.stage))
+    ? Math.max(0, stages.indexOf(progress.stage))
     : -1;
 
   return (
@@ -128,20 +128,24 @@ export const StitchProgressView: FC<{
           />
         </View>
         <TaskProgress
-          title={progress ? getStageName(progress.stage) : translate('waiting')}
+          title={
+            progress ? translateStage(progress.stage) : translate('waiting')
+          }
           fraction={progress?.fraction ?? 0}
           hint={useTimeHint(progress)}
         />
-        <View aria-hidden style={styles.stages}>
-          {LISTED_STAGES.map((stage, index) => (
-            <StageRow
-              key={stage}
-              label={getStageName(stage)}
-              isDone={index < stageIndex}
-              isCurrent={index === stageIndex}
-            />
-          ))}
-        </View>
+        {height >= MIN_HEIGHT_FOR_STAGE_LIST && (
+          <View aria-hidden style={styles.stages}>
+            {stages.map((stage, index) => (
+              <StageRow
+                key={stage}
+                label={translateStage(stage)}
+                isDone={index < stageIndex}
+                isCurrent={index === stageIndex}
+              />
+            ))}
+          </View>
+        )}
       </View>
       <ConfirmSheet
         isVisible={isConfirmingCancel}

@@ -29,7 +29,7 @@ export const messages = defineMessages('projectDetail', {
 
   analysing: 'Matching frames · {percent}',
   groupsFound: '{count} panoramas found',
-  groupsFoundBody: 'Each one is stitched into its own picture.',
+  groupsFoundBody: 'Each group of frames is stitched into its own picture.',
   unusedTitle:
     '{count, plural, one {# frame is unused} other {# frames are unused}}',
   unusedBody:
@@ -44,12 +44,12 @@ export const messages = defineMessages('projectDetail', {
   gapsImportedBody: 'Add photos of the missing part, or use auto-crop.',
   poorlyAlignedTitle:
     '{count, plural, one {# frame is poorly aligned} other {# frames are poorly aligned}}',
-  poorlyAlignedRetakeBody: 'Seams may show there. A retake usually fixes it.',
+  poorlyAlignedRetakeBody: 'Seams may show there. A retake can help.',
   poorlyAlignedImportedBody:
     'Seams may show there. Excluding the frame can help.',
   retake: 'Retake',
 
-  failedGroup: 'Panorama {number}: {cause}',
+  failedGroup: 'Group {number}: {cause}',
   overlapAdvice:
     'Each frame has to share about a third of its picture with another one.',
   tooFewFramesAdvice: 'A panorama needs at least two frames.',
@@ -57,8 +57,6 @@ export const messages = defineMessages('projectDetail', {
     'Free up space, or choose a smaller export preset. Your frames are safe.',
   storageFigures:
     'This stitch needs {required}, and {free} is free. Free up space, or choose a smaller export preset.',
-  formatLimitAdvice:
-    'Choose the TIFF preset to keep every pixel, or scale the panorama to fit.',
   formatLimitFigures:
     'It would be {size} px, and this format ends at {limit} px a side.',
   useTiff: 'Use TIFF',
@@ -73,7 +71,7 @@ export const messages = defineMessages('projectDetail', {
   resultPicture: 'Open {name} in the viewer',
   edit: 'Edit and export',
   view: 'View',
-  stitchGroup: 'Stitch only this one',
+  stitchGroup: 'Stitch only this group',
 
   projection: 'Projection',
   automatic: 'Automatic',
@@ -101,7 +99,6 @@ export const messages = defineMessages('projectDetail', {
   minutesLeft:
     '{count, plural, one {About # minute left} other {About # minutes left}}',
   jobNumber: 'Panorama {number} of {count}',
-  fusingExposures: 'Fusing exposures',
   formingPanorama: 'The panorama so far',
   cancelTitle: 'Stop stitching?',
   cancelBody:

@@ -6,7 +6,7 @@ export const messages = defineMessages('frames', {
   bracketCount:
     '{stackCount, plural, one {# bracket} other {# brackets}} · {frameCount, plural, one {# frame} other {# frames}}',
   group:
-    'Panorama {number} · {frameCount, plural, one {# frame} other {# frames}}',
+    'Group {number} · {frameCount, plural, one {# frame} other {# frames}}',
   leftOut: 'Left out · {frameCount, plural, one {# frame} other {# frames}}',
   frame: 'Frame {number}',
   bracket: 'Frame {number}, {count} exposures',

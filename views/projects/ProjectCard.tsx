@@ -76,6 +76,8 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
   const {formatDay, formatMegapixels} = useFormatters();
   const navigator = useNavigator();
   const swipeable = useRef<SwipeableMethods>(null);
+  // The touch that ends a swipe must not open the project.
+  const isSwiped = useRef(false);
   const status = useStatusLabel(project);
   const {id, name, createdAt, frameCount, panoramas} = project;
   const facts = [
@@ -86,6 +88,11 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
       : []),
   ].join(' · ');
 
+  const openProject = (): void => {
+    if (!isSwiped.current) {
+      navigator.push({name: 'projectDetail', params: {projectId: id}});
+    }
+  };
   const askToDelete = (): void => {
     swipeable.current?.close();
     onOpenSheet(project, 'delete');
@@ -95,6 +102,8 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={() => (
         <DeleteAction projectName={name} onPress={askToDelete} />
       )}>
@@ -112,9 +121,7 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
               nativeEvent.actionName === 'rename' ? 'rename' : 'delete',
             )
           }
-          onPress={() =>
-            navigator.push({name: 'projectDetail', params: {projectId: id}})
-          }
+          onPress={openProject}
           onLongPress={() => onOpenSheet(project, 'menu')}>
           <ProjectThumbnail project={project} />
           <View style={styles.caption}>
