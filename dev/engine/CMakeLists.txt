@@ -24,6 +24,8 @@ file(GLOB HOST_SOURCES CONFIGURE_DEPENDS host/*.cpp)
 add_executable(cyclora_host ${HOST_SOURCES})
 target_link_libraries(cyclora_host PRIVATE cyclora_development)
 
+add_subdirectory(../../bench/native bench EXCLUDE_FROM_ALL)
+
 # One test executable a directory of engine/tests, such as io_tests; the target engine_tests builds all.
 enable_testing()
 file(GLOB TEST_SUPPORT_SOURCES CONFIGURE_DEPENDS ${ENGINE_DIRECTORY}/tests/support/*.cpp)

@@ -19,6 +19,8 @@ constexpr std::size_t kMinMatchCount = 40;
 constexpr int kMaxIterationCount = 8;
 constexpr double kConvergedStepPx = 0.03;
 constexpr double kMinCorrelation = 0.6;
+// Below this, finer levels are not tried.
+constexpr double kMinCoarseCorrelation = 0.4;
 // Residuals above this share of the template's contrast, such as a passer-by, lose their weight.
 constexpr float kOutlierScale = 0.7F;
 constexpr double kDamping = 1e-4;
@@ -174,7 +176,8 @@ std::optional<cv::Matx33d> alignToTemplate(const AlignmentTemplate& reference, c
   for (std::size_t index = levelCount; index-- > 0;) {
     const cv::Matx33d pointToPixel = getPointToPixelTransform(frame, index);
     // The coarsest level has too few pixels for more than a similarity.
-    const int parameterCount = index + 1 == levelCount ? 4 : Parameters::channels;
+    const bool isCoarsest = index + 1 == levelCount;
+    const int parameterCount = isCoarsest ? 4 : Parameters::channels;
     for (int iteration = 0; iteration < kMaxIterationCount; ++iteration) {
       comparison = compareSamples(reference.levels[index], frame.levels[index], pointToPixel * homography);
       if (comparison.matches.empty()) break;
@@ -183,6 +186,8 @@ std::optional<cv::Matx33d> alignToTemplate(const AlignmentTemplate& reference, c
       // No point is much further than half a width from the centre.
       if (cv::norm(step) * pointToPixel(0, 0) / 2 < kConvergedStepPx) break;
     }
+    const bool isMismatch = !comparison.matches.empty() && comparison.correlation < kMinCoarseCorrelation;
+    if (isMismatch && !isCoarsest) return std::nullopt;
   }
   if (comparison.correlation < kMinCorrelation) return std::nullopt;
   return homography;

@@ -14,8 +14,6 @@ constexpr double kMinStep = 0.3;
 constexpr double kMaxStep = 0.5;
 // The ends of a pan get a frame of their own if it adds this much.
 constexpr double kMinEndStep = 0.12;
-// Frames this close to an end can stand for it.
-constexpr double kEndTolerance = 0.06;
 // An end frame is optional, so it must have this share of the selection's median sharpness.
 constexpr double kMinEndSharpnessRatio = 0.2;
 
@@ -25,7 +23,7 @@ class FrameSelector {
       : candidates_(candidates), distances_(candidates.size(), std::numeric_limits<double>::infinity()) {}
 
   std::vector<int> select() {
-    keepFrame(findSharpestNear(0));
+    keepFrame(findSharpestNear(0, kMinEndStep));
     followPan();
     coverEnds();
     std::sort(keptIndices_.begin(), keptIndices_.end());
@@ -48,9 +46,8 @@ class FrameSelector {
     return best;
   }
 
-  int findSharpestNear(int target) const {
-    return findSharpest(getCount(),
-                        [&](int index) { return measureDistance(index, target) <= kEndTolerance; })
+  int findSharpestNear(int target, double radius) const {
+    return findSharpest(getCount(), [&](int index) { return measureDistance(index, target) <= radius; })
         .value_or(target);
   }
 
@@ -85,7 +82,7 @@ class FrameSelector {
         if (measureReach(index) > measureReach(end) && candidates_[index].sharpness >= minSharpness)
           end = index;
       }
-      if (measureReach(end) - keptReach >= kMinEndStep) keepFrame(findSharpestNear(end));
+      if (measureReach(end) - keptReach >= kMinEndStep) keepFrame(findSharpestNear(end, kMinEndStep / 2));
     }
   }
 

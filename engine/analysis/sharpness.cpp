@@ -11,7 +11,7 @@
 namespace cyclora {
 namespace {
 
-constexpr int kTileSizePx = 64;
+constexpr int kScoreTileSizePx = 64;
 // Texture is judged at this reduction, where blur has removed little of it.
 constexpr int kTextureReduction = 8;
 constexpr double kMinTextureVariance = 400;
@@ -56,9 +56,9 @@ std::optional<double> scoreTexturedTiles(const cv::Mat& image, const cv::Mat& co
   const cv::Mat response = applyKernel(image, kernel);
   const cv::Mat coarseResponse = applyKernel(coarseImage, kernel);
   std::vector<double> scores;
-  for (int y = 0; y < image.rows; y += kTileSizePx) {
-    for (int x = 0; x < image.cols; x += kTileSizePx) {
-      const cv::Rect tile(x, y, kTileSizePx, kTileSizePx);
+  for (int y = 0; y < image.rows; y += kScoreTileSizePx) {
+    for (int x = 0; x < image.cols; x += kScoreTileSizePx) {
+      const cv::Rect tile(x, y, kScoreTileSizePx, kScoreTileSizePx);
       const cv::Rect coarseTile(tile.tl() / kTextureReduction, tile.size() / kTextureReduction);
       if (measureMeanSquare(coarseResponse(coarseTile)) >= kMinTextureVariance) {
         scores.push_back(measureMeanSquare(response(tile)));
@@ -74,7 +74,7 @@ std::optional<double> scoreTexturedTiles(const cv::Mat& image, const cv::Mat& co
 
 std::optional<double> measureSharpness(const cv::Mat& luma) {
   const cv::Mat image = reduceToMeasuringScale(luma);
-  const cv::Size tiledSize = image.size() / kTileSizePx * kTileSizePx;
+  const cv::Size tiledSize = image.size() / kScoreTileSizePx * kScoreTileSizePx;
   if (tiledSize.empty()) return std::nullopt;
   const cv::Mat tiledArea = image(cv::Rect((image.size() - tiledSize) / 2, tiledSize));
   const cv::Mat coarseImage = shrinkImage(tiledArea, tiledSize / kTextureReduction);

@@ -18,7 +18,7 @@ namespace {
 
 using nlohmann::json;
 
-// A 48 MP DNG or progressive JPEG is held whole while it is decoded.
+// A progressive JPEG is held whole while it is decoded.
 constexpr std::size_t kMaxInspectionBytes = std::size_t{128} << 20;
 
 json serializeInspection(const ImageInspection& inspection) {

@@ -23,7 +23,7 @@ double interpolateYawDeg(const std::vector<double>& keyframesDeg, double progres
                    position - static_cast<double>(index));
 }
 
-FrameOptions describeFrame(const PanVideoOptions& options, int frameIndex, int frameCount) {
+FrameOptions describePanFrame(const PanVideoOptions& options, int frameIndex, int frameCount) {
   const double timeS = static_cast<double>(frameIndex) / kFrameRateHz;
   return {.size = options.size,
           .focalPx = convertFieldOfViewToFocalPx(kFieldOfViewDeg, options.size.width),
@@ -53,7 +53,7 @@ void writePanVideo(const std::filesystem::path& path, const ScenePointer& scene,
   std::unique_ptr<FILE, int (*)(FILE*)> encoder(popen(command.c_str(), "w"), pclose);
   const int frameCount = cvRound(options.durationS * kFrameRateHz);
   for (int index = 0; encoder && !std::ferror(encoder.get()) && index < frameCount; ++index) {
-    const cv::Mat frame = renderFrame(scene, describeFrame(options, index, frameCount), context);
+    const cv::Mat frame = renderFrame(scene, describePanFrame(options, index, frameCount), context);
     std::fwrite(frame.data, frame.elemSize(), frame.total(), encoder.get());
   }
   if (!encoder || pclose(encoder.release()) != 0) {
