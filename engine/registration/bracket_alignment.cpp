@@ -10,7 +10,7 @@ namespace {
 // A few patches find the hand's movement, then many measure it.
 constexpr std::array<PatchMatchingOptions, 2> kPasses{
     {{.maxAnchorCount = 100, .searchRadiusPx = 70}, {.maxAnchorCount = 500, .searchRadiusPx = 6}}};
-constexpr std::size_t kMinMatchCount = 6;
+constexpr std::size_t kMinExposureMatchCount = 6;
 // Rolling shutter and hand movement are smooth. A softer grid would follow moving subjects and hide them from
 // ghost removal.
 constexpr float kGridStiffness = 6;
@@ -53,7 +53,7 @@ std::vector<FrameCamera> alignBracket(const SourceFrames& frames, const IndexSta
       const FrameCameras cameras = buildCameras(twoViews);
       const PatchMatching matching = matchPatches({middlePyramid, cameras.at(kMiddle)},
                                                   {pyramid, cameras.at(kExposure)}, anchors, options);
-      if (matching.matches.size() < kMinMatchCount) continue;
+      if (matching.matches.size() < kMinExposureMatchCount) continue;
       twoViews.pairs = {{kMiddle, kExposure, matching.matches}};
       adjustToPatches(twoViews, {.lensFreedom = LensFreedom::Fixed, .fixedFrameIndex = kMiddle}, context);
     }

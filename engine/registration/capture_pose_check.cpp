@@ -12,22 +12,26 @@ constexpr double kMinTolerancePx = 140;
 constexpr double kSensorErrorRad = convertToRadians(3);
 constexpr double kMinAgreeingShare = 0.5;
 constexpr double kMinTentativeAgreeingShare = 0.75;
-// One pair alone may be a false match on a repeated pattern.
-constexpr int kMinContradictingPairCount = 2;
+// One weak pair may be a false match on a repeated pattern, so it cannot overrule a pose alone.
+constexpr int kMinContradictingVoteCount = 2;
+constexpr double kStrongPairStrength = 3.5;
 
 struct Votes {
   int agreeingCount = 0;
   int contradictingCount = 0;
 
-  void addVote(bool agrees) { ++(agrees ? agreeingCount : contradictingCount); }
+  void addVote(const FramePair& pair, bool agrees) {
+    (agrees ? agreeingCount : contradictingCount) +=
+        pair.strength >= kStrongPairStrength ? kMinContradictingVoteCount : 1;
+  }
 };
 
 bool arePosesWrong(const Votes& votes, bool arePosesTentative) {
-  const int pairCount = votes.agreeingCount + votes.contradictingCount;
+  const int voteCount = votes.agreeingCount + votes.contradictingCount;
   if (arePosesTentative)
-    return pairCount == 0 || votes.agreeingCount < kMinTentativeAgreeingShare * pairCount;
-  return votes.contradictingCount >= kMinContradictingPairCount &&
-         votes.agreeingCount < kMinAgreeingShare * pairCount;
+    return voteCount == 0 || votes.agreeingCount < kMinTentativeAgreeingShare * voteCount;
+  return votes.contradictingCount >= kMinContradictingVoteCount &&
+         votes.agreeingCount < kMinAgreeingShare * voteCount;
 }
 
 }  // namespace
@@ -51,14 +55,14 @@ bool discardWrongCapturePoses(SourceFrames& frames, const std::vector<int>& fram
     const bool agrees =
         measurePairError(cameras, pair) <= getCapturePoseTolerancePx(cameras.at(pair.targetIndex));
     for (Votes* votes : {&allVotes, &votesByFrame[pair.sourceIndex], &votesByFrame[pair.targetIndex]})
-      votes->addVote(agrees);
+      votes->addVote(pair, agrees);
   }
 
   bool hasDiscarded = false;
   for (const int frameIndex : posedIndices) {
     const Votes& votes = votesByFrame[frameIndex];
     const bool needsSupport = arePosesTentative ? votes.contradictingCount > 0 || graph.isTextured(frameIndex)
-                                                : votes.contradictingCount >= kMinContradictingPairCount;
+                                                : votes.contradictingCount >= kMinContradictingVoteCount;
     if (arePosesWrong(allVotes, arePosesTentative) || (needsSupport && votes.agreeingCount == 0)) {
       frames[frameIndex].input.pose.reset();
       frames[frameIndex].input.surfaceOffset.reset();

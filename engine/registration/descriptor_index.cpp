@@ -14,7 +14,7 @@ constexpr int kMaxIndexedCount = 200'000;
 constexpr int kIndexedLength = 32;
 constexpr int kBasisSampleCount = 1000;
 // Includes the query itself.
-constexpr int kNeighborCount = 6;
+constexpr int kNearestDescriptorCount = 6;
 constexpr int kLeafCheckCount = 32;
 constexpr std::size_t kMaxRankedCount = 24;
 
@@ -31,9 +31,9 @@ std::vector<int> rankByVotes(int frameIndex, const cv::Mat1i& neighbors, const c
                              const std::vector<int>& frameIndexByRow) {
   std::map<int, double> votes;
   for (int row = 0; row < neighbors.rows; ++row) {
-    for (int rank = 0; rank < kNeighborCount - 1; ++rank) {
+    for (int rank = 0; rank < kNearestDescriptorCount - 1; ++rank) {
       const int otherIndex = frameIndexByRow[neighbors(row, rank)];
-      const double margin = 1 - distances(row, rank) / (distances(row, kNeighborCount - 1) + 1);
+      const double margin = 1 - distances(row, rank) / (distances(row, kNearestDescriptorCount - 1) + 1);
       if (otherIndex != frameIndex) votes[otherIndex] += margin * margin * margin;
     }
   }
@@ -78,7 +78,7 @@ std::map<int, std::vector<int>> rankSimilarFrames(const std::map<int, FrameFeatu
   runInParallel(context, itemCount, [&](int item) {
     cv::Mat1i neighbors;
     cv::Mat1f distances;
-    index.knnSearch(points.rowRange(rowRanges[item]), neighbors, distances, kNeighborCount,
+    index.knnSearch(points.rowRange(rowRanges[item]), neighbors, distances, kNearestDescriptorCount,
                     cv::flann::SearchParams(kLeafCheckCount));
     const int frameIndex = frameIndexByRow[rowRanges[item].start];
     rankings.at(frameIndex) = rankByVotes(frameIndex, neighbors, distances, frameIndexByRow);

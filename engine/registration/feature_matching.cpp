@@ -12,6 +12,8 @@ namespace cyclora {
 namespace {
 
 constexpr double kMaxDistanceRatio = 0.82;
+// A second neighbour as near as a true match marks a repeated pattern, however near the first is.
+constexpr int kMinSecondDistance = 900;
 constexpr std::size_t kMinInlierCount = 6;
 constexpr std::size_t kMinFisheyeSeedCount = 10;
 // Matches within this multiple of the inlier tolerance are put down to parallax.
@@ -58,8 +60,9 @@ std::vector<PointMatch> matchDescriptors(const FrameFeatures& source, const Fram
   for (int row = 0; row < source.descriptors.rows; ++row) {
     const NearestNeighbors& nearest = forward[row];
     if (nearest.index < 0 || backward[nearest.index].index != row) continue;
-    const double ratio = (nearest.distance + 1.0) /
-                         (std::min(nearest.secondDistance, backward[nearest.index].secondDistance) + 1.0);
+    const int secondDistance = std::min(nearest.secondDistance, backward[nearest.index].secondDistance);
+    if (secondDistance < kMinSecondDistance) continue;
+    const double ratio = static_cast<double>(nearest.distance) / secondDistance;
     if (ratio < kMaxDistanceRatio) rankedRows.emplace_back(ratio, row);
   }
   std::sort(rankedRows.begin(), rankedRows.end());

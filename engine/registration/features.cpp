@@ -16,8 +16,8 @@ struct DetectorSettings {
 };
 
 // OpenCV's SIFT doubles the image first, so these sizes find features of about one of their pixels.
-constexpr DetectorSettings kQuickSettings{110e3, 700, 0.04};
-constexpr DetectorSettings kThoroughSettings{390e3, 3000, 0.02};
+constexpr DetectorSettings kQuickSettings{80e3, 500, 0.05};
+constexpr DetectorSettings kThoroughSettings{300e3, 2200, 0.03};
 constexpr int kOctaveLayerCount = 3;
 constexpr double kEdgeThreshold = 10;
 constexpr double kBaseSigma = 1.6;
@@ -25,7 +25,7 @@ constexpr double kBaseSigma = 1.6;
 constexpr double kDetectorBytesPerPixel = 260;
 constexpr double kMemoryBudgetShare = 0.6;
 constexpr double kThumbnailPixelCount = 16e3;
-constexpr int kMinTexturedFeatureCount = 100;
+constexpr int kMinTexturedFeatureCount = 80;
 
 constexpr int kContrastWindowsPerSide = 6;
 // Added to the local contrast, in gray levels, so that noise in plain areas is not amplified.

@@ -10,7 +10,7 @@ namespace cyclora {
 
 constexpr int kDescriptorLength = 128;
 
-// Thorough costs about five times as much, and is for frames that Quick left unconnected.
+// Thorough costs about four times as much, and is for frames that Quick left unconnected.
 enum class FeatureEffort { Quick, Thorough };
 
 struct FrameFeatures {

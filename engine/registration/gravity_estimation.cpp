@@ -26,7 +26,7 @@ constexpr double kLineDeviationRad = convertToRadians(0.7);
 constexpr double kMaxLineWeight = 3;
 constexpr double kMaxLineLeanRad = convertToRadians(35);
 constexpr int kHypothesisCount = 400;
-constexpr int kReweightingCount = 8;
+constexpr int kGravityRoundCount = 8;
 
 // A unit vector that is expected to be perpendicular to gravity.
 struct LevelCue {
@@ -150,7 +150,7 @@ class GravityCues {
 
   // Minimises measureCost by reweighted least squares.
   cv::Vec3d refineGravity(cv::Vec3d gravity) const {
-    for (int round = 0; round < kReweightingCount; ++round) {
+    for (int round = 0; round < kGravityRoundCount; ++round) {
       cv::Matx33d moments = getPitchMoments();
       for (const LevelCue& cue : cameraCues_)
         moments += getMoments(cue) * (1 / (1 + measureSquaredError(cue, gravity) / 4));

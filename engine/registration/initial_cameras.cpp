@@ -18,11 +18,11 @@ constexpr std::size_t kMaxSearchMatchCount = 20;
 constexpr double kLogFocalStep = 0.08;
 constexpr int kMinFocalStep = -14;
 constexpr int kMaxFocalStep = 36;
-constexpr double kMinFocalLength = 0.3;
+constexpr double kMinSearchedFocalLength = 0.3;
 // Added to measureRotationCost for one unit of that exponent.
 constexpr double kKnownFocalPenalty = 1;
 constexpr double kUnknownFocalPenalty = 0.05;
-constexpr double kErrorFloorPx = 0.7;
+constexpr double kFeatureNoisePx = 0.7;
 constexpr double kOrthographicFocalScale = 20;
 constexpr double kMinPerspectiveGain = 0.5;
 // Parallax also changes the scale between frames, so only a larger change counts as a zoom.
@@ -71,7 +71,7 @@ double measurePairCost(const CameraSolution& solution, const FramePair& pair, do
                                pair.matches);
   target.worldToCamera = fitRotation(castRays(source, target, pair.matches));
   const double errorPx = computeQuantile(measureMatchErrors(cameras, pair), 0.7);
-  return std::log(errorPx * errorPx + kErrorFloorPx * kErrorFloorPx);
+  return std::log(errorPx * errorPx + kFeatureNoisePx * kFeatureNoisePx);
 }
 
 // Returns the mean logarithm of the pairs' squared errors when each has its own rotation.
@@ -157,7 +157,7 @@ void estimateFocalLengths(CameraSolution& solution) {
   double bestCost = std::numeric_limits<double>::infinity();
   for (int step = kMinFocalStep; step <= kMaxFocalStep; ++step) {
     const double scale = std::exp(step * kLogFocalStep);
-    if (scale * firstLens.focalLength < kMinFocalLength) continue;
+    if (scale * firstLens.focalLength < kMinSearchedFocalLength) continue;
     const double cost =
         measureRotationCost(solution, pairs, scale) + penalty * std::abs(step * kLogFocalStep);
     if (cost < bestCost) std::tie(bestCost, bestScale) = std::pair(cost, scale);

@@ -89,10 +89,19 @@ void MatchGraph::connectComponents(const std::vector<int>& frameIndices, const J
     retriedIndices.insert({first, second});
     bridges.emplace_back(first, second);
   }
-  FeatureTable thoroughFeatures;
-  addFeatures(thoroughFeatures, retriedIndices, FeatureEffort::Thorough,
+  matchThoroughly(bridges, context);
+}
+
+void MatchGraph::matchThoroughly(std::vector<IndexPair> pairs, const JobContext& context) {
+  std::erase_if(pairs, [&](const IndexPair& pair) {
+    return matchings_.contains(pair) && matchings_.at(pair).isVerified;
+  });
+  std::set<int> frameIndices;
+  for (const auto& [first, second] : pairs) frameIndices.insert({first, second});
+  FeatureTable features;
+  addFeatures(features, frameIndices, FeatureEffort::Thorough,
               context.createSubtask(Stage::Matching, 0, kDetectionProgressShare));
-  matchPairs(thoroughFeatures, bridges, context.createSubtask(Stage::Matching, kDetectionProgressShare, 1));
+  matchPairs(features, pairs, context.createSubtask(Stage::Matching, kDetectionProgressShare, 1));
 }
 
 std::vector<FramePair> MatchGraph::getPairs(const std::vector<int>& frameIndices) const {

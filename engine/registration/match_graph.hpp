@@ -19,8 +19,11 @@ class MatchGraph {
   // that a descriptor index and the input order suggest.
   void connectFrames(const std::vector<int>& frameIndices, bool usesIndex, const JobContext& context);
 
-  // Matches the likeliest pairs between separate components again, with thorough features.
+  // Matches the likeliest pairs between separate components thoroughly.
   void connectComponents(const std::vector<int>& frameIndices, const JobContext& context);
+
+  // Matches those of `pairs` that are not verified yet, with thorough features.
+  void matchThoroughly(std::vector<IndexPair> pairs, const JobContext& context);
 
   // Returns the verified pairs among `frameIndices`, which ascend.
   std::vector<FramePair> getPairs(const std::vector<int>& frameIndices) const;

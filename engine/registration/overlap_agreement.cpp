@@ -14,7 +14,7 @@ constexpr double kFineSigmaPx = 0.8;
 constexpr double kCoarseSigmaPx = 3;
 // Root mean square of the band-passed gray levels.
 constexpr double kMinTexture = 1;
-constexpr double kMinCorrelation = 0.55;
+constexpr double kMinCellCorrelation = 0.55;
 // Counted as disagreeing, so that an overlap of one or two cells proves nothing.
 constexpr int kPriorCellCount = 1;
 
@@ -83,8 +83,9 @@ double measureOverlapAgreement(const Proxy& source, const Proxy& target, const P
       const bool isTextured = std::sqrt(sourceNorm * targetNorm / pixelCount) >= kMinTexture;
       if (pixelCount < kMinCellPixelCount || !isTextured) continue;
       ++texturedCount;
-      agreeingCount += sourceBand(cell).dot(targetBand(cell)) >= kMinCorrelation * sourceNorm * targetNorm ||
-                       holdsInlier(cell);
+      agreeingCount +=
+          sourceBand(cell).dot(targetBand(cell)) >= kMinCellCorrelation * sourceNorm * targetNorm ||
+          holdsInlier(cell);
     }
   }
   return static_cast<double>(agreeingCount) / texturedCount;

@@ -1,6 +1,8 @@
 #include "registration/pair_consensus.hpp"
 
 #include <algorithm>
+#include <cmath>
+#include <functional>
 
 #include "registration/bundle_adjustment.hpp"
 #include "registration/capture_pose_check.hpp"
@@ -16,11 +18,13 @@ constexpr double kFeatureErrorPx = 1.5;
 constexpr double kConsistentErrorPx = 30;
 constexpr double kMinOutlierErrorPx = 12;
 constexpr double kOutlierErrorRatio = 5;
-// The gap at the end of a ring whose focal length is a tenth off.
-constexpr double kMaxLoopGapPx = 1500;
+// A wider gap is first narrowed by a search over the focal length, in this many steps each way.
+constexpr double kMaxLoopGapPx = 400;
+constexpr int kLoopFocalStepCount = 12;
+constexpr double kLoopLogFocalStep = 0.035;
 // With capture poses, in multiples of their tolerance.
 constexpr double kMaxPosedLoopGap = 2.5;
-constexpr int kMaxFailedTrialCount = 4;
+constexpr int kMaxFailedTrialCount = 6;
 constexpr int kMaxTrialCount = 12;
 // Closing a true loop spreads a small error over its pairs; a false one strains them.
 constexpr double kMaxLoopStrainRatio = 1.6;
@@ -65,9 +69,31 @@ double getOutlierErrorPx(const CameraSolution& solution) {
   return std::max(kMinOutlierErrorPx, kOutlierErrorRatio * measureSolutionError(solution));
 }
 
+// Narrow overlaps leave the focal length, and so the angle that a chain spans, far off. Returns `solution`
+// chained again with the focal length that brings the frames of `pair` closest.
+CameraSolution narrowLoopGap(const CameraSolution& solution, const FramePair& pair) {
+  CameraSolution best = solution;
+  double bestGapPx = measurePairError(buildCameras(solution), pair);
+  if (bestGapPx < kMaxLoopGapPx || solution.motionModel != MotionModel::Rotation || hasCapturePoses(solution))
+    return best;
+  for (int step = -kLoopFocalStepCount; step <= kLoopFocalStepCount; ++step) {
+    CameraSolution scaled = solution;
+    for (Lens& lens : scaled.lenses) lens.focalLength *= std::exp(step * kLoopLogFocalStep);
+    chainViews(scaled);
+    const double gapPx = measurePairError(buildCameras(scaled), pair);
+    if (gapPx < bestGapPx) std::tie(bestGapPx, best) = std::pair(gapPx, std::move(scaled));
+  }
+  return best;
+}
+
 // Adds `pair` to `solution` if the solution can bend to it.
 bool tryClosingLoop(CameraSolution& solution, const FramePair& pair, const JobContext& context) {
-  CameraSolution trial = solution;
+  CameraSolution trial = narrowLoopGap(solution, pair);
+  const FrameCameras openCameras = buildCameras(trial);
+  const double maxGapPx = hasCapturePoses(solution)
+                              ? kMaxPosedLoopGap * getCapturePoseTolerancePx(openCameras.at(pair.targetIndex))
+                              : kMaxLoopGapPx;
+  if (measurePairError(openCameras, pair) > maxGapPx) return false;
   trial.pairs.push_back(pair);
   adjustGradually(trial, context);
   const FrameCameras cameras = buildCameras(trial);
@@ -88,17 +114,11 @@ void closeLoops(CameraSolution& solution, std::vector<FramePair>& pendingPairs, 
       pendingPairs.begin(), pendingPairs.end(),
       [](const FramePair& first, const FramePair& second) { return first.strength > second.strength; });
   int failedCount = 0;
-  for (int trialCount = 0; trialCount < kMaxTrialCount && failedCount < kMaxFailedTrialCount; ++trialCount) {
-    const FrameCameras cameras = buildCameras(solution);
-    const auto candidate = std::find_if(pendingPairs.begin(), pendingPairs.end(), [&](const FramePair& pair) {
-      const double maxGapPx = hasCapturePoses(solution)
-                                  ? kMaxPosedLoopGap * getCapturePoseTolerancePx(cameras.at(pair.targetIndex))
-                                  : kMaxLoopGapPx;
-      return measurePairError(cameras, pair) < maxGapPx;
-    });
-    if (candidate == pendingPairs.end()) return;
-    const bool isClosed = tryClosingLoop(solution, *candidate, context);
-    pendingPairs.erase(candidate);
+  for (int trialCount = 0;
+       !pendingPairs.empty() && trialCount < kMaxTrialCount && failedCount < kMaxFailedTrialCount;
+       ++trialCount) {
+    const bool isClosed = tryClosingLoop(solution, pendingPairs.front(), context);
+    pendingPairs.erase(pendingPairs.begin());
     if (isClosed) {
       admitConsistentPairs(solution, pendingPairs, context);
     } else {

@@ -12,7 +12,7 @@ namespace {
 // Lengths are in reference pixels, and costs are relative to that of one match.
 constexpr double kNoiseErrorPx = 0.25;
 constexpr double kNoiseQuantile = 0.85;
-constexpr int kCellsPerLongSide = 14;
+constexpr int kGridCellsPerLongSide = 14;
 constexpr float kOffsetCost = 0.004F;
 constexpr float kSlopeCost = 0.04F;
 constexpr float kCurvatureCost = 0.15F;
@@ -67,7 +67,7 @@ struct Constraint {
 
 cv::Size chooseGridSize(cv::Size frameSize) {
   const double cellSidePx =
-      static_cast<double>(std::max(frameSize.width, frameSize.height)) / kCellsPerLongSide;
+      static_cast<double>(std::max(frameSize.width, frameSize.height)) / kGridCellsPerLongSide;
   const auto countNodes = [&](int lengthPx) { return std::max(1, cvRound(lengthPx / cellSidePx)) + 2; };
   return {countNodes(frameSize.width), countNodes(frameSize.height)};
 }

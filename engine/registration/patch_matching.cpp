@@ -12,7 +12,7 @@ namespace cyclora {
 namespace {
 
 constexpr int kMinLevelSidePx = 40;
-constexpr int kCellsPerLongSide = 44;
+constexpr int kAnchorCellsPerLongSide = 44;
 // Anchors are selected in level 1, where a patch is half as wide.
 constexpr int kAnchorWindowPx = kPatchSidePx / 2 - 1;
 constexpr int kMinCellSidePx = 6;
@@ -26,7 +26,7 @@ constexpr double kMinCorrelation = 0.75;
 constexpr double kCertainCorrelation = 0.88;
 constexpr double kCertainDistancePx = 1.5;
 
-constexpr std::size_t kNeighborCount = 7;
+constexpr std::size_t kNeighborPatchCount = 7;
 constexpr int kMinSupportingNeighborCount = 2;
 constexpr double kSupportTolerancePx = 1.5;
 constexpr double kSupportToleranceShare = 0.2;
@@ -155,7 +155,7 @@ bool isSupportedByNeighbors(const LocatedPatch& patch, const std::vector<Located
     const cv::Point2f offset = other.match.source - patch.match.source;
     if (&other != &patch) neighbors.emplace_back(offset.dot(offset), &other);
   }
-  const auto end = neighbors.begin() + std::min(neighbors.size(), kNeighborCount);
+  const auto end = neighbors.begin() + std::min(neighbors.size(), kNeighborPatchCount);
   std::partial_sort(neighbors.begin(), end, neighbors.end());
   const double tolerancePx = kSupportTolerancePx + kSupportToleranceShare * cv::norm(patch.displacement);
   const auto measureAcross = [](const cv::Matx22f& weight, cv::Point2f difference) {
@@ -183,7 +183,7 @@ GrayPyramid loadGrayPyramid(const SourceFrame& frame) {
 std::vector<cv::Point2f> selectAnchors(const GrayPyramid& pyramid) {
   const int level = clampLevel(pyramid, 1);
   const cv::Mat1f scores = scoreAnchors(pyramid.levels[level]);
-  const int cellSide = std::max(kMinCellSidePx, std::max(scores.cols, scores.rows) / kCellsPerLongSide);
+  const int cellSide = std::max(kMinCellSidePx, std::max(scores.cols, scores.rows) / kAnchorCellsPerLongSide);
   const int margin = kAnchorWindowPx - 2;
   const cv::Rect interior(margin, margin, scores.cols - 2 * margin, scores.rows - 2 * margin);
   std::vector<cv::Point2f> anchors;

@@ -11,7 +11,7 @@ namespace cyclora {
 namespace {
 
 // Lengths are in reference pixels.
-constexpr std::size_t kNeighborCount = 7;
+constexpr std::size_t kRefinedNeighborCount = 7;
 constexpr double kSearchRadiusPx = 28;
 // Shared among the pairs, so that small sets get dense matches and large ones stay fast.
 constexpr std::size_t kModelAnchorBudget = 4'000;
@@ -82,7 +82,7 @@ class OverlapMatcher {
  private:
   // The feature pairs keep the frames connected where the largest overlaps alone form clusters.
   std::set<IndexPair> listOverlaps(const FrameCameras& cameras) const {
-    std::set<IndexPair> overlaps = findOverlappingPairs(cameras, kNeighborCount);
+    std::set<IndexPair> overlaps = findOverlappingPairs(cameras, kRefinedNeighborCount);
     for (const auto& entry : featurePairs_) overlaps.insert(entry.first);
     return overlaps;
   }

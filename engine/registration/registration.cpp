@@ -7,7 +7,7 @@
 #include "core/parallel.hpp"
 #include "registration/bracket_alignment.hpp"
 #include "registration/capture_pose_check.hpp"
-#include "registration/model_selection.hpp"
+#include "registration/group_solving.hpp"
 #include "registration/panorama_axes.hpp"
 #include "registration/refinement.hpp"
 
@@ -63,25 +63,6 @@ std::vector<IndexStack> matchFrames(SourceFrames& frames, MatchGraph& graph, boo
   return stacks;
 }
 
-// Solves each connected component, and again its parts if the solve rejects the pairs that joined them.
-void solveComponents(const SourceFrames& frames, const std::vector<std::vector<int>>& components,
-                     const std::vector<FramePair>& pairs, std::map<int, CameraSolution>& solutionByFirstFrame,
-                     const JobContext& context) {
-  for (const std::vector<int>& frameIndices : components) {
-    std::vector<FramePair> componentPairs;
-    std::copy_if(pairs.begin(), pairs.end(), std::back_inserter(componentPairs), [&](const FramePair& pair) {
-      return std::binary_search(frameIndices.begin(), frameIndices.end(), pair.sourceIndex);
-    });
-    CameraSolution solution = solveBestModel(frames, frameIndices, componentPairs, context);
-    const std::vector<std::vector<int>> parts = findComponents(frames, frameIndices, solution.pairs);
-    if (parts.size() > 1) {
-      solveComponents(frames, parts, solution.pairs, solutionByFirstFrame, context);
-    } else {
-      solutionByFirstFrame[frameIndices.front()] = std::move(solution);
-    }
-  }
-}
-
 DecodeOptions chooseDecodeOptions(const SourceFrames& frames, const std::vector<int>& frameIndices) {
   DecodeOptions options;
   for (const int frameIndex : frameIndices) {
@@ -103,6 +84,20 @@ std::vector<std::string> listIds(const SourceFrames& frames, const std::vector<i
   std::vector<std::string> ids;
   for (const int frameIndex : frameIndices) ids.push_back(frames[frameIndex].input.id);
   return ids;
+}
+
+std::vector<IndexStack> selectStacks(const std::vector<IndexStack>& stacks, const CameraSolution& solution) {
+  std::vector<IndexStack> selectedStacks;
+  std::copy_if(stacks.begin(), stacks.end(), std::back_inserter(selectedStacks),
+               [&](const IndexStack& stack) { return solution.views.contains(stack.front()); });
+  return selectedStacks;
+}
+
+// A bracket is fused even alone. Repeated shots of one view are stitched only if they are all that was given.
+bool isWorthStitching(const std::vector<IndexStack>& stacks, const CameraSolution& solution,
+                      bool isWholeInput) {
+  const bool hasBrackets = listFrames(stacks).size() > stacks.size();
+  return hasBrackets || (stacks.size() > 1 && (isWholeInput || !showOneView(buildCameras(solution))));
 }
 
 // Refines the solution of `stacks` and saves it with their proxies in `modelDirectory`.
@@ -159,22 +154,15 @@ Registration registerFrames(const RegistrationRequest& request, const JobContext
   SourceFrames& frames = reading.frames;
   MatchGraph graph(frames);
   const std::vector<IndexStack> stacks = matchFrames(frames, graph, request.arePosesTentative, context);
-  const std::vector<int> middleIndices = listMiddleExposures(stacks);
-  const std::vector<FramePair> pairs = graph.getPairs(middleIndices);
-  std::map<int, CameraSolution> solutionByFirstFrame;
-  solveComponents(frames, findComponents(frames, middleIndices, pairs), pairs, solutionByFirstFrame, context);
+  std::vector<CameraSolution> solutions =
+      solveGroups(frames, listMiddleExposures(stacks), graph,
+                  context.createSubtask(Stage::Aligning, kRetryEnd, kRetryEnd));
 
   Registration registration{.unreadableFrames = reading.unreadableFrames};
   double progress = kRetryEnd;
-  for (auto& [firstIndex, solution] : solutionByFirstFrame) {
-    std::vector<IndexStack> groupStacks;
-    for (const IndexStack& stack : stacks) {
-      if (solution.views.contains(stack.front())) groupStacks.push_back(stack);
-    }
-    const bool hasBrackets = listFrames(groupStacks).size() > groupStacks.size();
-    // Among other panoramas, repeated shots of one view are not one more.
-    const bool isRepeatedView = solutionByFirstFrame.size() > 1 && showOneView(buildCameras(solution));
-    if (!hasBrackets && (groupStacks.size() == 1 || isRepeatedView)) {
+  for (CameraSolution& solution : solutions) {
+    const std::vector<IndexStack> groupStacks = selectStacks(stacks, solution);
+    if (!isWorthStitching(groupStacks, solution, solutions.size() == 1)) {
       for (const IndexStack& stack : groupStacks)
         registration.unusedFrameIds.push_back(frames[stack.front()].input.id);
       continue;

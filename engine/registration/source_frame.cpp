@@ -19,6 +19,8 @@ constexpr int kMaxReduction = 8;
 constexpr double kGrayBlurSigmaPx = 0.8;
 constexpr int kThumbnailSidePx = 256;
 constexpr int kQuantileCount = 32;
+// The largest decoded proxy with its upright and gray copies.
+constexpr std::int64_t kProxyBytesPerThread = 64 << 20;
 
 int chooseReduction(cv::Size size) {
   int reduction = 1;
@@ -77,6 +79,15 @@ void shareRawWhiteBalance(SourceFrames& frames) {
   }
 }
 
+int countDecoderThreads(const SourceFrames& frames, const EngineEnvironment& environment) {
+  std::int64_t maxReaderBytes = 0;
+  for (const SourceFrame& frame : frames) {
+    if (!frame.size.empty()) maxReaderBytes = std::max(maxReaderBytes, estimateReaderBytes(frame.info));
+  }
+  return std::max(1,
+                  static_cast<int>(environment.memoryBudgetBytes / (maxReaderBytes + kProxyBytesPerThread)));
+}
+
 bool isCausedByFile(ErrorCode code) {
   return code == ErrorCode::FileNotFound || code == ErrorCode::EmptyFile || code == ErrorCode::DamagedFile ||
          code == ErrorCode::UnsupportedFormat || code == ErrorCode::ImageTooLarge;
@@ -107,7 +118,9 @@ FrameReading readSourceFrames(const std::vector<InputFrame>& inputs,
   };
   processReadableFrames(readHeader, {});
   shareRawWhiteBalance(frames);
-  processReadableFrames(writeProxies, {.reportsProgress = true});
+  processReadableFrames(
+      writeProxies,
+      {.maxThreadCount = countDecoderThreads(frames, context.getEnvironment()), .reportsProgress = true});
 
   FrameReading reading;
   for (std::size_t index = 0; index < frames.size(); ++index) {
