@@ -1,5 +1,5 @@
-import {getFreeDiskStorage} from 'react-native-device-info';
 import {AppError, type ErrorCode} from '../domain/errors';
+import {getFreeBytes} from './freeSpace';
 
 /** Above the largest frame, so that a write which failed and was removed still counts as out of space. */
 const FULL_DISK_FREE_BYTES = 128 * 2 ** 20;
@@ -23,7 +23,7 @@ export const runWrite = async <Result>(
   try {
     return await write();
   } catch (error) {
-    const isDiskFull = (await getFreeDiskStorage()) < FULL_DISK_FREE_BYTES;
+    const isDiskFull = (await getFreeBytes()) < FULL_DISK_FREE_BYTES;
     throw convertToAppError(
       error,
       isDiskFull ? 'notEnoughStorage' : failureCode,

@@ -1,11 +1,11 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
-import {getFreeDiskStorage} from 'react-native-device-info';
 import {AppError} from '../domain/errors';
 import {atomicFiles} from '../modules/cyclora-native/src';
 import {TEMPORARY_DIRECTORY, type Files} from '../services/files';
 import {runWrite} from './errors';
+import {getFreeBytes} from './freeSpace';
 import {convertPathToUri, DATA_DIRECTORY, resolvePath} from './paths';
 
 const {fs} = ReactNativeBlobUtil;
@@ -82,7 +82,7 @@ export const files: Files = {
   },
   remove,
   getSizeBytes,
-  getFreeBytes: () => getFreeDiskStorage('important'),
+  getFreeBytes,
 };
 
 /** Returns the path of a new, empty directory under `temporary/`. */

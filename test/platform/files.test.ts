@@ -1,6 +1,9 @@
-import './support/mockLibraries';
+import {switchToAndroid} from './support/mockLibraries';
 import fc from 'fast-check';
-import {getFreeDiskStorage} from 'react-native-device-info';
+import {
+  getFreeDiskStorage,
+  getFreeDiskStorageOld,
+} from 'react-native-device-info';
 import {files, prepareDataDirectory} from '../../platform/files';
 import {convertUriToPath, DATA_DIRECTORY} from '../../platform/paths';
 import {blobUtilMock, resetSandbox} from './support/blobUtilMock';
@@ -81,4 +84,10 @@ test('a URI holds only characters that both systems parse, and decodes to its pa
       expect(convertUriToPath(uri)).toBe(`${DATA_DIRECTORY}/frames/${name}`);
     }),
   );
+});
+
+test("free space on Android is that of the app's own partition", async () => {
+  switchToAndroid();
+
+  expect(await files.getFreeBytes()).toBe(await getFreeDiskStorageOld());
 });

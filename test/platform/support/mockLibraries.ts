@@ -31,6 +31,7 @@ jest.mock(
 );
 jest.mock('react-native-device-info', () => ({
   getFreeDiskStorage: jest.fn(async () => 64e9),
+  getFreeDiskStorageOld: async () => 60e9,
   getTotalMemorySync: () => 6e9,
   getVersion: () => '1.0.0',
 }));
