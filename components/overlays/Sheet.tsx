@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingRight: SPACING.xs,
     paddingTop: SPACING.s,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING.s},
   content: {
     gap: SPACING.s,
     paddingHorizontal: SPACING.l,

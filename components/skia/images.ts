@@ -2,8 +2,11 @@ import {Skia, type SkImage} from '@shopify/react-native-skia';
 import {AppError} from '../../domain/errors';
 import type {Files} from '../../services/files';
 
-/** Longer than a canvas takes to draw the frames that it has already queued. */
+/** A canvas has a React root of its own, which commits later than the screen's. */
 const RELEASE_DELAY_MS = 200;
+
+/** An image without an entry has its owner's reference alone. */
+const referenceCounts = new WeakMap<SkImage, number>();
 
 /** The caller owns the image and passes it to `releaseSkiaImage`. */
 export const loadSkiaImage = async (
@@ -23,7 +26,19 @@ export const loadSkiaImage = async (
   return image;
 };
 
-/** Frees an image that has been removed from every canvas. */
+/** Keeps the image alive until a further call of `releaseSkiaImage`. */
+export const retainSkiaImage = (image: SkImage): void => {
+  referenceCounts.set(image, (referenceCounts.get(image) ?? 1) + 1);
+};
+
+/** Frees the image unless it is still retained, once the frames already queued have been drawn. */
 export const releaseSkiaImage = (image: SkImage): void => {
-  setTimeout(() => image.dispose(), RELEASE_DELAY_MS);
+  const dropReference = (): void => {
+    const count = (referenceCounts.get(image) ?? 1) - 1;
+    referenceCounts.set(image, count);
+    if (count === 0) {
+      image.dispose();
+    }
+  };
+  setTimeout(() => requestAnimationFrame(dropReference), RELEASE_DELAY_MS);
 };

@@ -1,17 +1,18 @@
-import {clampNumber, type Point, type Rect} from '../geometry';
+import {clampNumber, type Rect} from '../geometry';
 import {getScaleMatrix, type Matrix3} from '../matrix';
 import {getRectCenter, type Viewport} from '../rect';
 import type {GestureStep} from './sphereView';
 
 /** A pan and zoom over a flat picture. */
-export interface FlatView {
+export type FlatView = {
   /** The picture's point in the middle of the viewport, relative to the middle of the content. */
-  offset: Point;
+  offsetX: number;
+  offsetY: number;
   /** 1 shows the whole content. */
   zoom: number;
-}
+};
 
-export const FITTED_VIEW: FlatView = {offset: {x: 0, y: 0}, zoom: 1};
+export const FITTED_VIEW: FlatView = {offsetX: 0, offsetY: 0, zoom: 1};
 
 export interface FlatLayout {
   content: Rect;
@@ -36,7 +37,7 @@ export const getFitScale = ({
 
 /** Keeps the content centred along an axis where it fits, and covering the viewport where it does not. */
 const limitFlatView = (
-  {offset, zoom}: FlatView,
+  {offsetX, offsetY, zoom}: FlatView,
   layout: FlatLayout,
 ): FlatView => {
   'worklet';
@@ -48,10 +49,8 @@ const limitFlatView = (
   };
   return {
     zoom,
-    offset: {
-      x: limitOffset(offset.x, content.width, viewport.width),
-      y: limitOffset(offset.y, content.height, viewport.height),
-    },
+    offsetX: limitOffset(offsetX, content.width, viewport.width),
+    offsetY: limitOffset(offsetY, content.height, viewport.height),
   };
 };
 
@@ -61,12 +60,12 @@ export const getFlatViewMatrix = (
   layout: FlatLayout,
 ): Matrix3 => {
   'worklet';
-  const {offset, zoom} = limitFlatView(view, layout);
+  const {offsetX, offsetY, zoom} = limitFlatView(view, layout);
   const scale = getFitScale(layout) * zoom;
   const center = getRectCenter(layout.content);
   return getScaleMatrix(scale, {
-    x: layout.viewport.width / 2 - (center.x + offset.x) * scale,
-    y: layout.viewport.height / 2 - (center.y + offset.y) * scale,
+    x: layout.viewport.width / 2 - (center.x + offsetX) * scale,
+    y: layout.viewport.height / 2 - (center.y + offsetY) * scale,
   });
 };
 
@@ -76,7 +75,7 @@ export const moveFlatView = (
   layout: FlatLayout,
 ): FlatView => {
   'worklet';
-  const {offset} = limitFlatView(view, layout);
+  const {offsetX, offsetY} = limitFlatView(view, layout);
   const {width, height} = layout.viewport;
   const zoom = clampNumber(view.zoom * scale, 1, layout.maxZoom);
   const fromScale = getFitScale(layout) * view.zoom;
@@ -84,7 +83,7 @@ export const moveFlatView = (
   const x = (from.x - width / 2) / fromScale - (to.x - width / 2) / toScale;
   const y = (from.y - height / 2) / fromScale - (to.y - height / 2) / toScale;
   return limitFlatView(
-    {zoom, offset: {x: offset.x + x, y: offset.y + y}},
+    {zoom, offsetX: offsetX + x, offsetY: offsetY + y},
     layout,
   );
 };

@@ -15,8 +15,9 @@ import {
 } from './tiles';
 
 /** The base image and all tiles together stay below this. */
-export const TEXTURE_BUDGET_BYTES = 190e6;
+const TEXTURE_BUDGET_BYTES = 190e6;
 const BYTES_PER_PIXEL = 4;
+const MIPMAP_FACTOR = 4 / 3;
 
 /** A level is sharp enough with this many of its pixels for each device pixel. */
 const MIN_TEXELS_PER_PIXEL = 0.75;
@@ -43,7 +44,8 @@ export const getMaxTileCount = ({
     widthPx: tileSizePx,
     heightPx: tileSizePx,
   });
-  const freeBytes = TEXTURE_BUDGET_BYTES - getTextureBytes(baseSize);
+  const freeBytes =
+    TEXTURE_BUDGET_BYTES - MIPMAP_FACTOR * getTextureBytes(baseSize);
   return Math.floor(freeBytes / 2 / tileBytes);
 };
 

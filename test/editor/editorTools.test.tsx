@@ -1,8 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {State} from 'react-native-gesture-handler';
 import {NO_EDIT} from '../../domain/panorama';
 import {updateProject} from '../../store/projects/documents';
 import {EditedPicture} from '../../views/editor/EditedPicture';
-import {advanceTime, dragGesture} from '../support/gestures';
+import {advanceTime, dragGesture, fireGesture} from '../support/gestures';
 import {listFilePaths, listRequests} from '../support/projects';
 import {renderScreen} from '../support/renderScreen';
 import {stubSkiaFileLoading} from '../support/skia';
@@ -72,6 +73,29 @@ describe('the preview', () => {
     await press('Auto-crop');
 
     expect(listRequests(services, 'renderPreview')).toHaveLength(1);
+  });
+
+  test.each([
+    [
+      'a pinch',
+      'editor-pinch',
+      [
+        {state: State.ACTIVE, scale: 1},
+        {state: State.ACTIVE, scale: 3},
+      ],
+    ],
+    ['a double tap', 'editor-double-tap', []],
+  ])('zooms in with %s', async (_name, testId, events) => {
+    await openEditor();
+    await layOutStage();
+
+    await fireGesture(testId, events);
+    await advanceTime(500);
+
+    const [scale] = screen
+      .UNSAFE_getByType(EditedPicture)
+      .props.viewMatrix.get();
+    expect(scale).toBeCloseTo(300);
   });
 
   test('leaves no file behind', async () => {

@@ -1,12 +1,8 @@
-import {
-  Fill,
-  ImageShader,
-  Shader,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import {Fill, Shader, type SkImage} from '@shopify/react-native-skia';
 import {useMemo, type FC} from 'react';
 import {PixelRatio} from 'react-native';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
+import {RetainedImageShader} from '../../components/skia/RetainedImageShader';
 import type {Matrix3} from '../../domain/matrix';
 import type {PanoramaEdit} from '../../domain/panorama';
 import type {Preview} from '../../store/editor/previews';
@@ -40,7 +36,7 @@ export const EditedPicture: FC<EditedPictureProps> = ({
   return (
     <Fill>
       <Shader source={EDIT_SHADER} uniforms={uniforms}>
-        <ImageShader
+        <RetainedImageShader
           image={image}
           tx={geometry.wraps ? 'repeat' : 'clamp'}
           ty="clamp"

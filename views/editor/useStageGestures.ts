@@ -3,6 +3,7 @@ import {Gesture, type ComposedGesture} from 'react-native-gesture-handler';
 import {
   useDerivedValue,
   useSharedValue,
+  withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -20,12 +21,15 @@ import {
   type FlatLayout,
 } from '../../domain/viewer/flatView';
 import type {GestureStep} from '../../domain/viewer/sphereView';
+import {DURATIONS_MS} from '../../helpers/theme';
 import type {EditDraft} from './useEditDraft';
 import type {LiveEdit} from './useLiveEdit';
 
 /** Points around the picture, which keep its handles off the screen's edge. */
 const STAGE_MARGIN = 24;
 const MAX_ZOOM = 6;
+const DOUBLE_TAP_ZOOM = 3;
+const MAX_TAP_DISTANCE = 20;
 const HOLD_DURATION_MS = 300;
 
 interface StageGestureOptions extends Pick<EditDraft, 'adjust' | 'setCrop'> {
@@ -45,7 +49,7 @@ interface StageGestures {
   grab: DerivedValue<Grab | null>;
 }
 
-/** One finger drags a handle, or else the picture; two fingers pan and zoom. */
+/** One finger drags a handle, or else the picture; two fingers pan and zoom, and so does a double tap. */
 export const useStageGestures = ({
   live,
   source,
@@ -148,13 +152,23 @@ export const useStageGestures = ({
         const focus = {x: focalX, y: focalY};
         moveView({from: focus, to: focus, scale: scaleChange});
       });
+    const doubleTap = Gesture.Tap()
+      .withTestId('editor-double-tap')
+      .numberOfTaps(2)
+      .maxDistance(MAX_TAP_DISTANCE)
+      .onStart(({x, y}) => {
+        const scale = view.get().zoom > 1 ? 0 : DOUBLE_TAP_ZOOM;
+        const step = {from: {x, y}, to: {x, y}, scale};
+        const zoomedView = moveFlatView(view.get(), step, layout.get());
+        view.set(withTiming(zoomedView, {duration: DURATIONS_MS.fade}));
+      });
     const hold = Gesture.LongPress()
       .withTestId('editor-hold')
       .minDuration(HOLD_DURATION_MS)
       .runOnJS(true)
       .onStart(() => onHoldChange(true))
       .onEnd(() => onHoldChange(false));
-    return Gesture.Simultaneous(drag, pinch, hold);
+    return Gesture.Simultaneous(drag, pinch, doubleTap, hold);
   }, [
     adjust,
     grab,

@@ -2,7 +2,6 @@ import {
   Fill,
   FilterMode,
   Group,
-  ImageShader,
   MipmapMode,
   Rect,
   Shader,
@@ -11,6 +10,7 @@ import {
 } from '@shopify/react-native-skia';
 import {memo, useMemo, type FC} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
+import {RetainedImageShader} from '../../components/skia/RetainedImageShader';
 import {invertMatrix, transposeMatrix, type Matrix3} from '../../domain/matrix';
 import type {TilePyramid} from '../../domain/panorama';
 import {getTileQuad} from '../../domain/viewer/tiles';
@@ -36,7 +36,7 @@ const Tile = memo<{pyramid: TilePyramid; tile: LoadedTile}>(
           width={rect.width}
           height={rect.height}>
           <Shader source={TILE_SHADER} uniforms={uniforms}>
-            <ImageShader
+            <RetainedImageShader
               image={image}
               tx="clamp"
               ty="clamp"
@@ -80,7 +80,7 @@ export const PanoramaDrawing: FC<PanoramaDrawingProps> = ({
       <Fill>
         <Shader source={TILE_SHADER} uniforms={baseUniforms}>
           {/* The GPU would take the smallest mipmap along the wrap, and a full turn is never minified. */}
-          <ImageShader
+          <RetainedImageShader
             image={baseImage}
             tx={wraps ? 'repeat' : 'clamp'}
             ty="clamp"

@@ -9,6 +9,7 @@ import {useTranslate} from '../../helpers/locale';
 import type {Camera} from './camera';
 import {messages} from './messages';
 import {PanoramaDrawing} from './PanoramaDrawing';
+import {StatusBarScrim} from './StatusBarScrim';
 import {useDetailTiles} from './useDetailTiles';
 import {useViewGestures} from './useViewGestures';
 
@@ -26,6 +27,8 @@ export interface StageProps {
   pyramid: TilePyramid;
   baseImage: SkImage;
   viewport: Viewport;
+  /** The height of the status bar, if the stage reaches under it. */
+  topInset?: number;
   onTap: () => void;
 }
 
@@ -34,6 +37,7 @@ export const PanoramaStage: FC<StageProps & {camera: Camera}> = ({
   pyramid,
   baseImage,
   viewport,
+  topInset = 0,
   onTap,
   camera,
 }) => {
@@ -74,6 +78,7 @@ export const PanoramaStage: FC<StageProps & {camera: Camera}> = ({
             tiles={tiles}
             viewMatrix={camera.viewMatrix}
           />
+          <StatusBarScrim width={viewport.width} topInset={topInset} />
         </Canvas>
       </View>
     </GestureDetector>

@@ -1,5 +1,6 @@
 import type {SkImage} from '@shopify/react-native-skia';
 import {useState, type FC} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnUI} from 'react-native-worklets';
 import type {Viewport} from '../../domain/rect';
 import {useKeepAwake} from '../../helpers/useKeepAwake';
@@ -28,6 +29,7 @@ export const SpherePanoramaView: FC<PanoramaViewProps> = ({
   hasTabBar,
 }) => {
   const {tilePyramid} = panorama;
+  const insets = useSafeAreaInsets();
   const controls = useFadingControls();
   const camera = useSphereCamera(tilePyramid.geometry, viewport);
   const [mode, setMode] = useState<LookMode>('drag');
@@ -42,6 +44,7 @@ export const SpherePanoramaView: FC<PanoramaViewProps> = ({
         baseImage={baseImage}
         viewport={viewport}
         camera={camera}
+        topInset={insets.top}
         onTap={controls.toggleControls}
       />
       <ViewerControls
@@ -82,6 +85,7 @@ export const FlatPanoramaView: FC<PanoramaViewProps> = ({
   hasTabBar,
 }) => {
   const {tilePyramid} = panorama;
+  const insets = useSafeAreaInsets();
   const controls = useFadingControls();
   const camera = useFlatCamera(tilePyramid.geometry, viewport);
   return (
@@ -91,6 +95,7 @@ export const FlatPanoramaView: FC<PanoramaViewProps> = ({
         baseImage={baseImage}
         viewport={viewport}
         camera={camera}
+        topInset={insets.top}
         onTap={controls.toggleControls}
       />
       <ViewerControls

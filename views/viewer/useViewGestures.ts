@@ -114,7 +114,6 @@ export const useViewGestures = (
     isMotionReduced,
     moveView,
     onTap,
-    panView,
     zoomExponent,
     zoomFocus,
   ]);
