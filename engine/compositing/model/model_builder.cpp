@@ -57,7 +57,11 @@ cv::Mat3f developImage(ColorPlanes radiance, const ToneGrid& toneGrid, const Pan
       return divisors;
     });
   }
-  return mergeColor(convertToValues(radiance, model.photometry.response));
+  const ResponseCurve response = model.photometry.response;
+  for (cv::Mat1f& plane : radiance) {
+    plane = mapPlanes([response](float value) { return response.convertToClippedValue(value); }, plane);
+  }
+  return mergeColor(radiance);
 }
 
 PanoramaModel computeModel(const Alignment& alignment, const ModelOptions& options,

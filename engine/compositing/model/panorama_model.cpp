@@ -16,7 +16,8 @@ namespace {
 // Raise it when the layout or the meaning of the file changes; older models are then rebuilt.
 constexpr std::uint32_t kFormatVersion = 1;
 constexpr const char* kFileName = "model.bin";
-constexpr double kWeightScale = 255;
+// A power of two, so that a weight of 1 stays exact.
+constexpr double kWeightScale = 128;
 // A sixteenth of an 8-bit level. Interpolation makes the offsets continuous again.
 constexpr double kOffsetScale = 4096;
 

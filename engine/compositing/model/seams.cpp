@@ -19,7 +19,7 @@ constexpr float kSeamMargin = 2.5;
 constexpr float kEdgeDepth = 3 * kSeamMargin;
 constexpr double kFeatherSigma = 0.8;
 // At the panorama's edge a frame may be the only one that covers part of a cell, so it keeps this weight.
-constexpr float kMinEdgeWeight = 1.0F / 255;
+constexpr float kMinEdgeWeight = 1.0F / 128;
 
 // The cost of cutting beside a cell is a polynomial in the difference of the pixel values there.
 constexpr float kLengthCost = 0.25F;

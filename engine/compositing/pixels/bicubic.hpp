@@ -11,6 +11,9 @@ constexpr int kBicubicRadius = 2;
 // Vector loads read, but do not use, pixels up to this many columns away.
 constexpr int kBicubicColumnPadding = 4;
 
+// Positions are processed this many at a time.
+constexpr int kBicubicBatchSize = 16;
+
 // Rows of RGB pixels that need not be adjacent in memory.
 struct SourceRows {
   // CV_8U or CV_16U.
@@ -21,7 +24,8 @@ struct SourceRows {
   cv::Rect2f area;
 };
 
-// Returns the Catmull-Rom interpolation at each position (x, y), as values of 0-1.
+// Returns the cubic interpolation at each position (x, y), as values of 0-1. The width of the planes is a
+// multiple of kBicubicBatchSize.
 ColorPlanes sampleBicubically(const SourceRows& source, const cv::Mat1f& x, const cv::Mat1f& y);
 
 }  // namespace cyclora

@@ -3,15 +3,12 @@
 namespace cyclora {
 namespace {
 
-// A constant step lets the compiler write each cell with vector instructions.
-template <typename Step>
-void interpolateRow(const float* nodes, int cellCount, Step step, float* __restrict output) {
-  const float inverseStep = 1.0F / static_cast<float>(step);
-  for (int cell = 0; cell < cellCount; ++cell) {
-    for (int offset = 0; offset < step; ++offset) {
-      output[cell * step + offset] =
-          interpolateLinearly(nodes[cell], nodes[cell + 1], static_cast<float>(offset) * inverseStep);
-    }
+void interpolateRow(const float* nodes, int cellCount, int step, float* __restrict output) {
+  const float inverseStep = 1 / static_cast<float>(step);
+  for (int cell = 0; cell < cellCount; ++cell, output += step) {
+    const float slope = (nodes[cell + 1] - nodes[cell]) * inverseStep;
+    for (int offset = 0; offset < step; ++offset)
+      output[offset] = nodes[cell] + slope * static_cast<float>(offset);
   }
 }
 
@@ -42,16 +39,8 @@ cv::Mat3f mergeColor(const ColorPlanes& color) {
 }
 
 cv::Mat1f interpolateNodes(const cv::Mat1f& nodes, int step) {
-  using CommonStep = std::integral_constant<int, 4>;
-  const int cellCount = nodes.cols - 1;
-  cv::Mat1f nodeRows(nodes.rows, cellCount * step);
-  for (int row = 0; row < nodes.rows; ++row) {
-    if (step == CommonStep()) {
-      interpolateRow(nodes[row], cellCount, CommonStep(), nodeRows[row]);
-    } else {
-      interpolateRow(nodes[row], cellCount, step, nodeRows[row]);
-    }
-  }
+  cv::Mat1f nodeRows(nodes.rows, (nodes.cols - 1) * step);
+  for (int row = 0; row < nodes.rows; ++row) interpolateRow(nodes[row], nodes.cols - 1, step, nodeRows[row]);
   cv::Mat1f result((nodes.rows - 1) * step, nodeRows.cols);
   for (int row = 0; row + 1 < nodes.rows; ++row) {
     for (int offset = 0; offset < step; ++offset) {

@@ -25,14 +25,4 @@ ColorPlanes applyLocalTone(const ColorPlanes& radiance, ToneScale scale,
   return result;
 }
 
-ColorPlanes convertToValues(const ColorPlanes& radiance, ResponseCurve response) {
-  ColorPlanes values;
-  for (int channel = 0; channel < 3; ++channel) {
-    values[channel] =
-        mapPlanes([response](float value) { return std::min(response.convertToValue(value), 1.0F); },
-                  radiance[channel]);
-  }
-  return values;
-}
-
 }  // namespace cyclora

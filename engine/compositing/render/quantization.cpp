@@ -26,17 +26,18 @@ cv::Mat1f buildDitherPattern() {
 
 }  // namespace
 
-cv::Mat quantizeColor(const ColorPlanes& color, int depth) {
+cv::Mat quantizeColor(const ColorPlanes& radiance, ResponseCurve response, const ColorPlanes& offsets,
+                      int depth) {
+  // At 16 bits the dither is too faint to matter, and does no harm.
   static const cv::Mat1f ditherPattern = buildDitherPattern();
+  const auto computeSample = [response, scale = getFullScale(depth)](float value, float offset,
+                                                                     float dither) {
+    return (response.convertToClippedValue(value) + offset) * scale + dither;
+  };
   std::array<cv::Mat, 3> planes;
   for (int channel = 0; channel < 3; ++channel) {
-    if (depth == CV_8U) {
-      mapPlanes([](float value, float dither) { return value * getFullScale(CV_8U) + dither; },
-                color[channel], ditherPattern)
-          .convertTo(planes[channel], depth);
-    } else {
-      color[channel].convertTo(planes[channel], depth, getFullScale(depth));
-    }
+    mapPlanes(computeSample, radiance[channel], offsets[channel], ditherPattern)
+        .convertTo(planes[channel], depth);
   }
   cv::Mat image;
   cv::merge(planes, image);

@@ -2,10 +2,8 @@
 
 #include <algorithm>
 #include <cmath>
-#include <limits>
-#include <opencv2/imgproc.hpp>
 
-#include "compositing/model/stack_grid.hpp"
+#include "compositing/render/frame_sampler.hpp"
 #include "compositing/render/quantization.hpp"
 #include "compositing/render/tile_mesh.hpp"
 
@@ -15,76 +13,6 @@ namespace {
 // A frame's weight falls to 0 over this many cells of the model before its border.
 constexpr float kBorderTaperCells = 2;
 constexpr std::size_t kTilesPerReport = 64;
-
-// The source rows between which a tile's samples lie.
-struct RowSpan {
-  float top = std::numeric_limits<float>::max();
-  float bottom = std::numeric_limits<float>::lowest();
-};
-
-cv::Mat1f transformCoordinate(const TileMesh& mesh, const cv::Matx23f& transform, int axis) {
-  return mapPlanes([row = transform.row(axis)](float x, float y) { return row(0) * x + row(1) * y + row(2); },
-                   mesh.x, mesh.y);
-}
-
-// Resamples one frame to tiles, which must come roughly in the order of its rows.
-class FrameSampler {
- public:
-  FrameSampler(const RenderPlan& plan, const AlignedFrame& frame, const JobContext& context)
-      : projector_(plan.layout, frame.camera, measureFrameScale(plan.alignment, frame.camera, plan.layout)),
-        source_(openFrameSource(plan.alignment, frame, plan.layout, plan.sourceChoice, context)),
-        maxOutsidePx_(static_cast<float>(std::max(frame.camera.size.width, frame.camera.size.height))),
-        context_(context) {}
-
-  const TileProjector& getProjector() const { return projector_; }
-
-  RowSpan measureRows(const TileMesh& mesh) const {
-    const cv::Mat1f rows = transformCoordinate(mesh, source_.frameToSource, 1);
-    RowSpan span;
-    for (int index = 0, count = rows.rows * rows.cols; index < count; ++index) {
-      if (mesh.x[0][index] < -maxOutsidePx_) continue;
-      span = {std::min(span.top, rows[0][index]), std::max(span.bottom, rows[0][index])};
-    }
-    if (span.top > span.bottom) return {0, 0};
-    // Supersampling reaches half an output pixel beyond the nodes.
-    const auto margin = static_cast<float>(source_.supersampling);
-    return {span.top - margin, span.bottom + margin};
-  }
-
-  // Announces the tiles in the order in which they may be sampled.
-  void reserveRows(RowSpan span) {
-    lowestRow_ = std::max(lowestRow_, span.bottom);
-    rowCapacity_ = std::max(rowCapacity_, cvCeil(lowestRow_ - span.top) + 1);
-  }
-
-  ColorPlanes sampleTile(cv::Point origin, const TileMesh& mesh, RowSpan span) {
-    if (!window_) window_.emplace(*source_.reader, rowCapacity_);
-    const SourceRows rows = window_->getRows(span.top, span.bottom, context_);
-    const int factor = source_.supersampling;
-    if (factor == 1) return sampleMesh(rows, mesh);
-    const double firstSampleOffset = 0.5 / factor - 0.5;
-    ColorPlanes color = sampleMesh(
-        rows, projector_.computeMesh({origin.x + firstSampleOffset, origin.y + firstSampleOffset}));
-    for (cv::Mat1f& plane : color) cv::resize(plane, plane, {kTileSizePx, kTileSizePx}, 0, 0, cv::INTER_AREA);
-    return color;
-  }
-
- private:
-  ColorPlanes sampleMesh(const SourceRows& rows, const TileMesh& mesh) const {
-    const int step = kNodeStepPx * source_.supersampling;
-    return sampleBicubically(rows,
-                             interpolateNodes(transformCoordinate(mesh, source_.frameToSource, 0), step),
-                             interpolateNodes(transformCoordinate(mesh, source_.frameToSource, 1), step));
-  }
-
-  TileProjector projector_;
-  FrameSource source_;
-  float maxOutsidePx_;
-  const JobContext& context_;
-  float lowestRow_ = 0;
-  int rowCapacity_ = 0;
-  std::optional<RowWindow> window_;
-};
 
 // Returns the tiles that the bounding boxes of the footprint touch.
 std::vector<cv::Point> listCandidateTiles(const Footprint& footprint, const OutputLayout& layout,
@@ -107,6 +35,17 @@ std::vector<cv::Point> listCandidateTiles(const Footprint& footprint, const Outp
   return tiles;
 }
 
+TileProjector createProjector(const RenderPlan& plan, const FrameCamera& camera) {
+  return {plan.layout, camera, measureFrameScale(plan.alignment, camera, plan.layout)};
+}
+
+bool areAllEqual(const cv::Mat1f& values, float expectedValue) {
+  for (int row = 0; row < values.rows; ++row) {
+    if (std::count(values[row], values[row] + values.cols, expectedValue) != values.cols) return false;
+  }
+  return true;
+}
+
 struct PlannedTile {
   cv::Point tile;
   // One span a frame.
@@ -119,7 +58,7 @@ class StackRenderer {
       : plan_(plan),
         stack_(plan.alignment.stacks[stackIndex]),
         camera_(stack_.frames.front().camera),
-        projector_(plan.layout, camera_, measureFrameScale(plan.alignment, camera_, plan.layout)),
+        projector_(createProjector(plan, camera_)),
         maps_(decompressMaps(plan.model.compressedMaps[stackIndex])),
         mergeSettings_(getMergeSettings(plan.model, stackIndex)),
         taperPx_(kBorderTaperCells * static_cast<float>(camera_.size.width) / maps_.weights.cols),
@@ -137,7 +76,7 @@ class StackRenderer {
     for (const cv::Point tile : candidates) {
       context_.checkInterruption();
       const TileMesh mesh = projector_.computeMesh(tile * kTileSizePx);
-      if (!projector_.mayTouchFrame(mesh) || cv::norm(sampleWeights(mesh), cv::NORM_INF) == 0) continue;
+      if (areAllEqual(projector_.selectCells(maps_.weights, mesh), 0)) continue;
       if (samplers_.empty()) openSamplers();
       std::vector<RowSpan>& spans = tiles.emplace_back(PlannedTile{tile}).rowSpans;
       for (FrameSampler& sampler : samplers_) {
@@ -160,38 +99,36 @@ class StackRenderer {
     const TileMesh mesh = projector_.computeMesh(tile.tile * kTileSizePx);
     const cv::Mat1w weights = computeWeights(mesh);
     if (!weights.empty() && cv::countNonZero(weights) == 0) return std::nullopt;
-    return TileLayer{quantizeColor(computeColor(tile, mesh), depth), weights};
+    const ColorPlanes radiance = computeRadiance(tile, mesh);
+    ColorPlanes offsets = projector_.sampleMap<3>(maps_.offsets, mesh);
+    for (cv::Mat1f& plane : offsets) plane = interpolateToPixels(plane);
+    return TileLayer{quantizeColor(radiance, mergeSettings_.response, offsets, depth), weights};
   }
 
  private:
   void openSamplers() {
     samplers_.reserve(mergeSettings_.frameGains.size());
-    for (std::size_t frame = 0; frame < mergeSettings_.frameGains.size(); ++frame) {
-      samplers_.emplace_back(plan_, stack_.frames[frame], context_);
+    for (std::size_t index = 0; index < mergeSettings_.frameGains.size(); ++index) {
+      const AlignedFrame& frame = stack_.frames[index];
+      samplers_.emplace_back(
+          createProjector(plan_, frame.camera),
+          openFrameSource(plan_.alignment, frame, plan_.layout, plan_.sourceChoice, context_));
     }
-  }
-
-  cv::Mat1f sampleWeights(const TileMesh& mesh) const {
-    return projector_.sampleMap<1>(maps_.weights, mesh)[0];
   }
 
   cv::Mat1w computeWeights(const TileMesh& mesh) const {
-    const cv::Mat1f nodes = sampleWeights(mesh);
     const cv::Mat1f coverage = projector_.computeCoverage(mesh, taperPx_);
-    if (coverage.empty() &&
-        std::all_of(nodes[0], nodes[0] + nodes.total(), [](float weight) { return weight >= 1; })) {
-      return {};
-    }
-    const cv::Mat1f weights = interpolateNodes(nodes, kNodeStepPx);
+    if (coverage.empty() && areAllEqual(projector_.selectCells(maps_.weights, mesh), 1)) return {};
+    const cv::Mat1f weights = interpolateToPixels(projector_.sampleMap<1>(maps_.weights, mesh)[0]);
     return quantizeWeights(coverage.empty() ? weights : mapPlanes(std::multiplies(), weights, coverage));
   }
 
   ExposureSample sampleExposure(const PlannedTile& tile, const TileMesh& middleMesh, int frameIndex) {
     FrameSampler& sampler = samplers_[frameIndex];
     const cv::Point origin = tile.tile * kTileSizePx;
-    if (frameIndex == 0) return {sampler.sampleTile(origin, middleMesh, tile.rowSpans[0])};
+    if (frameIndex == 0) return {sampler.sampleTile(origin, middleMesh, tile.rowSpans[0], context_)};
     const TileMesh mesh = sampler.getProjector().computeMesh(origin);
-    return {sampler.sampleTile(origin, mesh, tile.rowSpans[frameIndex]),
+    return {sampler.sampleTile(origin, mesh, tile.rowSpans[frameIndex], context_),
             sampler.getProjector().computeCoverage(mesh, taperPx_)};
   }
 
@@ -201,25 +138,19 @@ class StackRenderer {
       return plan_.model.photometry.vignetting.computeGain(
           camera_.size, {std::clamp(x, 0.0F, size.width), std::clamp(y, 0.0F, size.height)});
     };
-    return interpolateNodes(mapPlanes(computeGain, mesh.x, mesh.y), kNodeStepPx);
+    return interpolateToPixels(mapPlanes(computeGain, mesh.x, mesh.y));
   }
 
-  ColorPlanes computeColor(const PlannedTile& tile, const TileMesh& mesh) {
+  ColorPlanes computeRadiance(const PlannedTile& tile, const TileMesh& mesh) {
     ColorPlanes radiance =
         mergeExposures([&](int frameIndex) { return sampleExposure(tile, mesh, frameIndex); },
                        computeVignettingGains(mesh), mergeSettings_);
     if (!maps_.toneGrid.empty()) {
       const auto divisors = projector_.sampleMap<kToneLevelCount>(maps_.toneGrid, mesh);
       radiance = applyLocalTone(radiance, plan_.model.toneScale,
-                                [&](int level) { return interpolateNodes(divisors[level], kNodeStepPx); });
+                                [&](int level) { return interpolateToPixels(divisors[level]); });
     }
-    ColorPlanes color = convertToValues(radiance, mergeSettings_.response);
-    const ColorPlanes offsets = projector_.sampleMap<3>(maps_.offsets, mesh);
-    for (int channel = 0; channel < 3; ++channel) {
-      color[channel] =
-          mapPlanes(std::plus(), color[channel], interpolateNodes(offsets[channel], kNodeStepPx));
-    }
-    return color;
+    return radiance;
   }
 
   const RenderPlan& plan_;
