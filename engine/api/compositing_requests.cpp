@@ -1,5 +1,4 @@
-#include <algorithm>
-#include <map>
+#include <string>
 
 #include "api/json_conversion.hpp"
 #include "api/request_handlers.hpp"
@@ -63,8 +62,10 @@ json handleDescribeAlignment(const json& params, const JobContext& context) {
         serializeOptional(findProjectionLimit(alignment, projection));
   }
   json gaps = json::array();
-  for (const Pose& gap : findGaps(alignment))
-    gaps.push_back({{"yawDeg", gap.yawDeg}, {"pitchDeg", gap.pitchDeg}});
+  for (const auto& [direction, nearestFrameId] : findGaps(alignment)) {
+    gaps.push_back(
+        {{"yawDeg", direction.yawDeg}, {"pitchDeg", direction.pitchDeg}, {"nearestFrameId", nearestFrameId}});
+  }
   return {{"recommendedProjection", recommendProjection(alignment)},
           {"projectionLimits", limits},
           {"gaps", gaps}};

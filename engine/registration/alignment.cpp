@@ -68,13 +68,15 @@ json serializeFrame(const AlignedFrame& frame, const JobContext& context) {
       {"path", context.getStoredPath(frame.path)}, {"proxyName", frame.proxyPath.filename().string()},
       {"orientation", frame.orientation},          {"bitDepth", frame.bitDepth},
       {"camera", serializeCamera(frame.camera)},   {"bracketEv", frame.bracketEv}};
+  result["id"] = frame.id;
   if (frame.exposureEv) result["exposureEv"] = *frame.exposureEv;
   return result;
 }
 
 AlignedFrame parseFrame(const json& value, const std::filesystem::path& modelDirectory,
                         const JobContext& context) {
-  return {.path = context.resolvePath(value.at("path")),
+  return {.id = value.value("id", ""),
+          .path = context.resolvePath(value.at("path")),
           .proxyPath = modelDirectory / value.at("proxyName").get<std::string>(),
           .orientation = value.at("orientation"),
           .bitDepth = value.at("bitDepth"),

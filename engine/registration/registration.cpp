@@ -119,7 +119,8 @@ RegisteredGroup finishGroup(const SourceFrames& frames, const std::vector<IndexS
       const std::filesystem::path proxyPath = modelDirectory / frame.colorProxyPath.filename();
       moveColorProxy(frame, alignment.decodeOptions, proxyPath, context);
       alignment.stacks[stackIndex].frames.push_back(
-          {.path = frame.input.path,
+          {.id = frame.input.id,
+           .path = frame.input.path,
            .proxyPath = proxyPath,
            .orientation = frame.info.orientation,
            .bitDepth = frame.info.bitDepth,

@@ -129,7 +129,9 @@ cv::Rect2d findAutoCrop(const Alignment& alignment, PanoramaView view) {
   if (isWrapping(layout.geometry)) {
     const cv::Rect2d ring =
         convertToPlaneRect(findLargestRectangle(keepFullRows(coverage, layout.geometry.size.width)), layout);
-    if (!ring.empty() && ring.y < kMaxRingDistance && ring.br().y > -kMaxRingDistance) return ring;
+    if (!ring.empty() && ring.y < kMaxRingDistance && ring.br().y > -kMaxRingDistance) {
+      return {layout.geometry.bounds.x, ring.y, layout.geometry.bounds.width, ring.height};
+    }
   }
   return convertToPlaneRect(findLargestRectangle(coverage), layout);
 }

@@ -6,6 +6,7 @@
 #include <opencv2/imgproc.hpp>
 
 #include "compositing/layout/coverage.hpp"
+#include "compositing/model/stack_grid.hpp"
 
 namespace cyclora {
 namespace {
@@ -71,6 +72,19 @@ std::vector<EmptyRegion> findEmptyRegions(const OutputLayout& layout) {
   return regions;
 }
 
+const AlignedFrame& findNearestFrame(const Alignment& alignment, const cv::Vec3d& direction) {
+  const auto measureDistance = [&](const FrameStack& stack) {
+    const FrameCamera& camera = stack.frames.front().camera;
+    return cv::norm(
+        locateInScene(unprojectPixel(camera, getFrameCenter(camera.size)), alignment.motionModel) -
+        locateInScene(direction, alignment.motionModel));
+  };
+  const auto isNearer = [&](const FrameStack& left, const FrameStack& right) {
+    return measureDistance(left) < measureDistance(right);
+  };
+  return std::min_element(alignment.stacks.begin(), alignment.stacks.end(), isNearer)->frames.front();
+}
+
 }  // namespace
 
 Projection recommendProjection(const Alignment& alignment) {
@@ -87,18 +101,19 @@ Projection recommendProjection(const Alignment& alignment) {
   return maxLatitudeDeg <= kMaxCylindricalLatitudeDeg ? Projection::Cylindrical : Projection::Equirectangular;
 }
 
-std::vector<Pose> findGaps(const Alignment& alignment) {
+std::vector<Gap> findGaps(const Alignment& alignment) {
   PanoramaView view{alignment.motionModel == MotionModel::Translation ? Projection::Planar
                                                                       : Projection::Equirectangular};
   const bool wraps = isWrapping(layOutView(alignment, view).geometry);
   if (wraps) view.edit.crop = cv::Rect2d(-kPi, -kPi / 2, 2 * kPi, kPi);
 
-  std::vector<Pose> gaps;
+  std::vector<Gap> gaps;
   for (const EmptyRegion& region : findEmptyRegions(layOutView(alignment, view, kGapSearchSizePx))) {
     if (wraps ? region.solidAngleSr > kMaxGapSolidAngleSr : region.touchesBorder) continue;
     const cv::Point2d angles =
         PlaneMapping(Projection::Equirectangular).projectOntoPlane(region.directionSum);
-    gaps.push_back({convertToDegrees(angles.x), -convertToDegrees(angles.y)});
+    gaps.push_back({{convertToDegrees(angles.x), -convertToDegrees(angles.y)},
+                    findNearestFrame(alignment, region.directionSum).id});
   }
   return gaps;
 }

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <string>
 #include <vector>
 
 #include "core/panorama_geometry.hpp"
@@ -10,7 +11,13 @@ namespace cyclora {
 
 Projection recommendProjection(const Alignment& alignment);
 
-// Returns the direction of each empty region that content surrounds.
-std::vector<Pose> findGaps(const Alignment& alignment);
+// An empty region that content surrounds.
+struct Gap {
+  Pose direction;
+  // The middle frame whose centre is nearest.
+  std::string nearestFrameId;
+};
+
+std::vector<Gap> findGaps(const Alignment& alignment);
 
 }  // namespace cyclora

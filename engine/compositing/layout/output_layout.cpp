@@ -64,7 +64,10 @@ PanoramaGeometry snapToPixels(const cv::Rect2d& bounds, Projection projection, d
     throw EngineError(ErrorCode::ImageTooLarge,
                       "output exceeds " + std::to_string(cvRound(kMaxSidePx)) + " px");
   }
-  return {projection, size, {origin / scale, size / scale}};
+  if (projection == Projection::Planar) return {projection, size, {origin / scale, size / scale}};
+  // Dividing by whole pixels first makes the bounds of a full turn and of the poles exact.
+  const double halfTurnPx = std::round(kPi * scale);
+  return {projection, size, {origin / halfTurnPx * kPi, size / halfTurnPx * kPi}};
 }
 
 void shrinkToFit(PanoramaGeometry& geometry, int maxLongEdgePx) {

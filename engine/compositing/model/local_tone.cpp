@@ -3,7 +3,6 @@
 #include <algorithm>
 #include <cmath>
 
-#include "compositing/model/panorama_model.hpp"
 #include "core/parallel.hpp"
 
 namespace cyclora {
@@ -18,16 +17,17 @@ constexpr double kClippedShare = 0.001;
 // Pixel values: what the brightest radiance becomes, and the mid-tone that keeps its brightness.
 constexpr float kWhiteValue = 0.975F;
 constexpr float kMidtoneValue = 0.45F;
-// Brackets lift their shadows by at least this factor, also in a scene without highlights.
-constexpr float kMinBracketShadowGain = 1.3F;
-// Single frames are tone-mapped only if exposure matching pushes their highlights this far past white.
-constexpr float kMaxUnmappedExcess = 1.15F;
+// Shadows move this share of the way from the middle exposure to the brightest, on a logarithmic scale.
+constexpr float kShadowLiftShare = 0.7F;
+constexpr float kMaxShadowLift = 2.5F;
+// Single frames are tone-mapped only if exposure matching pushes their highlights past this pixel value.
+constexpr float kMaxUnmappedValue = 1.1F;
 // A pixel adapts to its surroundings within this many nodes and tone levels, as standard deviations.
 constexpr double kSpatialSigmaNodes = 1.5;
 constexpr double kSpatialRadiusSigmas = 3;
-constexpr float kLevelSigma = 1.2F;
+constexpr float kLevelSigma = 1;
 // The rest follows the global curve. More gives stronger local contrast and a less natural look.
-constexpr float kLocalShare = 0.7F;
+constexpr float kLocalShare = 0.65F;
 // Output must grow at least with this power of the radiance, or edges would reverse.
 constexpr float kMinContrast = 0.3F;
 
@@ -70,6 +70,18 @@ float measureHighlightRadiance(const std::vector<ColorPlanes>& radiances) {
   return *highlight;
 }
 
+// Returns 1 if there is no bracket.
+float chooseShadowLift(const Photometry& photometry) {
+  float exposureRatioSum = 0;
+  for (const std::vector<cv::Vec3f>& gains : photometry.frameGains) {
+    float minGain = gains[0][1];
+    for (const cv::Vec3f& gain : gains) minGain = std::min(minGain, gain[1]);
+    exposureRatioSum += gains[0][1] / minGain;
+  }
+  const float exposureRatio = exposureRatioSum / static_cast<float>(photometry.frameGains.size());
+  return std::min(std::pow(exposureRatio, kShadowLiftShare), kMaxShadowLift);
+}
+
 GlobalCurve fitGlobalCurve(float highlight, ResponseCurve response, float minShadowGain) {
   const float white = response.convertToRadiance(kWhiteValue);
   const float midtone = response.convertToRadiance(kMidtoneValue);
@@ -88,8 +100,7 @@ NodeGrid buildNodeGrid(const FrameGrid& grid, const ColorPlanes& radiance, ToneS
   for (int index = 0; index < size.area(); ++index) {
     const cv::Point node(index % size.width, index / size.width);
     const cv::Vec3d direction = unprojectPixel(grid.camera, nodeGrid.convertToFrame(node));
-    result.nodes.push_back(
-        {direction / (motionModel == MotionModel::Rotation ? cv::norm(direction) : direction[2])});
+    result.nodes.push_back({locateInScene(direction, motionModel)});
   }
   const float cellShare = static_cast<float>(size.area() * kCellStride * kCellStride) / grid.size.area();
   visitPeaks(radiance, [&](cv::Point cell, float peak) {
@@ -156,17 +167,18 @@ Levels computeDivisors(const Levels& histogram, GlobalCurve curve, ToneScale sca
 
 LocalTone computeLocalTone(const Alignment& alignment, const std::vector<FrameGrid>& grids,
                            const std::vector<std::vector<int>>& neighbors,
-                           const std::vector<ColorPlanes>& radiances, ResponseCurve response,
+                           const std::vector<ColorPlanes>& radiances, const Photometry& photometry,
                            const JobContext& context) {
+  const ResponseCurve response = photometry.response;
   const int stackCount = static_cast<int>(grids.size());
   const float clipRadiance = response.convertToRadiance(1);
   const float highlight = std::max(measureHighlightRadiance(radiances), clipRadiance);
-  const bool isHdr = hasBrackets(alignment);
+
   LocalTone tone{{clipRadiance}, std::vector<ToneGrid>(stackCount)};
-  if (!isHdr && highlight < kMaxUnmappedExcess * clipRadiance) return tone;
+  if (!hasBrackets(alignment) && response.convertToValue(highlight) < kMaxUnmappedValue) return tone;
 
   tone.scale = {highlight};
-  const GlobalCurve curve = fitGlobalCurve(highlight, response, isHdr ? kMinBracketShadowGain : 1);
+  const GlobalCurve curve = fitGlobalCurve(highlight, response, chooseShadowLift(photometry));
   std::vector<NodeGrid> nodeGrids(stackCount);
   runInParallel(context, stackCount, [&](int stack) {
     nodeGrids[stack] = buildNodeGrid(grids[stack], radiances[stack], tone.scale, alignment.motionModel);

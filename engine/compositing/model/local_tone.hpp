@@ -2,6 +2,7 @@
 
 #include <vector>
 
+#include "compositing/model/panorama_model.hpp"
 #include "compositing/model/stack_grid.hpp"
 #include "compositing/pixels/tone_mapping.hpp"
 
@@ -18,7 +19,7 @@ struct LocalTone {
 // point, and has no wrap and no pole.
 LocalTone computeLocalTone(const Alignment& alignment, const std::vector<FrameGrid>& grids,
                            const std::vector<std::vector<int>>& neighbors,
-                           const std::vector<ColorPlanes>& radiances, ResponseCurve response,
+                           const std::vector<ColorPlanes>& radiances, const Photometry& photometry,
                            const JobContext& context);
 
 }  // namespace cyclora

@@ -14,7 +14,7 @@ namespace {
 // The share of the time that has passed when each step ends.
 constexpr double kPhotometryEnd = 0.15;
 constexpr double kRadianceEnd = 0.3;
-constexpr double kSeamsEnd = 0.75;
+constexpr double kSeamsEnd = 0.8;
 constexpr double kOffsetsEnd = 0.95;
 
 cv::Mat1f computeVignettingGains(const Vignetting& vignetting, const FrameGrid& grid) {
@@ -81,8 +81,7 @@ PanoramaModel computeModel(const Alignment& alignment, const ModelOptions& optio
   model.toneScale.whiteRadiance = model.photometry.response.convertToRadiance(1);
   runInParallel(context.createSubtask(firstStage, kPhotometryEnd, kRadianceEnd), stackCount,
                 computeStackRadiance, {.reportsProgress = true});
-  const LocalTone tone =
-      computeLocalTone(alignment, grids, neighbors, radiances, model.photometry.response, context);
+  const LocalTone tone = computeLocalTone(alignment, grids, neighbors, radiances, model.photometry, context);
   model.toneScale = tone.scale;
 
   std::vector<cv::Mat3f> images(stackCount);

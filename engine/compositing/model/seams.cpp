@@ -31,6 +31,10 @@ constexpr float kDepthPreference = 0.4F;
 constexpr int kMinGhostWidth = 5;
 constexpr float kGhostDifference = 0.12F;
 constexpr float kGhostPreference = 0.7F;
+// A cell is clipped between these values of its darkest channel, and prefers a frame in which it is not.
+constexpr float kClippingStart = 0.94F;
+constexpr float kClippingEnd = 0.99F;
+constexpr float kClippingPreference = 0.3F;
 
 struct SeamProblem {
   const std::vector<FrameGrid>& grids;
@@ -78,6 +82,11 @@ Backdrop renderBackdrop(const SeamProblem& problem, int stack) {
   return backdrop;
 }
 
+cv::Mat1f measureClipping(const ColorPlanes& color) {
+  return mapPlanes([](float darkest) { return evaluateRamp(darkest, kClippingStart, kClippingEnd); },
+                   computeChannelMinimum(color));
+}
+
 cv::Mat1f computePreferences(const cv::Mat1f& depths, const Backdrop& backdrop) {
   const float depthPreference = kDepthPreference / static_cast<float>(std::min(depths.rows, depths.cols));
   return mapPlanes(
@@ -90,10 +99,11 @@ cv::Mat1f computePreferences(const cv::Mat1f& depths, const Backdrop& backdrop) 
       depths, backdrop.shownDepths, backdrop.maxDepths);
 }
 
-cv::Mat1f measureDifferences(const cv::Mat3f& first, const cv::Mat3f& second) {
-  cv::Mat3f differences;
-  cv::absdiff(first, second, differences);
-  return computeChannelMaximum(splitColor(differences));
+cv::Mat1f measureDifferences(const ColorPlanes& first, const ColorPlanes& second) {
+  ColorPlanes differences;
+  for (int channel = 0; channel < 3; ++channel)
+    cv::absdiff(first[channel], second[channel], differences[channel]);
+  return computeChannelMaximum(differences);
 }
 
 cv::Mat1f computeCutCosts(const cv::Mat1f& differences, const cv::Mat1f& depths, const Backdrop& backdrop) {
@@ -128,9 +138,12 @@ cv::Mat1b cutStack(const SeamProblem& problem, int stack, bool deghost) {
   const Backdrop backdrop = renderBackdrop(problem, stack);
   cv::Mat1f preferences = computePreferences(depths, backdrop);
   if (!deghost) return preferences > 0;
-  cv::Mat1f differences = measureDifferences(problem.images[stack], backdrop.image);
+  const ColorPlanes color = splitColor(problem.images[stack]);
+  const ColorPlanes backdropColor = splitColor(backdrop.image);
+  cv::Mat1f differences = measureDifferences(color, backdropColor);
   differences.setTo(0, depths <= 0);
   addGhostPreferences(differences, preferences);
+  preferences += kClippingPreference * (measureClipping(backdropColor) - measureClipping(color));
   return findMinimumCut(computeCutCosts(differences, depths, backdrop), preferences);
 }
 

@@ -39,6 +39,11 @@ constexpr float kFarOutside = -1e6;
 // Returns the pixel that shows `direction`, unless it lies far outside the frame.
 std::optional<cv::Point2d> projectNearFrame(const FrameCamera& camera, const cv::Vec3d& direction);
 
+// Returns the point of the unit sphere, or of a flat mosaic's surface, in `direction`.
+inline cv::Vec3d locateInScene(const cv::Vec3d& direction, MotionModel motionModel) {
+  return direction / (motionModel == MotionModel::Rotation ? cv::norm(direction) : direction[2]);
+}
+
 // Returns how far each cell lies inside its frame, in cells.
 cv::Mat1f measureBorderDistances(const FrameGrid& grid);
 

@@ -21,6 +21,11 @@ void interpolateBetweenRows(const float* upper, const float* lower, float fracti
 
 }  // namespace
 
+cv::Mat1f computeChannelMinimum(const ColorPlanes& color) {
+  return mapPlanes([](float red, float green, float blue) { return std::min(red, std::min(green, blue)); },
+                   color[0], color[1], color[2]);
+}
+
 cv::Mat1f computeChannelMaximum(const ColorPlanes& color) {
   return mapPlanes([](float red, float green, float blue) { return std::max(red, std::max(green, blue)); },
                    color[0], color[1], color[2]);

@@ -32,6 +32,7 @@ inline float interpolateLinearly(float start, float end, float fraction) {
   return start + (end - start) * fraction;
 }
 
+cv::Mat1f computeChannelMinimum(const ColorPlanes& color);
 cv::Mat1f computeChannelMaximum(const ColorPlanes& color);
 ColorPlanes splitColor(const cv::Mat& image);
 cv::Mat3f mergeColor(const ColorPlanes& color);

@@ -3,6 +3,7 @@
 #include <algorithm>
 #include <cstring>
 
+#include "compositing/model/stack_grid.hpp"
 #include "core/error.hpp"
 #include "io/row_readers.hpp"
 #include "registration/proxy.hpp"
@@ -56,10 +57,8 @@ FrameSource openFile(const AlignedFrame& frame, DecodeOptions options, double fr
 }  // namespace
 
 double measureFrameScale(const Alignment& alignment, const FrameCamera& camera, const OutputLayout& layout) {
-  if (alignment.motionModel == MotionModel::Rotation) return camera.focalPx / layout.getPixelsPerUnit();
   const auto locatePixel = [&](cv::Point2d offset) {
-    return PlaneMapping(Projection::Planar)
-        .projectOntoPlane(unprojectPixel(camera, getFrameCenter(camera.size) + offset));
+    return locateInScene(unprojectPixel(camera, getFrameCenter(camera.size) + offset), alignment.motionModel);
   };
   return 1 / (cv::norm(locatePixel({0.5, 0}) - locatePixel({-0.5, 0})) * layout.getPixelsPerUnit());
 }

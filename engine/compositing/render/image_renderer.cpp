@@ -1,6 +1,7 @@
 #include "compositing/render/image_renderer.hpp"
 
 #include <algorithm>
+#include <climits>
 #include <cmath>
 #include <mutex>
 
@@ -12,14 +13,19 @@
 namespace cyclora {
 namespace {
 
+// The stacks that are being rendered take at most this share of the memory budget, unless it is a single one.
+constexpr double kStackBudgetShare = 0.7;
+// Typical: the maps, plan and tile buffers of a stack, and the rows in the window of each of its frames.
+constexpr double kStackRendererBytes = 4 << 20;
+constexpr double kWindowRowCount = 256;
 // One band takes at most this share of the memory budget, unless it is a single row of tiles.
 constexpr double kBandBudgetShare = 1.0 / 24;
 constexpr int kMaxBandTileRowCount = 8;
 // The time to decode a source pixel, and to blend an output pixel, relative to resampling one.
-constexpr double kDecodingCost = 0.35;
+constexpr double kDecodingCost = 0.25;
 constexpr double kBlendingCost = 0.15;
 // A seam is about this much longer than a square's border, and the tiles along it have two weighted layers.
-constexpr double kSeamLengthFactor = 2;
+constexpr double kSeamLengthFactor = 1.5;
 
 double estimateResamplingShare(const RenderPlan& plan, double writingCost) {
   double sourcePixelCount = 0;
@@ -37,6 +43,22 @@ double estimateResamplingShare(const RenderPlan& plan, double writingCost) {
   return resamplingCost / (resamplingCost + kBlendingCost + writingCost);
 }
 
+// Some decoders, such as that of a progressive JPEG, hold a whole frame.
+int countAffordableThreads(const RenderPlan& plan, const JobContext& context) {
+  if (plan.sourceChoice == SourceChoice::ProxyOnly) return context.getEnvironment().threadCount;
+  std::vector<double> stackBytes(plan.alignment.stacks.size(), kStackRendererBytes);
+  runInParallel(context, static_cast<int>(stackBytes.size()), [&](int stack) {
+    for (const AlignedFrame& frame : plan.alignment.stacks[stack].frames) {
+      const ImageInfo info = readImageInfo(frame.path, context);
+      stackBytes[stack] += static_cast<double>(estimateReaderBytes(info)) +
+                           kWindowRowCount * info.storedSize.width * 3 * info.bitDepth / CHAR_BIT;
+    }
+  });
+  const double budgetBytes =
+      kStackBudgetShare * static_cast<double>(context.getEnvironment().memoryBudgetBytes);
+  return std::max(1, cvFloor(budgetBytes / *std::max_element(stackBytes.begin(), stackBytes.end())));
+}
+
 void renderStacks(const RenderPlan& plan, TileStore& store, const JobContext& context) {
   const int stackCount = static_cast<int>(plan.alignment.stacks.size());
   std::mutex progressMutex;
@@ -47,7 +69,8 @@ void renderStacks(const RenderPlan& plan, TileStore& store, const JobContext& co
     context.reportProgress(finishedStackCount / stackCount);
   };
   runInParallel(context, stackCount,
-                [&](int stack) { renderStack(plan, stack, store, context, reportShare); });
+                [&](int stack) { renderStack(plan, stack, store, context, reportShare); },
+                {.maxThreadCount = countAffordableThreads(plan, context)});
 }
 
 void writeBands(TileStore& store, cv::Size size, const RenderTarget& target, const JobContext& context) {
