@@ -32,7 +32,8 @@ export const BUILT_IN_PRESETS: ExportPreset[] = [
     id: 'jpeg-full',
     name: 'JPEG, full size',
     format: 'jpeg',
-    quality: 92,
+    // Below this, JPEG blocks leave a step where a 360 wraps.
+    quality: 96,
     maxLongEdge: null,
   },
   {

@@ -41,6 +41,7 @@ foreach(AREA analysis api compositing core io registration)
     add_test(NAME ${AREA} COMMAND ${AREA}_tests)
   endif()
 endforeach()
+target_compile_definitions(api_tests PRIVATE CYCLORA_FIXTURE_DIRECTORY="${ENGINE_DIRECTORY}/../test/fixtures")
 
 # The tests of io compare with these libraries directly.
 find_package(JPEG REQUIRED)

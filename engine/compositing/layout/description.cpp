@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <cmath>
-#include <numbers>
 #include <opencv2/imgproc.hpp>
 
 #include "compositing/layout/coverage.hpp"
@@ -11,7 +10,6 @@
 namespace cyclora {
 namespace {
 
-constexpr double kPi = std::numbers::pi;
 // A plane keeps lines straight, and within these spans its stretching is not distracting.
 constexpr double kMaxPlanarHfovDeg = 90;
 constexpr double kMaxPlanarVfovDeg = 110;
@@ -89,7 +87,7 @@ const AlignedFrame& findNearestFrame(const Alignment& alignment, const cv::Vec3d
 
 Projection recommendProjection(const Alignment& alignment) {
   if (alignment.motionModel == MotionModel::Translation) return Projection::Planar;
-  const PanoramaGeometry geometry = layOutView(alignment, {Projection::Equirectangular}).geometry;
+  const PanoramaGeometry geometry = estimateGeometry(alignment, Projection::Equirectangular);
   // Other apps show only an equirectangular image as a 360.
   if (isWrapping(geometry)) return Projection::Equirectangular;
   const cv::Size2d spanDeg = measureFieldOfView(geometry);
@@ -104,8 +102,8 @@ Projection recommendProjection(const Alignment& alignment) {
 std::vector<Gap> findGaps(const Alignment& alignment) {
   PanoramaView view{alignment.motionModel == MotionModel::Translation ? Projection::Planar
                                                                       : Projection::Equirectangular};
-  const bool wraps = isWrapping(layOutView(alignment, view).geometry);
-  if (wraps) view.edit.crop = cv::Rect2d(-kPi, -kPi / 2, 2 * kPi, kPi);
+  const bool wraps = isWrapping(estimateGeometry(alignment, view.projection));
+  if (wraps) view.edit.crop = cv::Rect2d(-CV_PI, -CV_PI / 2, 2 * CV_PI, CV_PI);
 
   std::vector<Gap> gaps;
   for (const EmptyRegion& region : findEmptyRegions(layOutView(alignment, view, kGapSearchSizePx))) {

@@ -2,15 +2,14 @@
 
 #include <algorithm>
 #include <cmath>
-#include <numbers>
 
 namespace cyclora {
 namespace {
 
-constexpr double kFullTurn = 2 * std::numbers::pi;
+constexpr double kFullTurn = 2 * CV_PI;
 // Keeps footprints inside what the renderer fills, whose mesh interpolation is not exact.
 constexpr double kBorderInsetPx = 0.25;
-constexpr double kOutlineTolerancePx = 0.05;
+
 constexpr int kSegmentsPerSide = 6;
 constexpr int kMaxSubdivisionDepth = 10;
 
@@ -36,7 +35,7 @@ class OutlineTracer {
   // An outline that ends a full turn from its start surrounds a pole, and is closed through it.
   Polygon closeOutline() const {
     Polygon polygon = points_;
-    if (std::abs(points_.back().x - points_.front().x) < std::numbers::pi) return polygon;
+    if (std::abs(points_.back().x - points_.front().x) < CV_PI) return polygon;
     const cv::Rect2d bounds = measureBounds(points_);
     const double poleV = std::copysign(kFarPlaneCoordinate, bounds.y + bounds.height / 2);
     polygon.insert(polygon.end(), {{points_.back().x, poleV}, {points_.front().x, poleV}});
@@ -102,8 +101,9 @@ void appendPeriodicCopies(const Polygon& polygon, Footprint& footprint) {
 
 }  // namespace
 
-std::vector<Footprint> traceFootprints(const Alignment& alignment, const PlaneMapping& mapping) {
-  const double tolerance = kOutlineTolerancePx / alignment.pixelsPerUnit;
+std::vector<Footprint> traceFootprints(const Alignment& alignment, const PlaneMapping& mapping,
+                                       double tolerancePx) {
+  const double tolerance = tolerancePx / alignment.pixelsPerUnit;
   std::vector<Footprint> footprints;
   for (const FrameStack& stack : alignment.stacks) {
     const FrameCamera& camera = stack.frames.front().camera;

@@ -14,8 +14,9 @@ using Polygon = std::vector<cv::Point2d>;
 // they repeat along u, at least from -2 pi to 2 pi.
 using Footprint = std::vector<Polygon>;
 
-// Returns one footprint a stack.
-std::vector<Footprint> traceFootprints(const Alignment& alignment, const PlaneMapping& mapping);
+// Returns one footprint a stack, whose outline errs by about `tolerancePx` at the frames' resolution.
+std::vector<Footprint> traceFootprints(const Alignment& alignment, const PlaneMapping& mapping,
+                                       double tolerancePx);
 
 cv::Rect2d measureBounds(const Polygon& polygon);
 

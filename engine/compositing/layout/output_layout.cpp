@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <cmath>
-#include <numbers>
 #include <string>
 
 #include "core/error.hpp"
@@ -11,7 +10,8 @@
 namespace cyclora {
 namespace {
 
-constexpr double kPi = std::numbers::pi;
+constexpr double kOutlineTolerancePx = 0.1;
+constexpr double kEstimateTolerancePx = 10;
 // A plane or cylinder stretches the scene 8.5 times at this angle from its centre.
 constexpr double kMaxPlaneAngleDeg = 70;
 constexpr double kMaxCylinderAngleDeg = 75;
@@ -32,7 +32,7 @@ double convertToTangent(double angleDeg) { return std::tan(convertToRadians(angl
 cv::Rect2d getDomain(Projection projection, double maxAngleDeg) {
   const double limit = convertToTangent(maxAngleDeg);
   if (projection == Projection::Planar) return buildCenteredRect(limit, limit);
-  return buildCenteredRect(kPi, projection == Projection::Cylindrical ? limit : kPi / 2);
+  return buildCenteredRect(CV_PI, projection == Projection::Cylindrical ? limit : CV_PI / 2);
 }
 
 cv::Rect2d getEditedDomain(const Alignment& alignment, Projection projection) {
@@ -52,7 +52,7 @@ cv::Rect2d measureContentBounds(const std::vector<Footprint>& footprints, const 
 // A full turn has a multiple of 4 pixels, so that the wrap and the poles fall on pixel edges.
 double snapPixelsPerUnit(double pixelsPerUnit, Projection projection) {
   if (projection == Projection::Planar) return pixelsPerUnit;
-  return std::max(1.0, std::round(pixelsPerUnit * kPi / 2)) / (kPi / 2);
+  return std::max(1.0, std::round(pixelsPerUnit * CV_PI / 2)) / (CV_PI / 2);
 }
 
 PanoramaGeometry snapToPixels(const cv::Rect2d& bounds, Projection projection, double pixelsPerUnit) {
@@ -66,8 +66,8 @@ PanoramaGeometry snapToPixels(const cv::Rect2d& bounds, Projection projection, d
   }
   if (projection == Projection::Planar) return {projection, size, {origin / scale, size / scale}};
   // Dividing by whole pixels first makes the bounds of a full turn and of the poles exact.
-  const double halfTurnPx = std::round(kPi * scale);
-  return {projection, size, {origin / halfTurnPx * kPi, size / halfTurnPx * kPi}};
+  const double halfTurnPx = std::round(CV_PI * scale);
+  return {projection, size, {origin / halfTurnPx * CV_PI, size / halfTurnPx * CV_PI}};
 }
 
 void shrinkToFit(PanoramaGeometry& geometry, int maxLongEdgePx) {
@@ -82,16 +82,16 @@ void shrinkToFit(PanoramaGeometry& geometry, int maxLongEdgePx) {
 
 // A crop may cross the wrap, but holds at most one turn.
 cv::Rect2d limitCrop(const cv::Rect2d& crop, cv::Rect2d domain, bool isPeriodic) {
-  if (isPeriodic) domain.x = std::clamp(crop.x, -2 * kPi, 0.0);
+  if (isPeriodic) domain.x = std::clamp(crop.x, -2 * CV_PI, 0.0);
   const cv::Rect2d limitedCrop = crop & domain;
   if (limitedCrop.empty()) throw EngineError(ErrorCode::InvalidRequest, "edit.crop holds no pixel");
   return limitedCrop;
 }
 
-PanoramaGeometry measureUneditedGeometry(const Alignment& alignment, Projection projection) {
-  const cv::Rect2d bounds = measureContentBounds(traceFootprints(alignment, PlaneMapping(projection)),
-                                                 getEditedDomain(alignment, projection));
-  return snapToPixels(bounds, projection, alignment.pixelsPerUnit);
+PanoramaGeometry measureGeometry(const Alignment& alignment, Projection projection,
+                                 const std::vector<Footprint>& footprints) {
+  return snapToPixels(measureContentBounds(footprints, getEditedDomain(alignment, projection)), projection,
+                      alignment.pixelsPerUnit);
 }
 
 }  // namespace
@@ -108,13 +108,18 @@ cv::Point2d OutputLayout::convertToPixel(cv::Point2d point) const {
           (point.y - bounds.y) * geometry.size.height / bounds.height - 0.5};
 }
 
+PanoramaGeometry estimateGeometry(const Alignment& alignment, Projection projection) {
+  return measureGeometry(alignment, projection,
+                         traceFootprints(alignment, PlaneMapping(projection), kEstimateTolerancePx));
+}
+
 std::optional<ProjectionLimit> findProjectionLimit(const Alignment& alignment, Projection projection) {
   const bool isPlanar = projection == Projection::Planar;
   if (alignment.motionModel == MotionModel::Translation) {
     return isPlanar ? std::nullopt : std::optional(ProjectionLimit::FlatMosaic);
   }
   if (projection == Projection::Equirectangular) return std::nullopt;
-  const cv::Rect2d bounds = measureUneditedGeometry(alignment, projection).bounds;
+  const cv::Rect2d bounds = estimateGeometry(alignment, projection).bounds;
   const double verticalExtent = std::max(-bounds.y, bounds.br().y);
   const double extent = isPlanar ? std::max({verticalExtent, -bounds.x, bounds.br().x}) : verticalExtent;
   if (extent <= convertToTangent(isPlanar ? kMaxPlaneAngleDeg : kMaxCylinderAngleDeg)) return std::nullopt;
@@ -127,14 +132,17 @@ OutputLayout layOutView(const Alignment& alignment, const PanoramaView& view,
   if (findProjectionLimit(alignment, projection)) {
     throw EngineError(ErrorCode::ProjectionUnavailable, "projection cannot hold this panorama");
   }
-  const PanoramaGeometry unedited = measureUneditedGeometry(alignment, projection);
+  std::vector<Footprint> footprints =
+      traceFootprints(alignment, PlaneMapping(projection), kOutlineTolerancePx);
+  const PanoramaGeometry unedited = measureGeometry(alignment, projection, footprints);
   PanoramaEdit edit = view.edit;
   if (isWrapping(unedited)) edit.corners = {};
   const PlaneMapping mapping(projection, edit, unedited.bounds);
-  std::vector<Footprint> footprints = traceFootprints(alignment, mapping);
+  if (edit.hasRotation() || edit.hasCornerEdit())
+    footprints = traceFootprints(alignment, mapping, kOutlineTolerancePx);
 
   cv::Rect2d domain = getEditedDomain(alignment, projection);
-  if (edit.corners != PanoramaEdit().corners) {
+  if (edit.hasCornerEdit()) {
     const cv::Size2d margin = unedited.bounds.size() * kMaxCornerEditGrowth;
     domain &= unedited.bounds - cv::Point2d(margin) + margin * 2.0;
   }

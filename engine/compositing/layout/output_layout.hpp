@@ -31,6 +31,9 @@ struct OutputLayout {
   double getPixelsPerUnit() const { return geometry.size.width / geometry.bounds.width; }
 };
 
+// Returns the unedited geometry to within a few pixels, much faster than layOutView.
+PanoramaGeometry estimateGeometry(const Alignment& alignment, Projection projection);
+
 // Returns why `projection` cannot hold the panorama; empty if it can.
 std::optional<ProjectionLimit> findProjectionLimit(const Alignment& alignment, Projection projection);
 

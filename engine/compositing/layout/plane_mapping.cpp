@@ -33,7 +33,7 @@ cv::Matx33d buildCornerHomography(const std::array<cv::Point2d, 4>& displacement
 
 PlaneMapping::PlaneMapping(Projection projection, const PanoramaEdit& edit, const cv::Rect2d& uneditedBounds)
     : projection_(projection),
-      hasCornerEdit_(edit.corners != PanoramaEdit().corners),
+      hasCornerEdit_(edit.hasCornerEdit()),
       viewToScene_(buildRotation({edit.headingDeg, edit.pitchDeg, -edit.horizonDeg})) {
   if (!hasCornerEdit_) return;
   uneditedToEdited_ = buildCornerHomography(edit.corners, uneditedBounds);

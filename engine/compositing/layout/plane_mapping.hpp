@@ -15,6 +15,9 @@ struct PanoramaEdit {
   double headingDeg = 0;
   std::array<cv::Point2d, 4> corners{};
   std::optional<cv::Rect2d> crop;
+
+  bool hasRotation() const { return horizonDeg != 0 || pitchDeg != 0 || headingDeg != 0; }
+  bool hasCornerEdit() const { return corners != decltype(corners){}; }
 };
 
 // Stands for infinity on the projection plane.

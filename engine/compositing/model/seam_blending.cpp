@@ -14,13 +14,15 @@ constexpr int kGridCoarsening = 2;
 constexpr int kPassCount = 2;
 // The weight of each pyramid level relative to the next finer one. 1/2 approximates a membrane.
 constexpr float kMembraneLevelWeight = 0.5F;
+// With this weight the coarse levels count as much along a seam as the fine ones.
 constexpr float kSmoothLevelWeight = 2;
-constexpr int kSmoothLevelCount = 4;
+constexpr int kSmoothLevelCount = 6;
 constexpr int kMembraneLevelCount = 8;
 // Offsets fade out over this share of the frame's longer side.
 constexpr float kFadeDistance = 0.2F;
-// A difference this far from those around it comes from a misaligned edge, and has half the weight.
-constexpr float kOutlierScale = 0.03F;
+// A difference this far from those around it comes from a misaligned edge or a subject that moved, and has a
+// quarter of the weight.
+constexpr float kOutlierScale = 0.06F;
 constexpr float kMinSeamWeight = 0.01F;
 
 // A stack's colour and, as the fourth channel, its seam weight.
@@ -100,7 +102,8 @@ void suppressOutliers(std::vector<SeamCell>& seamCells, cv::Size size) {
   for (SeamCell& seamCell : seamCells) {
     const cv::Vec4f sum = sums(seamCell.cell);
     const cv::Vec3f deviation = (seamCell.offset - cv::Vec3f(sum.val) / sum[3]) / kOutlierScale;
-    seamCell.weight /= 1 + deviation.dot(deviation);
+    const float divisor = 1 + deviation.dot(deviation);
+    seamCell.weight /= divisor * divisor;
   }
 }
 

@@ -16,8 +16,8 @@ constexpr double kMinCellsPerStack = 6'000;
 constexpr double kMaxTotalCellCount = 4'000'000;
 constexpr double kMinCellSizePx = 2;
 constexpr int kMinGridSide = 4;
-// Meshes are interpolated between nodes this many cells apart.
-constexpr int kMeshStep = 8;
+// A warp is interpolated between this many exact nodes along the grid's longer side.
+constexpr int kWarpNodeCount = 28;
 constexpr int kOverlapSamplesPerSide = 12;
 // As a share of the frame's longer side. Further out, a fisheye's projection is too uneven to interpolate.
 constexpr double kMaxOutsideDistance = 0.35;
@@ -126,7 +126,8 @@ cv::Mat GridWarp::apply(const cv::Mat& sourceImage) const {
 }
 
 GridWarp computeGridWarp(const FrameGrid& source, const FrameGrid& target) {
-  const cv::Size nodeCount((target.size.width - 1) / kMeshStep + 2, (target.size.height - 1) / kMeshStep + 2);
+  const int step = divideRoundingUp(std::max(target.size.width, target.size.height), kWarpNodeCount);
+  const cv::Size nodeCount((target.size.width - 1) / step + 2, (target.size.height - 1) / step + 2);
   cv::Mat1f nodeX(nodeCount, kFarOutside);
   cv::Mat1f nodeY(nodeCount, kFarOutside);
   cv::Mat1f nodeDistances(nodeCount, kFarOutside);
@@ -134,8 +135,8 @@ GridWarp computeGridWarp(const FrameGrid& source, const FrameGrid& target) {
   for (int row = 0; row < nodeCount.height; ++row) {
     for (int column = 0; column < nodeCount.width; ++column) {
       const cv::Point node(column, row);
-      const std::optional<cv::Point2d> pixel = projectNearFrame(
-          source.camera, unprojectPixel(target.camera, target.convertToFrame(node * kMeshStep)));
+      const std::optional<cv::Point2d> pixel =
+          projectNearFrame(source.camera, unprojectPixel(target.camera, target.convertToFrame(node * step)));
       if (!pixel) continue;
       const cv::Point2f cell = source.convertToCell(*pixel);
       nodeX(node) = cell.x;
@@ -146,11 +147,11 @@ GridWarp computeGridWarp(const FrameGrid& source, const FrameGrid& target) {
     }
   }
   nodeArea &= cv::Rect({}, nodeCount);
-  const cv::Rect area = cv::Rect(nodeArea.tl() * kMeshStep, (nodeArea.size() - cv::Size(1, 1)) * kMeshStep) &
-                        cv::Rect({}, target.size);
+  const cv::Rect area =
+      cv::Rect(nodeArea.tl() * step, (nodeArea.size() - cv::Size(1, 1)) * step) & cv::Rect({}, target.size);
   if (area.empty()) return {};
   const auto interpolateArea = [&](const cv::Mat1f& nodes) {
-    return interpolateNodes(nodes(nodeArea), kMeshStep)(cv::Rect({}, area.size()));
+    return interpolateNodes(nodes(nodeArea), step)(cv::Rect({}, area.size()));
   };
   return {area, interpolateArea(nodeX), interpolateArea(nodeY), interpolateArea(nodeDistances)};
 }

@@ -53,10 +53,14 @@ TileMesh TileMesh::refine(int stepPx) const {
 }
 
 cv::Rect2d TileMesh::measureBounds() const {
-  const auto [left, right] = std::minmax_element(x[0], x[0] + x.total());
-  const auto [top, bottom] = std::minmax_element(y[0], y[0] + y.total());
-  return {cv::Point2d(*left, *top), cv::Point2d(*right, *bottom)};
+  Polygon nodes;
+  for (int index = 0, count = x.rows * x.cols; index < count; ++index) {
+    if (x[0][index] != kFarOutside) nodes.emplace_back(x[0][index], y[0][index]);
+  }
+  return nodes.empty() ? cv::Rect2d() : cyclora::measureBounds(nodes);
 }
+
+bool TileMesh::hasFarNodes() const { return std::count(x[0], x[0] + x.total(), kFarOutside) > 0; }
 
 cv::Mat1f interpolateToPixels(const cv::Mat1f& nodes, int supersampling) {
   return interpolateNodes(nodes, getNodeStepPx(nodes) * supersampling);
@@ -89,8 +93,9 @@ cv::Mat1f TileProjector::computeCoverage(const TileMesh& mesh, float taperPx) co
   const cv::Rect2d bounds = mesh.measureBounds();
   const std::array<cv::Point2d, 4> corners = {
       {bounds.tl(), {bounds.br().x, bounds.y}, bounds.br(), {bounds.x, bounds.br().y}}};
-  if (std::all_of(corners.begin(), corners.end(),
-                  [&](cv::Point2d corner) { return measureBorderDistancePx(camera_, corner) >= taperPx; })) {
+  if (!mesh.hasFarNodes() && std::all_of(corners.begin(), corners.end(), [&](cv::Point2d corner) {
+        return measureBorderDistancePx(camera_, corner) >= taperPx;
+      })) {
     return {};
   }
   return mapPlanes(
@@ -102,6 +107,7 @@ cv::Mat1f TileProjector::computeCoverage(const TileMesh& mesh, float taperPx) co
 
 cv::Mat TileProjector::selectCells(const cv::Mat& map, const TileMesh& mesh) const {
   const cv::Rect2d bounds = mesh.measureBounds();
+  if (bounds == cv::Rect2d()) return {};
   const double scaleX = static_cast<double>(map.cols) / camera_.size.width;
   const double scaleY = static_cast<double>(map.rows) / camera_.size.height;
   const cv::Rect cells(cv::Point(cvFloor(bounds.x * scaleX) - 1, cvFloor(bounds.y * scaleY) - 1),

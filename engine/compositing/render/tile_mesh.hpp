@@ -12,14 +12,16 @@ namespace cyclora {
 constexpr int kTileSizePx = 64;
 
 // Where evenly spaced nodes of a tile lie in a frame. The last row and column of nodes are the first of the
-// next tiles. Nodes far outside the frame have large negative coordinates.
+// next tiles. Nodes far outside the frame are at kFarOutside.
 struct TileMesh {
   cv::Mat1f x;
   cv::Mat1f y;
 
   // Returns the mesh with nodes at most `stepPx` output pixels apart, a power of two.
   TileMesh refine(int stepPx) const;
+  // Leaves out the nodes far outside the frame; empty if there is no other.
   cv::Rect2d measureBounds() const;
+  bool hasFarNodes() const;
 };
 
 // Interpolates values at the nodes of a mesh to `supersampling` squared samples a pixel.
