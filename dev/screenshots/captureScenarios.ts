@@ -63,8 +63,12 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
       await phone.tap('Finish');
       await takeScreenshot('capture-too-few');
       await phone.tap('Keep shooting');
-      await captureTargets(phone, 13);
-      await aimPhone(phone, {yawDeg: 66, pitchDeg: 36});
+      await captureTargets(phone, 2);
+      await aimPhone(phone, {yawDeg: 36, pitchDeg: -45});
+      await phone.waitForText('3 of 32');
+      await aimPhone(phone, {yawDeg: 72, pitchDeg: -45});
+      await phone.waitForText('4 of 32');
+      await aimPhone(phone, {yawDeg: 68, pitchDeg: -2});
       await takeScreenshot('capture-spherical');
       await aimPhone(phone, {yawDeg: 20, pitchDeg: -8, rollDeg: 14});
       await takeScreenshot('capture-rolled');

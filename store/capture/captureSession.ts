@@ -5,9 +5,7 @@ import {getLockRules, SEARCHING} from '../../domain/capture/lockOn';
 import type {GridTarget} from '../../domain/capture/model';
 import {getViewExtent} from '../../domain/capture/optics';
 import {getTargetPoint} from '../../domain/capture/targets';
-import {MAX_DRIFT_DEG} from '../../domain/capture/verdict';
 import {
-  measureAimErrorDeg,
   NO_ROTATION,
   ORIGIN,
   type Viewpoint,
@@ -227,29 +225,17 @@ export class CaptureSession {
     target: GridTarget,
     tracker: ViewpointTracker,
   ): Promise<void> {
-    const {history} = tracker;
-    const point = getTargetPoint(target, this.grid.settings);
-    const maxErrorDeg = this.aimer.rules.maxAimErrorDeg + MAX_DRIFT_DEG;
-    const isInterrupted = (): boolean => this.tracker !== tracker;
     try {
       const problem = await this.recorder.shootTarget(target, {
-        history,
-        isInterrupted,
-        isOnTarget: timestampMs =>
-          !isInterrupted() &&
-          measureAimErrorDeg(history.getViewpointAt(timestampMs), point) <=
-            maxErrorDeg,
+        history: tracker.history,
+        maxAimErrorDeg: this.aimer.rules.maxAimErrorDeg,
+        isInterrupted: () => this.tracker !== tracker,
         onExposuresEnd: () => {
           this.isExposing = false;
           this.publishState();
         },
       });
       this.problem ??= problem;
-    } catch (error) {
-      // An interruption fails the photo in progress, which is no fault of the camera.
-      if (!isInterrupted()) {
-        throw error;
-      }
     } finally {
       this.isExposing = false;
       this.context.status.update({lockedTargetId: null, exposureIndex: null});

@@ -4,6 +4,9 @@ import {
   isSmallerThan,
 } from '../../domain/capture/resolution';
 import {resolvePhotoSetup, type PhotoSetup} from '../../domain/capture/setup';
+import {getTargetPoint} from '../../domain/capture/targets';
+import {MAX_DRIFT_DEG} from '../../domain/capture/verdict';
+import {measureAimErrorDeg} from '../../domain/capture/viewpoint';
 import {selectSetting} from '../settings';
 import {recordTarget} from './captureProject';
 import type {CaptureGrid} from './captureGrid';
@@ -11,10 +14,11 @@ import {saveShot} from './saveShot';
 import type {SessionContext} from './sessionContext';
 import type {SessionProblem} from './sessionSlice';
 import type {Shot, ShotRequest} from './shot';
-import {TargetShooter} from './targetShooter';
+import {TargetShooter, type ShotOutcome} from './targetShooter';
 
 export interface ShotObserver
-  extends Pick<ShotRequest, 'history' | 'isOnTarget' | 'onExposuresEnd'> {
+  extends Pick<ShotRequest, 'history' | 'onExposuresEnd'> {
+  maxAimErrorDeg: number;
   /** An interrupted shot is discarded without a message, since the user did nothing wrong. */
   isInterrupted(): boolean;
 }
@@ -41,19 +45,19 @@ export class TargetRecorder {
     target: GridTarget,
     observer: ShotObserver,
   ): Promise<SessionProblem | null> {
-    const {getState, services, status} = this.context;
-    const outcome = await this.shooter.shootTarget({
-      ...observer,
-      targetId: target.id,
-      setup: this.getPhotoSetup(),
-      blurThreshold: selectSetting(getState(), 'blurThreshold'),
-      onExposureStart: exposureIndex => status.update({exposureIndex}),
+    const {services, status} = this.context;
+    const outcome = await this.attemptShot(target, observer).catch(error => {
+      // An interruption fails the photo in progress, which is no fault of the camera.
+      if (observer.isInterrupted()) {
+        return null;
+      }
+      throw error;
     });
-    if (outcome.rejection === null) {
+    if (outcome?.rejection === null) {
       await this.storeShot(target, outcome.shot);
       return null;
     }
-    if (observer.isInterrupted()) {
+    if (!outcome || observer.isInterrupted()) {
       return null;
     }
     status.showRejection(outcome.rejection);
@@ -68,6 +72,27 @@ export class TargetRecorder {
     if (attempt) {
       await this.storeShot(this.grid.getTarget(attempt.targetId), attempt.shot);
     }
+  }
+
+  private attemptShot(
+    target: GridTarget,
+    observer: ShotObserver,
+  ): Promise<ShotOutcome> {
+    const {getState, status} = this.context;
+    const {history, maxAimErrorDeg, isInterrupted, onExposuresEnd} = observer;
+    const point = getTargetPoint(target, this.grid.settings);
+    return this.shooter.shootTarget({
+      targetId: target.id,
+      setup: this.getPhotoSetup(),
+      blurThreshold: selectSetting(getState(), 'blurThreshold'),
+      history,
+      isOnTarget: timestampMs =>
+        !isInterrupted() &&
+        measureAimErrorDeg(history.getViewpointAt(timestampMs), point) <=
+          maxAimErrorDeg + MAX_DRIFT_DEG,
+      onExposureStart: exposureIndex => status.update({exposureIndex}),
+      onExposuresEnd,
+    });
   }
 
   private getPhotoSetup(): PhotoSetup {

@@ -52,7 +52,10 @@ export const CaptureOverlay: FC<CaptureOverlayProps> = ({
   const {isLinedUp, nextTargetId, lockedTargetId, rejection} =
     useAppSelector(selectCaptureSession);
   const frames = usePaintedFrames(document);
-  const dots = useMemo(() => buildDots(targets, settings), [targets, settings]);
+  const dots = useMemo(
+    () => (isLinedUp ? buildDots(targets, settings) : []),
+    [isLinedUp, targets, settings],
+  );
   const brightDot = dots.find(
     ({targetId}) => targetId === (lockedTargetId ?? nextTargetId),
   );
@@ -126,7 +129,7 @@ export const CaptureOverlay: FC<CaptureOverlayProps> = ({
           strokeWidth={1.5}
           color="rgba(255, 255, 255, 0.75)"
         />
-        {isLinedUp && <Picture picture={markersPicture} />}
+        <Picture picture={markersPicture} />
       </Canvas>
       {mode === 'rig' && isLinedUp && (
         <RigTapTarget

@@ -152,7 +152,11 @@ export const drawDots = (
 ): void => {
   'worklet';
   const arrow = brightDot && findEdgeArrow(brightDot.center, camera);
-  for (const {item, point} of listVisible(dots, camera, DOT_RADII.aimed)) {
+  const {top, height} = camera.layout.guideArea;
+  const dotsClearOfControls = listVisible(dots, camera, DOT_RADII.aimed).filter(
+    ({point}) => point.y > top && point.y < top + height,
+  );
+  for (const {item, point} of dotsClearOfControls) {
     if (item.targetId === brightDot?.targetId) {
       if (!arrow) {
         drawDot(
