@@ -105,11 +105,13 @@ export const CaptureOverlay: FC<CaptureOverlayProps> = ({
     <>
       <Canvas style={styles.canvas}>
         <Group clip={{x, y, width, height}} invertClip>
-          <GridBackdrop
-            layout={layout}
-            reading={reading}
-            isPlanar={mode === 'planar' && isLinedUp}
-          />
+          {(isLinedUp || mode !== 'planar') && (
+            <GridBackdrop
+              layout={layout}
+              reading={reading}
+              isPlanar={mode === 'planar'}
+            />
+          )}
           {isLinedUp && <Picture picture={framesPicture} />}
           <Fill>
             <LinearGradient
