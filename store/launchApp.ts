@@ -17,11 +17,11 @@ const recoverFiles = async ({
   persistor,
 }: App): Promise<void> => {
   await files.remove(TEMPORARY_DIRECTORY);
-  await files.makeDirectory(TEMPORARY_DIRECTORY);
   await store.dispatch(recoverProjects());
   await store.dispatch(recoverLibraryPanoramas());
   await persistor.flush();
   await files.remove(INDEX_JOURNAL_DIRECTORY);
+  await files.makeDirectory(TEMPORARY_DIRECTORY);
 };
 
 const resumeStitches = ({store}: App): void => {

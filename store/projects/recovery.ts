@@ -55,10 +55,10 @@ const recoverProject =
     const isUnfinishedImport =
       document?.project.status === 'draft' && document.project.mode !== 'rig';
     if (!document || isUnfinishedImport) {
-      await removeProjectDirectory(files, projectId);
+      await removeProjectDirectory(files, projectId).catch(console.warn);
       return null;
     }
-    await removeOrphanedOutputs(files, document);
+    await removeOrphanedOutputs(files, document).catch(console.warn);
     return summarizeProject(document);
   };
 

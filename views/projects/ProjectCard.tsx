@@ -76,7 +76,7 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
   const {formatDay, formatMegapixels} = useFormatters();
   const navigator = useNavigator();
   const swipeable = useRef<SwipeableMethods>(null);
-  // The touch that ends a swipe must not open the project.
+  // The touch of a swipe must not also count as a press.
   const isSwiped = useRef(false);
   const status = useStatusLabel(project);
   const {id, name, createdAt, frameCount, panoramas} = project;
@@ -91,6 +91,11 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
   const openProject = (): void => {
     if (!isSwiped.current) {
       navigator.push({name: 'projectDetail', params: {projectId: id}});
+    }
+  };
+  const openMenu = (): void => {
+    if (!isSwiped.current) {
+      onOpenSheet(project, 'menu');
     }
   };
   const askToDelete = (): void => {
@@ -122,7 +127,7 @@ export const ProjectCard = memo<ProjectCardProps>(({project, onOpenSheet}) => {
             )
           }
           onPress={openProject}
-          onLongPress={() => onOpenSheet(project, 'menu')}>
+          onLongPress={openMenu}>
           <ProjectThumbnail project={project} />
           <View style={styles.caption}>
             <View style={styles.titles}>
