@@ -46,7 +46,8 @@ target_compile_definitions(api_tests PRIVATE CYCLORA_FIXTURE_DIRECTORY="${ENGINE
 # The tests of io compare with these libraries directly.
 find_package(JPEG REQUIRED)
 find_package(ZLIB REQUIRED)
-target_link_libraries(io_tests PRIVATE JPEG::JPEG ZLIB::ZLIB)
+pkg_check_modules(LittleCms REQUIRED IMPORTED_TARGET lcms2)
+target_link_libraries(io_tests PRIVATE JPEG::JPEG ZLIB::ZLIB PkgConfig::LittleCms)
 
 option(CYCLORA_FUZZ "Instrument the engine and add the libFuzzer targets; needs Clang" OFF)
 if(CYCLORA_FUZZ)

@@ -130,8 +130,9 @@ void ColorTransform::convertPixels(const cv::Mat& input, cv::Mat& output) const 
   const cv::Mat& source = input.channels() == 4 && !acceptsCmyk ? output : input;
   if (&source != &input) blendOverBlack(input, output);
   if (!handle_) return source.copyTo(output);
-  for (int y = 0; y < source.rows; ++y)
+  for (int y = 0; y < source.rows; ++y) {
     cmsDoTransform(handle_.get(), source.ptr(y), output.ptr(y), source.cols);
+  }
 }
 
 }  // namespace cyclora

@@ -46,8 +46,9 @@ class PropertyCollector : public pugi::xml_tree_walker {
         prefix_ = std::string(name.substr(kDeclarationPrefix.size())) + ":";
       }
     }
-    for (const pugi::xml_attribute attribute : node.attributes())
+    for (const pugi::xml_attribute attribute : node.attributes()) {
       addValue(attribute.name(), attribute.value());
+    }
     addValue(node.name(), node.child_value());
     return true;
   }
@@ -136,8 +137,9 @@ std::string serializeGPano(const GPano& gpano) {
   for (const auto& [name, member] : kNumericProperties) {
     const std::optional<double>& value = gpano.*member;
     // Adding 0 turns -0 into 0.
-    if (value)
+    if (value) {
       description.append_attribute(("GPano:" + std::string(name)).c_str()).set_value(*value + 0.0, 10);
+    }
   }
 
   std::ostringstream packet;

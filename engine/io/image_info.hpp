@@ -53,7 +53,8 @@ struct ImageInfo {
   std::int64_t decoderBufferBytes = 0;
 };
 
-// Reads the headers only. The format is detected by signature.
+// Reads the headers only, so a truncated file may fail only when it is decoded. The format is detected by
+// signature.
 ImageInfo readImageInfo(const std::filesystem::path& path, const JobContext& context);
 
 cv::Size getUprightSize(const ImageInfo& info);

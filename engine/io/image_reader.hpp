@@ -44,7 +44,7 @@ cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& 
 // Returns CV_8UC1 luma in the stored orientation, without colour management. A JPEG skips its chroma.
 cv::Mat readStoredLuma(const std::filesystem::path& path, int reduction, const JobContext& context);
 
-// Returns `storedImage` turned upright by its EXIF `orientation`.
+// Returns `storedImage` turned upright by its EXIF `orientation`; orientation 1 shares its pixels.
 cv::Mat applyOrientation(const cv::Mat& storedImage, int orientation);
 
 }  // namespace cyclora

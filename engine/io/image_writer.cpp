@@ -19,8 +19,9 @@ constexpr int kMaxHeicSidePx = 65'535;
 constexpr std::int64_t kMetadataByteCount = 128 << 10;
 
 bool isSupportedType(OutputFormat format, int type) {
-  if (type == CV_16UC3 || type == CV_16UC4)
+  if (type == CV_16UC3 || type == CV_16UC4) {
     return format == OutputFormat::Png || format == OutputFormat::Tiff16;
+  }
   if (type == CV_8UC4) return format == OutputFormat::Png;
   return type == CV_8UC3 && format != OutputFormat::Tiff16;
 }
@@ -39,7 +40,7 @@ void checkWriteOptions(const WriteOptions& options) {
   }
 }
 
-// Typical of detailed photographs: 0.16 at quality 50, 0.47 at 92 and 1.5 at 100.
+// Errs on the large side for photographs: 0.17 at quality 50, 0.45 at 92 and 1.5 at 100.
 double estimateJpegBytesPerPixel(int quality) {
   return 1.5 / std::pow(101 - std::clamp(quality, 1, 100), 0.55);
 }

@@ -138,8 +138,9 @@ float evaluateGain(const LensShading& shading, cv::Size activeSize, cv::Point2d 
       gain *= interpolateGain(map, share, plane);
     }
   }
-  for (const RadialVignette& vignette : shading.vignettes)
+  for (const RadialVignette& vignette : shading.vignettes) {
     gain *= evaluateVignette(vignette, activeSize, pixelCenter);
+  }
   return static_cast<float>(std::clamp(gain, 0.0, kMaxGain));
 }
 

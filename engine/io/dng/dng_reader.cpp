@@ -57,9 +57,10 @@ class DngReader final : public BlockRowReader {
   cv::Mat advanceWindow(cv::Range rows) {
     cv::Mat window(rows.size(), samples_->getSize().width, samples_->getType());
     const int keptRowCount = readRowCount_ - rows.start;
-    if (keptRowCount > 0)
+    if (keptRowCount > 0) {
       lastRows_.rowRange(lastRows_.rows - keptRowCount, lastRows_.rows)
           .copyTo(window.rowRange(0, keptRowCount));
+    }
     if (keptRowCount < window.rows) {
       cv::Mat newRows = window.rowRange(keptRowCount, window.rows);
       samples_->readRows(newRows);

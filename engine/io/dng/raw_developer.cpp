@@ -97,8 +97,9 @@ void RawDeveloper::binBand(const cv::Mat& samples, int firstRow, cv::Mat& output
   const cv::Mat mosaic = isMosaic ? padMosaic(samples, 0) : cv::Mat();
   std::vector<cv::Mat> reducedSamples;
   if (isMosaic) {
-    for (const int parity : {0, 1})
+    for (const int parity : {0, 1}) {
       reducedSamples.push_back(reduceSamples(viewSiteRows(mosaic, parity), reduction_ / 2));
+    }
   } else {
     reducedSamples.push_back(reduceSamples(samples, reduction_));
   }
@@ -151,8 +152,9 @@ std::vector<float> RawDeveloper::buildScaleRow(const RawChannel& channel, cv::Po
     const int interval = std::min(kGainNodeInterval, count - left);
     const float rightScale = evaluateScale(left + interval);
     const float slope = (rightScale - leftScale) / interval;
-    for (int offset = 0; offset < kGainNodeInterval; ++offset)
+    for (int offset = 0; offset < kGainNodeInterval; ++offset) {
       scales[left + offset] = leftScale + slope * offset;
+    }
     leftScale = rightScale;
   }
   return scales;
@@ -176,8 +178,9 @@ void RawDeveloper::encodeColors(std::array<const float*, 3> colors, int count, c
       }
     }
     for (int x = 0; x < chunkSize; ++x) {
-      for (int color = 0; color < 3; ++color)
+      for (int color = 0; color < 3; ++color) {
         output[(start + x) * pitch][color] = toneCurve[linearValues[color][x]];
+      }
     }
   }
 }

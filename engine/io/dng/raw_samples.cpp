@@ -102,8 +102,9 @@ class RawSampleReader final : public BlockRowReader {
     std::vector<cv::Rect> areas;
     for (int y = band.y; y < band.br().y; y = areas.back().br().y) {
       const int rowCount = std::min(maxRowCount, tileSize.height - y % tileSize.height);
-      for (int x = 0; x < band.width; x += tileSize.width)
+      for (int x = 0; x < band.width; x += tileSize.width) {
         areas.push_back(cv::Rect(x, y, tileSize.width, rowCount) & band);
+      }
     }
     return areas;
   }

@@ -159,8 +159,9 @@ HeifItem copyCodedImage(const HeifContainer& container, HeifItemId tileId, Color
     if (!content.empty()) addProperty(copy, type, {content.begin(), content.end()});
   }
   ByteSpan codePoints = findProperty(tile, "colr", "nclx");
-  if (codePoints.empty())
+  if (codePoints.empty()) {
     codePoints = findProperty(getItem(container, container.primaryItemId), "colr", "nclx");
+  }
   if (codePoints.empty()) return copy;
 
   // The matrix and the range, which follow the primaries and the transfer function, describe the coding.

@@ -57,11 +57,13 @@ ImageInfo JpegDecoder::readMetadata() {
     if (info.exif.empty() && content.starts_with(kExifPrefix)) {
       appendText(info.exif, content.substr(kExifPrefix.size()));
     }
-    if (info.xmp.empty() && content.starts_with(kJpegXmpPrefix))
+    if (info.xmp.empty() && content.starts_with(kJpegXmpPrefix)) {
       info.xmp = content.substr(kJpegXmpPrefix.size());
+    }
   }
-  if (jpeg_has_multiple_scans(&state_))
+  if (jpeg_has_multiple_scans(&state_)) {
     info.decoderBufferBytes = countPixels(info.storedSize) * getCoefficientBytesPerPixel(state_);
+  }
   JOCTET* profile = nullptr;
   unsigned profileByteCount = 0;
   errors_.guardCall([&] { jpeg_read_icc_profile(&state_, &profile, &profileByteCount); });

@@ -168,6 +168,10 @@ class ConvertingTiffReader final : public BlockRowReader {
 
 ImageInfo readTiffInfo(const ByteSource& file) {
   const TiffDirectory image = readFirstDirectory(file);
+  // Cameras' own raw formats, such as NEF and ARW, are TIFF files that start with a thumbnail.
+  if (getInteger(image, TiffTag::NewSubfileType, 0) & FILETYPE_REDUCEDIMAGE) {
+    throw EngineError(ErrorCode::UnsupportedFormat, "first TIFF image is a thumbnail");
+  }
   if (getInteger(image, TiffTag::SampleFormat, SAMPLEFORMAT_UINT) != SAMPLEFORMAT_UINT) {
     throw EngineError(ErrorCode::UnsupportedFormat, "TIFF samples are not unsigned integers");
   }

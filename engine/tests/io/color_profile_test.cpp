@@ -1,5 +1,7 @@
 #include "io/color_profile.hpp"
 
+#include <lcms2.h>
+
 #include "tests/io/io_test.hpp"
 
 namespace cyclora {
@@ -9,6 +11,17 @@ using ColorProfileTest = IoTest;
 
 const cv::Mat3b kSrgbRed(16, 16, cv::Vec3b(255, 0, 0));
 const cv::Mat3b kSrgbRedInDisplayP3(16, 16, cv::Vec3b(234, 51, 35));
+
+Bytes createLinearGreyProfile() {
+  cmsToneCurve* curve = cmsBuildGamma(nullptr, 1);
+  cmsHPROFILE profile = cmsCreateGrayProfile(cmsD50_xyY(), curve);
+  cmsUInt32Number byteCount = 4096;
+  Bytes bytes(byteCount);
+  cmsSaveProfileToMem(profile, bytes.data(), &byteCount);
+  cmsCloseProfile(profile);
+  cmsFreeToneCurve(curve);
+  return bytes;
+}
 
 TEST_F(ColorProfileTest, ConvertsSrgbToDisplayP3) {
   const auto path = writeTestImage(kSrgbRed, {.format = OutputFormat::Png});
@@ -42,6 +55,14 @@ TEST_F(ColorProfileTest, DamagedProfileCountsAsSrgb) {
 
   EXPECT_EQ(chooseColorSpace(profile), ColorSpace::Srgb);
   EXPECT_LE(measureMaxError(pixels, kSrgbRedInDisplayP3), 1);
+}
+
+TEST_F(ColorProfileTest, AppliesAGreyProfile) {
+  cv::Mat3b pixels(4, 4, cv::Vec3b::all(55));
+
+  ColorTransform(createLinearGreyProfile(), CV_8UC3, ColorSpace::Srgb).convertPixels(pixels, pixels);
+
+  EXPECT_LE(measureMaxError(pixels, cv::Mat3b(4, 4, cv::Vec3b::all(128))), 1);
 }
 
 TEST_F(ColorProfileTest, WideGamutsAreProcessedInDisplayP3) {

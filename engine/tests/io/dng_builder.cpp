@@ -31,10 +31,11 @@ Bytes encodeUncompressed(const cv::Mat1w& samples, const DngLayout& layout) {
   for (int y = 0; y < samples.rows; ++y) {
     std::vector<std::pair<unsigned, int>> row;
     for (const std::uint16_t sample : samples.row(y)) row.emplace_back(sample, layout.bitsPerSample);
-    if (layout.bitsPerSample != 16)
+    if (layout.bitsPerSample != 16) {
       appendBytes(bytes, packBits(row));
-    else
+    } else {
       for (const auto& [sample, bitCount] : row) appendUnsigned(bytes, sample, 2, layout.order);
+    }
   }
   return bytes;
 }
@@ -79,8 +80,9 @@ Bytes encodeLosslessJpeg(const cv::Mat1w& samples, int componentCount) {
     }
   }
   Bytes jpeg = buildLosslessHeader({samples.cols / componentCount, samples.rows}, componentCount);
-  for (const std::uint8_t byte : packBits(codes))
+  for (const std::uint8_t byte : packBits(codes)) {
     appendUnsigned(jpeg, byte == 0xff ? 0xff00 : byte, byte == 0xff ? 2 : 1);
+  }
   appendUnsigned(jpeg, 0xffd9, 2);
   return jpeg;
 }
@@ -117,8 +119,9 @@ Bytes encodeTiles(const cv::Mat& samples, const DngLayout& layout, TiffDirectory
 
 TiffField buildOpcodeList(int id, const Bytes& parameters) {
   TiffField field;
-  for (const int value : {1, id, 0x01030000, 0, static_cast<int>(parameters.size())})
+  for (const int value : {1, id, 0x01030000, 0, static_cast<int>(parameters.size())}) {
     appendUnsigned(field.value, value, 4);
+  }
   appendBytes(field.value, parameters);
   return field;
 }
@@ -160,8 +163,9 @@ cv::Mat3w convertToLinear(const cv::Mat3b& image) {
 cv::Mat1w sampleMosaic(const cv::Mat3w& image, const std::vector<std::int64_t>& pattern) {
   cv::Mat1w mosaic(image.size());
   for (int y = 0; y < image.rows; ++y) {
-    for (int x = 0; x < image.cols; ++x)
+    for (int x = 0; x < image.cols; ++x) {
       mosaic(y, x) = image(y, x)[static_cast<int>(pattern[y % 2 * 2 + x % 2])];
+    }
   }
   return mosaic;
 }
@@ -169,8 +173,9 @@ cv::Mat1w sampleMosaic(const cv::Mat3w& image, const std::vector<std::int64_t>& 
 TiffField buildGainRamp(float leftGain, float rightGain, cv::Point site, int pitch) {
   Bytes parameters;
   // The area, the first plane and plane count, the pitches, and 1 x 2 nodes.
-  for (const int value : {site.y, site.x, 1 << 16, 1 << 16, 0, 3, pitch, pitch, 1, 2})
+  for (const int value : {site.y, site.x, 1 << 16, 1 << 16, 0, 3, pitch, pitch, 1, 2}) {
     appendUnsigned(parameters, value, 4);
+  }
   // The spacing and origin, then one table.
   for (const double value : {1.0, 1.0, 0.0, 0.0}) appendDouble(parameters, value);
   appendUnsigned(parameters, 1, 4);

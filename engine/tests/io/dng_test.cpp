@@ -129,6 +129,18 @@ TEST_F(DngTest, AsShotNeutralBecomesGrey) {
     EXPECT_NEAR(getLight(image, {9, 9}, channel), 10'000 / 65535.0, 0.001);
 }
 
+TEST_F(DngTest, ColorMatrixConvertsSensorColorsToTheWorkingSpace) {
+  // A sensor with the primaries of Display P3 sees the red of sRGB as this colour.
+  const cv::Mat3b sensorColors(8, 8, cv::Vec3b(234, 51, 35));
+  const TiffField xyzToDisplayP3 = createRationalField(
+      {2.4935, -0.9314, -0.4027, -0.8295, 1.7627, 0.0236, 0.0359, -0.0762, 0.9569}, TiffType::SignedRational);
+
+  const cv::Mat image =
+      developDng(buildDng(convertToLinear(sensorColors), {{TiffTag::ColorMatrix1, xyzToDisplayP3}}));
+
+  EXPECT_LT(measureMaxError(image, cv::Mat3b(8, 8, cv::Vec3b(255, 0, 0))), 2);
+}
+
 TEST_F(DngTest, OneWhiteBalanceMakesFramesEqual) {
   const cv::Mat samples = sampleMosaic(convertToLinear(createGradient()));
   const auto firstPath = writeBytes(

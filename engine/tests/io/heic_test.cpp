@@ -15,8 +15,9 @@ class HeicTest : public IoTest {
 
 HeifItem createItemWithProperties(const std::vector<HeifProperty>& properties) {
   HeifItem item;
-  for (const HeifProperty& property : properties)
+  for (const HeifProperty& property : properties) {
     item.properties.push_back(std::make_shared<HeifProperty>(property));
+  }
   return item;
 }
 

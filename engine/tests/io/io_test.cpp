@@ -111,8 +111,9 @@ std::string runProgram(const std::vector<std::string>& arguments) {
   ChildProcess process(arguments);
   std::string output;
   Bytes buffer(1 << 16);
-  while (const std::size_t byteCount = process.readOutput(buffer))
+  while (const std::size_t byteCount = process.readOutput(buffer)) {
     output += viewAsText(ByteSpan(buffer).first(byteCount));
+  }
   EXPECT_TRUE(process.waitForExit()) << arguments.front();
   return output;
 }
@@ -120,8 +121,9 @@ std::string runProgram(const std::vector<std::string>& arguments) {
 std::map<std::string, std::string> readWithExiftool(const std::filesystem::path& path) {
   std::map<std::string, std::string> tags;
   std::istringstream lines(runProgram({"exiftool", "-n", "-s", "-t", path}));
-  for (std::string name, value; std::getline(lines, name, '\t') && std::getline(lines, value);)
+  for (std::string name, value; std::getline(lines, name, '\t') && std::getline(lines, value);) {
     tags[name] = value;
+  }
   return tags;
 }
 

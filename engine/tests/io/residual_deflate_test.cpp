@@ -28,8 +28,9 @@ Bytes createResiduals(cv::RNG& random, std::size_t byteCount) {
   Bytes residuals;
   while (residuals.size() < byteCount) {
     const double deviation = random(3) == 0 ? 0 : std::exp2(random.uniform(-2.0, 7.0));
-    for (int count = random(byteCount / 4 + 2); count > 0; --count)
+    for (int count = random(byteCount / 4 + 2); count > 0; --count) {
       residuals.push_back(cvRound(random.gaussian(deviation)));
+    }
   }
   residuals.resize(byteCount);
   return residuals;

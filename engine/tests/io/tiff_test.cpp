@@ -99,6 +99,13 @@ TEST_F(TiffTest, ReadsTilesThatExtendBeyondTheImage) {
   EXPECT_EQ(measureMaxError(actual, image({0, 0, 45, 27})), 0);
 }
 
+TEST_F(TiffTest, RefusesTheThumbnailOfACameraRawFile) {
+  const Bytes file =
+      serializeExif({.image = {{TiffTag::NewSubfileType, createTiffField(TiffType::Long, {1})}}});
+
+  EXPECT_EQ(catchReadError(writeBytes("frame.nef", file)), ErrorCode::UnsupportedFormat);
+}
+
 TEST_F(TiffTest, ReadsYCbCrFromTopToBottom) {
   const cv::Mat image = createGradient({256, 200});
 

@@ -46,8 +46,9 @@ TEST_F(VideoTest, DeliversOnlyTheChosenFrames) {
   expectedIndices.front() = 3;
 
   std::vector<int> indices;
-  for (const cv::Mat3b& frame : readFrames(writeVideo(), {{64, 32}, expectedIndices}))
+  for (const cv::Mat3b& frame : readFrames(writeVideo(), {{64, 32}, expectedIndices})) {
     indices.push_back(frame(0, 0)[0]);
+  }
 
   EXPECT_EQ(indices, expectedIndices);
 }
