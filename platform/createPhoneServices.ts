@@ -18,7 +18,8 @@ import {
 } from './system';
 
 export const createPhoneServices = async (): Promise<Services> => {
-  await prepareDataDirectory();
+  // The app must open on a full disk too, so that the user can delete projects.
+  await prepareDataDirectory().catch(console.warn);
   return {
     appLifecycle,
     backgroundTime,
