@@ -85,7 +85,7 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await phone.tap('Back');
       await takeScreenshot('detail-stitched');
 
-      await phone.setControls({engineHold: {type: 'renderPanorama', fraction: 0.4}});
+      await phone.setControls({engineHold: {type: 'renderPanorama', fraction: 0.6}});
       await importAlbum(phone, 'arc');
       await phone.waitForText(' · about ');
       await takeScreenshot('detail-ready');
@@ -96,7 +96,7 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await takeScreenshot('detail-rename');
       await phone.tap('Save');
       await phone.tap('Stitch');
-      await phone.waitForText(/^([5-9]\d|100)\s%$/);
+      await phone.waitForText(/^([6-9]\d|100)\s%$/);
       await takeScreenshot('detail-stitching');
       await phone.tap('Cancel');
       await takeScreenshot('detail-stitching-cancel');

@@ -115,7 +115,7 @@ const ProblemNotice: FC<ProblemNoticesProps & Problem> = ({
       }
       body={useAdvice(code, document, form)}>
       {code === 'noOverlap' && addFramesAction && (
-        <Button variant="secondary" {...addFramesAction} />
+        <Button {...addFramesAction} />
       )}
     </Notice>
   );

@@ -35,6 +35,8 @@ export const ProjectOverview: FC<{
   } | null>(null);
   const {project, panoramas} = document;
   const {groups = []} = form;
+  // Assumed until the frames are aligned.
+  const hasOverlap = form.groups?.length !== 0;
   const hasSeveralGroups = groups.length > 1;
 
   const panoramasByGroup = new Map(
@@ -74,7 +76,7 @@ export const ProjectOverview: FC<{
         <StitchFooter
           document={document}
           form={form}
-          isPrimary={!isFinished}
+          isPrimary={!isFinished && hasOverlap}
           onStitch={() => requestStitch(null)}
         />
       }>
@@ -133,7 +135,7 @@ export const ProjectOverview: FC<{
         document={document}
         stacks={sections.flatMap(({stacks}) => stacks)}
       />
-      {form.groups?.length !== 0 && <StitchOptionsForm form={form} />}
+      {hasOverlap && <StitchOptionsForm form={form} />}
       <ConfirmSheet
         isVisible={unconfirmedStitch !== null}
         title={translate('replaceTitle')}
