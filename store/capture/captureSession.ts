@@ -169,7 +169,7 @@ export class CaptureSession {
   /** Waits for the shot in progress, then returns the camera to automatic metering. */
   releaseCamera(): Promise<void> {
     this.runOperation(() => this.recorder.shooter.unlockMetering());
-    return this.operations;
+    return this.waitUntilIdle();
   }
 
   /** Stops the sensors and removes the temporary files. */
@@ -177,7 +177,7 @@ export class CaptureSession {
     this.context.status.close();
     this.setCameraRunning(false);
     this.runOperation(() => this.recorder.shooter.discardAttempts());
-    return this.operations;
+    return this.waitUntilIdle();
   }
 
   private handleSample(sample: AimSample): void {

@@ -57,7 +57,8 @@ const FormatPill: FC<FormatPillProps> = ({document, lens}) => {
         variant="chip"
         color={delivered ? 'unsteady' : 'onOverlay'}
         maxFontSizeMultiplier={1.2}
-        isCentered>
+        isCentered
+        style={styles.format}>
         {parts.filter(Boolean).join(' · ')}
       </Text>
     </Pill>
@@ -113,5 +114,6 @@ export const CaptureHeader: FC<CaptureHeaderProps> = ({
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
   side: {flex: 1},
+  format: {flexShrink: 1},
   rightSide: {alignItems: 'flex-end'},
 });

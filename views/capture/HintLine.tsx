@@ -85,7 +85,6 @@ export const HintLine: FC<HintLineProps> = ({mode, reading}) => {
 const styles = StyleSheet.create({
   line: {
     minHeight: 40,
-    maxWidth: '100%',
     paddingHorizontal: SPACING.l,
     paddingVertical: SPACING.xs,
     pointerEvents: 'none',

@@ -11,6 +11,7 @@ export const Pill: FC<ViewProps> = ({style, ...props}) => {
 const useStyles = createThemedStyles(({colors}) => ({
   pill: {
     minHeight: 36,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.s,

@@ -17,7 +17,7 @@ const TEXTURE_BUDGET_PX = 8e6;
 const DIMMING_PAINT = createFill(THEMES.dark.colors.background, 0.5);
 
 /** Returns the scale at which `targetCount` thumbnails of this area fit the budget. */
-export const getTextureScale = (
+const getTextureScale = (
   thumbnailAreaPx: number,
   targetCount: number,
 ): number =>
