@@ -23,6 +23,8 @@ export interface Controls {
   isLensCovered: boolean;
   cameraStatus: CameraStatus;
   isMotionAvailable: boolean;
+  /** Withholds pose samples, which also stops the clock of a capture's messages. */
+  isMotionHeld: boolean;
   cameraPermission: PermissionStatus;
   photosPermission: PermissionStatus;
   locationPermission: PermissionStatus;
@@ -50,6 +52,7 @@ export const DEFAULT_CONTROLS: Controls = {
   isLensCovered: false,
   cameraStatus: 'ready',
   isMotionAvailable: true,
+  isMotionHeld: false,
   cameraPermission: 'granted',
   photosPermission: 'granted',
   locationPermission: 'undetermined',

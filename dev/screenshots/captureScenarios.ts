@@ -109,7 +109,9 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
       await phone.setControls({driftsInNextPhoto: true});
       await aimPhone(phone, {yawDeg: 72});
       await phone.waitForText('Moved during the shot');
+      await phone.setControls({isMotionHeld: true});
       await takeScreenshot('capture-rejected');
+      await phone.setControls({isMotionHeld: false});
       await phone.changeSettings({blurThreshold: Number.MAX_SAFE_INTEGER});
       await phone.setControls({followsTargets: true});
       await phone.waitForText('Keep the best attempt');

@@ -41,7 +41,6 @@ const useStyles = createThemedStyles(({colors}) => ({
     minHeight: 62,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
     paddingVertical: SPACING.s,
     borderRadius: RADII.l,
     borderWidth: 1.5,

@@ -11,6 +11,9 @@ export const createSimulatedMotion = (
 ): MotionSource => ({
   subscribe: listener => {
     const timer = setInterval(() => {
+      if (controls.get().isMotionHeld) {
+        return;
+      }
       if (controls.get().isMotionAvailable) {
         listener.onSample({
           timestampMs: performance.now(),
