@@ -11,6 +11,7 @@ namespace {
 // Solves a connected set, and again its parts if the solve rejects the pairs that joined them.
 void solveComponent(const SourceFrames& frames, const std::vector<int>& frameIndices, MatchGraph& graph,
                     std::vector<CameraSolution>& solutions, const JobContext& context) {
+  context.checkInterruption();
   const std::vector<FramePair> pairs = graph.getPairs(frameIndices);
   CameraSolution solution = solveBestModel(frames, frameIndices, pairs, context);
   const std::vector<std::vector<int>> parts = findComponents(frames, frameIndices, solution.pairs);

@@ -85,7 +85,12 @@ CameraSolution solveBestModel(const SourceFrames& frames, const std::vector<int>
   const auto solveTranslation = [&] {
     return solveModel(createSolution(frames, frameIndices, MotionModel::Translation), pairs, context);
   };
-  if (frameIndices.size() == 1) return createSolution(frames, frameIndices, MotionModel::Translation);
+  if (frameIndices.size() == 1) {
+    // A lone bracket stays a flat photo, which a circular fisheye's view cannot be.
+    const bool isCircular = frames[frameIndices.front()].imageCircleRadiusPx.has_value();
+    return createSolution(frames, frameIndices,
+                          isCircular ? MotionModel::Rotation : MotionModel::Translation);
+  }
   if (getCaptureMotionModel(frames, frameIndices) == MotionModel::Translation) return solveTranslation();
 
   const CameraSolution rotation = solveRotation(frames, frameIndices, pairs, context);

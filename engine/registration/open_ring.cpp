@@ -9,7 +9,7 @@ namespace {
 
 constexpr int kMinOpenChainLength = 5;
 // An open ring's focal length is uncertain, so the frames are widened to reach across a gap.
-constexpr double kWideningFactor = 1.8;
+constexpr double kWideningFactor = 2.6;
 constexpr std::size_t kWidenedNeighborCount = 6;
 constexpr std::size_t kMaxOpenEndCount = 3;
 

@@ -6,7 +6,24 @@
 namespace cyclora {
 namespace {
 
-using RotationTest = RegistrationTest;
+class RotationTest : public RegistrationTest {
+ protected:
+  // The frame renderer has no fisheye lens, so the frame is resampled from a panorama.
+  void addFisheyeFrame(const FrameCamera& camera) {
+    const PanoramaGeometry sphere{.size = {1600, 800}, .bounds = {-CV_PI, -CV_PI / 2, 2 * CV_PI, CV_PI}};
+    static const cv::Mat panorama = renderIdealPanorama(scene, sphere, context);
+    cv::Mat2f map(camera.size, cv::Vec2f(-9, -9));
+    map.forEach([&](cv::Vec2f& source, const int* position) {
+      const cv::Point2d pixel(position[1], position[0]);
+      if (measureBorderDistancePx(camera, pixel) < 0) return;
+      const cv::Vec3d ray = unprojectPixel(camera, pixel);
+      source = cv::Vec2d(std::atan2(ray[0], ray[2]) / CV_PI + 1, std::asin(ray[1]) / CV_PI + 0.5) * 799;
+    });
+    cv::Mat image;
+    cv::remap(panorama, image, map, cv::noArray(), cv::INTER_LINEAR);
+    addImage(image);
+  }
+};
 
 TEST_F(RotationTest, ClosesAShuffledRingWithoutExif) {
   for (const int index : {4, 0, 7, 2, 9, 5, 1, 8, 3, 6}) addFrame(aimAt(36 * index), kNoExif);
@@ -72,26 +89,32 @@ TEST_F(RotationTest, AlignsFramesInEveryExifOrientation) {
   EXPECT_LT(measureSeamErrorPx(alignAll()), 0.3);
 }
 
+TEST_F(RotationTest, RecognizesAFisheyeThatFillsItsFrame) {
+  for (const double yawDeg : {0, 72, 144, 216, 288})
+    addFisheyeFrame({{480, 360}, buildRotation({yawDeg}).t(), 220, LensType::Fisheye});
+  const FrameCamera camera = getStackCamera(alignAll(), 0);
+  EXPECT_EQ(camera.lensType, LensType::Fisheye);
+  EXPECT_NEAR(camera.focalPx, 220, 2);
+}
+
 TEST_F(RotationTest, StitchesCircularFisheyeFrames) {
-  const PanoramaGeometry sphere{.size = {1600, 800}, .bounds = {-CV_PI, -CV_PI / 2, 2 * CV_PI, CV_PI}};
-  const cv::Mat panorama = renderIdealPanorama(scene, sphere, context);
   for (const double yawDeg : {0, 90, 180, 270}) {
-    const FrameCamera camera{{560, 560}, buildRotation({yawDeg}).t(), 175, LensType::Fisheye};
-    cv::Mat2f map(camera.size, cv::Vec2f(-9, -9));
-    map.forEach([&](cv::Vec2f& source, const int* position) {
-      const cv::Point2d pixel(position[1], position[0]);
-      const cv::Vec3d ray = unprojectPixel(camera, pixel);
-      if (cv::norm(pixel - getFrameCenter(camera.size)) > 275) return;
-      source = cv::Vec2d(std::atan2(ray[0], ray[2]) / CV_PI + 1, std::asin(ray[1]) / CV_PI + 0.5) * 799;
-    });
-    cv::Mat image;
-    cv::remap(panorama, image, map, cv::noArray(), cv::INTER_LINEAR);
-    addImage(image);
+    addFisheyeFrame({.size = {560, 560},
+                     .worldToCamera = buildRotation({yawDeg}).t(),
+                     .focalPx = 175,
+                     .lensType = LensType::Fisheye,
+                     .imageCircleRadiusPx = 275});
   }
   const FrameCamera camera = getStackCamera(alignAll(), 0);
   EXPECT_EQ(camera.lensType, LensType::Fisheye);
   EXPECT_NEAR(camera.focalPx, 175, 2);
   EXPECT_NEAR(camera.imageCircleRadiusPx.value(), 268, 7);
+}
+
+TEST_F(RotationTest, LevelsAWobblingRingWithoutPoses) {
+  for (int index = 0; index < 9; ++index)
+    addFrame(aimAt(40 * index, 5 * std::cos(convertToRadians(40 * index))));
+  EXPECT_LT(measureTiltDeg(alignAll()), 0.7);
 }
 
 TEST_F(RotationTest, LevelsARingAboutATiltedAxis) {
