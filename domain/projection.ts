@@ -3,8 +3,6 @@ import type {PanoramaGeometry, PlaneRect, Projection} from './panorama';
 
 // components/skia/projectionShader.ts holds the same conversions in SkSL.
 
-export const FULL_TURN_RAD = 2 * Math.PI;
-
 /** Returns the angle that equals `angle` modulo `period` and lies nearest to `reference`. */
 export const wrapAngle = (
   angle: number,

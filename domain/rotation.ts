@@ -9,6 +9,8 @@ import {
 /** Below this horizontal length of the forward vector, yaw and roll are one axis. */
 const POLE_TOLERANCE = 1e-7;
 
+export const NO_ROTATION: Quaternion = {x: 0, y: 0, z: 0, w: 1};
+
 /** Returns the rotation that applies `second` and then `first`. */
 export const multiplyQuaternions = (
   first: Quaternion,

@@ -21,6 +21,7 @@ import {
   convertQuaternionToPose,
   invertQuaternion,
   multiplyQuaternions,
+  NO_ROTATION,
   rotateVector,
 } from '../rotation';
 
@@ -30,8 +31,6 @@ const MAX_INITIAL_FOV_DEG = 90;
 
 /** Below this, a change of pitch hardly moves the touched point up or down. */
 const MIN_PITCH_LEVERAGE = 0.1;
-
-export const NO_ROTATION: Quaternion = {x: 0, y: 0, z: 0, w: 1};
 
 /**
  * The camera's orientation is Ry(yawDeg) · device · Rx(pitchDeg), which has no

@@ -1,5 +1,6 @@
 import {makeMutable} from 'react-native-reanimated';
-import {getSphereViewMatrix, NO_ROTATION} from '../../domain/viewer/sphereView';
+import {NO_ROTATION} from '../../domain/rotation';
+import {getSphereViewMatrix} from '../../domain/viewer/sphereView';
 import {getTilePath, getTilePixelRect} from '../../domain/viewer/tiles';
 import {compareDrawOrder, selectTiles} from '../../domain/viewer/tileSelection';
 import {PanoramaDrawing} from '../../views/viewer/PanoramaDrawing';

@@ -5,6 +5,7 @@ import {
   convertQuaternionToPose,
   measureRotationAngleDeg,
   multiplyQuaternions,
+  NO_ROTATION,
 } from '../../domain/rotation';
 import {
   getInterfaceRollDeg,
@@ -17,7 +18,6 @@ import {
   getViewOrientation,
   limitSphereView,
   moveSphereView,
-  NO_ROTATION,
   scaleRotation,
   switchDevice,
 } from '../../domain/viewer/sphereView';

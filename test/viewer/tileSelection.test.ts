@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import {invertMatrix, transformVector} from '../../domain/matrix';
 import {convertDirectionToPlane} from '../../domain/projection';
+import {NO_ROTATION} from '../../domain/rotation';
 import {FITTED_VIEW, getFlatViewMatrix} from '../../domain/viewer/flatView';
-import {getSphereViewMatrix, NO_ROTATION} from '../../domain/viewer/sphereView';
+import {getSphereViewMatrix} from '../../domain/viewer/sphereView';
 import {getLevelPixelsPerUnit} from '../../domain/viewer/tiles';
 import {getTextureBytes, selectTiles} from '../../domain/viewer/tileSelection';
 import {

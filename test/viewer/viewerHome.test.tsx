@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {encodeFakeImage} from '../../dev/fakes/fakeImage';
-import {importTestProject} from '../support/projects';
+import {openLibraryFile} from '../../store/viewer/libraryPanoramas';
+import {importTestProject, listFilePaths} from '../support/projects';
 import {renderScreen} from '../support/renderScreen';
 import {launchTestApp} from '../support/testApp';
 
@@ -50,6 +51,21 @@ test('a stitched panorama is listed and opens', async () => {
     kind: 'project',
     projectId: project.projectId,
   });
+});
+
+test('clearing the library photos removes their copies', async () => {
+  const app = await launchTestApp();
+  const {photoLibrary} = app.services;
+  await photoLibrary.selectFiles({'Lake.jpg': encodeFakeImage()});
+  await app.store.dispatch(
+    openLibraryFile(await photoLibrary.pickPhoto(), () => {}),
+  ).result;
+  await renderScreen('viewerHome', {}, app);
+
+  await press('Clear library photos from Recent');
+
+  expect(screen.queryByLabelText('Lake.jpg')).toBeNull();
+  expect(listFilePaths(app.services, 'viewer-cache')).toEqual([]);
 });
 
 test('denied photo access is explained, with a link to the system settings', async () => {

@@ -13,7 +13,8 @@ import {useServices} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {commonMessages, tabMessages} from '../../i18n/messages';
 import type {ViewerSource} from '../../services/navigation';
-import {useAppSelector} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {clearLibraryPanoramas} from '../../store/viewer/libraryPanoramas';
 import {selectRecentPanoramas} from '../../store/viewer/recentPanoramas';
 import {useLibraryPicker} from '../viewer/useLibraryPicker';
 import {messages} from './messages';
@@ -21,6 +22,7 @@ import {RecentCard} from './RecentCard';
 
 export const ViewerHome: FC = () => {
   const navigator = useNavigator();
+  const dispatch = useAppDispatch();
   const {permissions} = useServices();
   const translate = useTranslate(messages);
   const translateCommon = useTranslate(commonMessages);
@@ -77,6 +79,15 @@ export const ViewerHome: FC = () => {
           <RecentCard panorama={item} onOpen={openViewer} />
         )}
         contentContainerStyle={styles.list}
+        ListFooterComponent={
+          panoramas.some(({source}) => source.kind === 'recent') ? (
+            <Button
+              label={translate('clearLibrary')}
+              variant="plain"
+              onPress={() => dispatch(clearLibraryPanoramas())}
+            />
+          ) : null
+        }
         ListHeaderComponent={
           <View style={styles.listHeader}>
             {isDenied ? (

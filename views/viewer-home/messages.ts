@@ -5,6 +5,7 @@ export const messages = defineMessages('viewerHome', {
   capture: 'Capture a panorama',
   recent: 'Recent',
   fromLibrary: 'Library',
+  clearLibrary: 'Clear library photos from Recent',
   emptyTitle: 'Step inside a panorama',
   emptyBody:
     'Open any panorama from your photo library and look around. The ones you stitch appear here too.',

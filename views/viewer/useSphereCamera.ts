@@ -9,7 +9,7 @@ import {
 import type {Quaternion} from '../../domain/geometry';
 import type {PanoramaGeometry} from '../../domain/panorama';
 import type {Viewport} from '../../domain/rect';
-import {multiplyQuaternions} from '../../domain/rotation';
+import {multiplyQuaternions, NO_ROTATION} from '../../domain/rotation';
 import {
   getCorrection,
   getFocalLength,
@@ -19,7 +19,6 @@ import {
   limitSphereView,
   MIN_FOV_DEG,
   moveSphereView,
-  NO_ROTATION,
   panSphereView,
   scaleRotation,
   switchDevice,
