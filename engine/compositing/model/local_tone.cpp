@@ -25,11 +25,11 @@ constexpr float kMaxUnmappedValue = 1.1F;
 // A pixel adapts to its surroundings within this many nodes and tone levels, as standard deviations.
 constexpr double kSpatialSigmaNodes = 1.5;
 constexpr double kSpatialRadiusSigmas = 3;
-constexpr float kLevelSigma = 1;
+constexpr float kLevelSigma = 1.25F;
 // The rest follows the global curve. More gives stronger local contrast and a less natural look.
-constexpr float kLocalShare = 0.65F;
+constexpr float kLocalShare = 0.75F;
 // Output must grow at least with this power of the radiance, or edges would reverse.
-constexpr float kMinContrast = 0.3F;
+constexpr float kMinContrast = 0.4F;
 
 // Reinhard's curve: radiance is divided by (1 + compression * radiance) / shadowGain.
 struct GlobalCurve {
@@ -51,22 +51,23 @@ struct NodeGrid {
 };
 
 template <typename Visitor>
-void visitPeaks(const ColorPlanes& radiance, Visitor visitPeak) {
+void visitBrightnesses(const ColorPlanes& radiance, Visitor visit) {
   for (int row = 0; row < radiance[0].rows; row += kCellStride) {
     for (int column = 0; column < radiance[0].cols; column += kCellStride) {
       const cv::Point cell(column, row);
-      visitPeak(cell, std::max({radiance[0](cell), radiance[1](cell), radiance[2](cell)}));
+      visit(cell, measureBrightness(radiance[0](cell), radiance[1](cell), radiance[2](cell)));
     }
   }
 }
 
 float measureHighlightRadiance(const std::vector<ColorPlanes>& radiances) {
-  std::vector<float> peaks;
+  std::vector<float> brightnesses;
   for (const ColorPlanes& radiance : radiances) {
-    visitPeaks(radiance, [&](cv::Point, float peak) { peaks.push_back(peak); });
+    visitBrightnesses(radiance, [&](cv::Point, float brightness) { brightnesses.push_back(brightness); });
   }
-  const auto highlight = peaks.end() - 1 - cvFloor(kClippedShare * static_cast<double>(peaks.size()));
-  std::nth_element(peaks.begin(), highlight, peaks.end());
+  const auto highlight =
+      brightnesses.end() - 1 - cvFloor(kClippedShare * static_cast<double>(brightnesses.size()));
+  std::nth_element(brightnesses.begin(), highlight, brightnesses.end());
   return *highlight;
 }
 
@@ -103,11 +104,11 @@ NodeGrid buildNodeGrid(const FrameGrid& grid, const ColorPlanes& radiance, ToneS
     result.nodes.push_back({locateInScene(direction, motionModel)});
   }
   const float cellShare = static_cast<float>(size.area() * kCellStride * kCellStride) / grid.size.area();
-  visitPeaks(radiance, [&](cv::Point cell, float peak) {
+  visitBrightnesses(radiance, [&](cv::Point cell, float brightness) {
     if (measureBorderDistancePx(grid.camera, grid.convertToFrame(cell)) < 0) return;
     const int node =
         cell.y * size.height / grid.size.height * size.width + cell.x * size.width / grid.size.width;
-    const float level = scale.convertToLevel(peak);
+    const float level = scale.convertToLevel(brightness);
     const int lowerLevel = std::min(static_cast<int>(level), kToneLevelCount - 2);
     result.nodes[node].histogram[lowerLevel] += cellShare * (static_cast<float>(lowerLevel + 1) - level);
     result.nodes[node].histogram[lowerLevel + 1] += cellShare * (level - static_cast<float>(lowerLevel));

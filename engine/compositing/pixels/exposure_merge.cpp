@@ -31,14 +31,23 @@ ColorPlanes convertToRadiance(const ColorPlanes& values, const cv::Vec3f& gains,
   return radiance;
 }
 
-ColorPlanes convertSingleFrame(const ColorPlanes& values, const cv::Mat1f& vignettingGain,
-                               const MergeSettings& settings) {
-  const cv::Mat1f whiteness = mapPlanes(
+cv::Mat1f measureWhiteness(const ColorPlanes& values) {
+  return mapPlanes(
       [](float red, float green, float blue) {
         const float share = evaluateRamp(std::min(red, std::min(green, blue)), kWhiteStart, kWhiteEnd);
         return share * share;
       },
       values[0], values[1], values[2]);
+}
+
+cv::Mat1f blendPlanes(const cv::Mat1f& current, const cv::Mat1f& added, const cv::Mat1f& weight) {
+  return mapPlanes([](float start, float end, float share) { return interpolateLinearly(start, end, share); },
+                   current, added, weight);
+}
+
+ColorPlanes convertSingleFrame(const ColorPlanes& values, const cv::Mat1f& vignettingGain,
+                               const MergeSettings& settings) {
+  const cv::Mat1f whiteness = measureWhiteness(values);
   const ResponseCurve response = settings.response;
   const float whiteGain = settings.whiteRadiance / response.convertToRadiance(1);
   ColorPlanes radiance;
@@ -59,9 +68,20 @@ class BracketMerge {
   BracketMerge(const ColorPlanes& middleValues, const MergeSettings& settings)
       : settings_(settings),
         radiance_(convertToRadiance(middleValues, settings.frameGains[0], settings.response)),
-        darkestPeak_(computeChannelMaximum(middleValues)) {}
+        darkestPeak_(computeChannelMaximum(middleValues)),
+        whiteness_(measureWhiteness(middleValues)) {}
 
-  const ColorPlanes& getRadiance() const { return radiance_; }
+  ColorPlanes computeResult(const cv::Mat1f& vignettingGain) const {
+    ColorPlanes result;
+    for (int channel = 0; channel < 3; ++channel) {
+      result[channel] = mapPlanes(
+          [white = settings_.whiteRadiance](float radiance, float lensGain, float whiteShare) {
+            return radiance * lensGain + whiteShare * std::max(white - radiance * lensGain, 0.0F);
+          },
+          radiance_[channel], vignettingGain, whiteness_);
+    }
+    return result;
+  }
 
   bool hasHighlights() const { return cv::norm(darkestPeak_, cv::NORM_INF) > kHighlightStart; }
 
@@ -83,7 +103,8 @@ class BracketMerge {
     const ColorPlanes radiance = convertToRadiance(exposure.values, gains, settings_.response);
     const cv::Mat1f weight = mapPlanes(
         [](float peak) { return evaluateRamp(peak, kHighlightStart, kHighlightEnd); }, darkestPeak_);
-    blendExposure(radiance, weight, exposure.coverage, /*mayBeBrighter=*/true);
+    const cv::Mat1f usedWeight = blendExposure(radiance, weight, exposure.coverage, /*mayBeBrighter=*/true);
+    whiteness_ = blendPlanes(whiteness_, measureWhiteness(exposure.values), usedWeight);
     darkestPeak_ = computeChannelMaximum(exposure.values);
   }
 
@@ -103,7 +124,7 @@ class BracketMerge {
           },
           radiance_[channel], radiance[channel]);
     }
-    // A clipped pixel is judged by its brightest channel alone, since clipping also changes its hue.
+    // Clipping also changes the hue, so a highlight disagrees only if all of its channels do.
     return mapPlanes(
         [=](float red, float green, float blue) {
           const float largest = std::max(red, std::max(green, blue));
@@ -113,22 +134,24 @@ class BracketMerge {
         differences[0], differences[1], differences[2]);
   }
 
-  void blendExposure(const ColorPlanes& radiance, cv::Mat1f weight, const cv::Mat1f& coverage,
-                     bool mayBeBrighter) {
+  // Returns the weight that the exposure got.
+  cv::Mat1f blendExposure(const ColorPlanes& radiance, cv::Mat1f weight, const cv::Mat1f& coverage,
+                          bool mayBeBrighter) {
     if (!coverage.empty()) weight = mapPlanes(std::multiplies(), weight, coverage);
     if (settings_.deghost)
       weight = mapPlanes(std::multiplies(), weight, measureAgreement(radiance, mayBeBrighter));
     for (int channel = 0; channel < 3; ++channel) {
-      radiance_[channel] = mapPlanes(
-          [](float current, float added, float share) { return interpolateLinearly(current, added, share); },
-          radiance_[channel], radiance[channel], weight);
+      radiance_[channel] = blendPlanes(radiance_[channel], radiance[channel], weight);
     }
+    return weight;
   }
 
   const MergeSettings& settings_;
   ColorPlanes radiance_;
   // The brightest channel of the darkest exposure so far.
   cv::Mat1f darkestPeak_;
+  // How far each pixel is still clipped white, as no darker exposure has replaced it.
+  cv::Mat1f whiteness_;
 };
 
 // Returns the indices of the frames that are darker, or brighter, than the middle one, nearest first.
@@ -159,9 +182,7 @@ ColorPlanes mergeExposures(const ExposureSampler& sampleExposure, const cv::Mat1
   for (const int index : listSideExposures(settings.frameGains, /*areDarker=*/true)) {
     if (merge.hasHighlights()) merge.addDarkerExposure(sampleExposure(index), settings.frameGains[index]);
   }
-  ColorPlanes radiance = merge.getRadiance();
-  for (cv::Mat1f& plane : radiance) plane = mapPlanes(std::multiplies(), plane, vignettingGain);
-  return radiance;
+  return merge.computeResult(vignettingGain);
 }
 
 }  // namespace cyclora

@@ -25,7 +25,7 @@ struct MergeSettings {
   std::vector<cv::Vec3f> frameGains;
   // Uses the other exposures of a bracket only where they agree with the middle one.
   bool deghost = true;
-  // The radiance that is shown as white. Clipped pixels of a single frame are raised to it, since a gain
+  // The radiance that is shown as white. Pixels that stay clipped are raised to it, since a gain
   // below 1 would turn them grey.
   float whiteRadiance = 1;
 };

@@ -5,7 +5,9 @@ namespace cyclora {
 ColorPlanes applyLocalTone(const ColorPlanes& radiance, ToneScale scale,
                            const std::function<cv::Mat1f(int level)>& getDivisors) {
   const cv::Mat1f levels =
-      mapPlanes([scale](float peak) { return scale.convertToLevel(peak); }, computeChannelMaximum(radiance));
+      mapPlanes([scale](float red, float green,
+                        float blue) { return scale.convertToLevel(measureBrightness(red, green, blue)); },
+                radiance[0], radiance[1], radiance[2]);
   double minLevel = 0;
   double maxLevel = 0;
   cv::minMaxIdx(levels, &minLevel, &maxLevel);

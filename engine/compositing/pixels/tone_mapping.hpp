@@ -29,7 +29,13 @@ struct ToneScale {
   }
 };
 
-// Divides each pixel by the divisor of its brightest channel. `getDivisors(level)` returns that level of the
+// Midway between the brightest channel, which would flatten saturated colours, and the mean, which would clip
+// them.
+inline float measureBrightness(float red, float green, float blue) {
+  return (std::max(red, std::max(green, blue)) + (red + green + blue) * (1.0F / 3)) / 2;
+}
+
+// Divides each pixel by the divisor of its brightness. `getDivisors(level)` returns that level of the
 // tone grid at each pixel, and is called only for levels that occur.
 ColorPlanes applyLocalTone(const ColorPlanes& radiance, ToneScale scale,
                            const std::function<cv::Mat1f(int level)>& getDivisors);

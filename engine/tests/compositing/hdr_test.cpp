@@ -74,6 +74,16 @@ TEST_F(HdrTest, SubjectThatMovedWithinABracketAppearsOnce) {
   EXPECT_THAT(measureSubjectAreas(stitchFrames()), testing::SizeIs(1));
 }
 
+TEST_F(HdrTest, SubjectThatHidesAHighlightOnlyInTheDarkExposureLeavesNoDarkPatch) {
+  addBracket(aimFrame(0), [](const FrameOptions& options) {
+    cv::Mat image = renderGreyFrame(options, 1.7);
+    if (options.exposureEv < 0) paintSubject(image, options, 0);
+    return image;
+  });
+  const cv::Mat1f green = extractGreen(stitchFrames({.view = {Projection::Planar}}));
+  EXPECT_NEAR(green(90, 120), green(90, 40), 8);
+}
+
 TEST_F(HdrTest, WithoutDeghostTheOtherExposuresShowThrough) {
   addBracketWithMovingSubject();
   EXPECT_THAT(measureSubjectAreas(stitchFrames({.model = {.deghost = false}})),
