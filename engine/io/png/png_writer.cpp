@@ -3,10 +3,10 @@
 #include <zlib.h>
 
 #include <algorithm>
+#include <new>
 
 #include "io/block_row_writer.hpp"
 #include "io/png/png_format.hpp"
-#include "io/png/residual_deflate.hpp"
 
 namespace cyclora {
 namespace {
@@ -19,6 +19,8 @@ constexpr std::uint8_t kRgbColorType = 2;
 constexpr std::uint8_t kRgbaColorType = 6;
 constexpr std::uint16_t kZlibHeader = 0x7801;
 constexpr std::uint16_t kEmptyFinalDeflateBlock = 0x0300;
+// Room for the empty block of a flush, which deflateBound does not count.
+constexpr int kSyncFlushByteCount = 16;
 
 Bytes buildChunk(std::string_view type, ByteSpan content) {
   Bytes chunk;
@@ -90,6 +92,24 @@ Bytes filterBlock(const cv::Mat& block) {
   return filtered;
 }
 
+// Returns non-final deflate blocks that end on a byte boundary. Photographs repeat no strings, so
+// matching runs alone compresses as well as a full search, and faster.
+Bytes deflateBlock(const Bytes& filtered) {
+  z_stream stream{};
+  if (deflateInit2(&stream, Z_BEST_SPEED, Z_DEFLATED, -MAX_WBITS, MAX_MEM_LEVEL, Z_RLE) != Z_OK) {
+    throw std::bad_alloc();
+  }
+  Bytes compressed(deflateBound(&stream, filtered.size()) + kSyncFlushByteCount);
+  stream.next_in = const_cast<Bytef*>(filtered.data());
+  stream.avail_in = filtered.size();
+  stream.next_out = compressed.data();
+  stream.avail_out = compressed.size();
+  deflate(&stream, Z_SYNC_FLUSH);
+  compressed.resize(stream.total_out);
+  deflateEnd(&stream);
+  return compressed;
+}
+
 int chooseBlockRowCount(const WriteOptions& options) {
   return std::max(kBlockByteCount / (options.size.width * CV_ELEM_SIZE(options.type)), kMinBlockRowCount);
 }
@@ -121,7 +141,7 @@ class PngWriter final : public BlockRowWriter {
     appendEncodedBlocks(rows, [&](const cv::Mat& block, int index) {
       const Bytes filtered = filterBlock(convertToBigEndian(block));
       checksums[index] = {adler32(1, filtered.data(), filtered.size()), filtered.size()};
-      return buildChunk("IDAT", deflateResiduals(filtered));
+      return buildChunk("IDAT", deflateBlock(filtered));
     });
     for (const auto& [value, byteCount] : checksums) {
       streamChecksum_ = adler32_combine(streamChecksum_, value, static_cast<z_off_t>(byteCount));
