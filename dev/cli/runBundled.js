@@ -1,6 +1,7 @@
 // Usage: node dev/cli/runBundled.js ENTRY.ts [ARGUMENT...]
 // Runs a TypeScript command from a cached bundle, which starts several times faster than tsx.
 // This file is JavaScript because it runs before any compiler is loaded.
+// The npm script clears NODE_EXTRA_CA_CERTS, whose certificates Node would parse at start; the command uses no network.
 const fs = require('node:fs');
 const path = require('node:path');
 
