@@ -4,11 +4,12 @@
 #include <cmath>
 #include <numbers>
 
+#include "io/metadata/camera_settings.hpp"
+
 namespace cyclora {
 namespace {
 
 constexpr double kPi = std::numbers::pi;
-constexpr double kFullFrameDiagonalMm = 43.27;
 constexpr double kDefaultFocalLength35Mm = 28;
 // Below this, the lens is a fisheye or the lens of a 360 camera.
 constexpr double kMinRectilinearFocalLength35Mm = 10;

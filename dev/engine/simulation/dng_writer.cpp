@@ -1,9 +1,9 @@
 #include "simulation/dng_writer.hpp"
 
 #include <array>
-#include <cstring>
 
 #include "core/srgb.hpp"
+#include "io/dng/dng_color.hpp"
 #include "io/output_file.hpp"
 #include "simulation/tiff_fields.hpp"
 
@@ -18,7 +18,7 @@ constexpr int kWhiteLevel = 16383;
 constexpr int kPhotometricCfa = 32803;
 constexpr int kIlluminantD65 = 21;
 // Cancels the brightening that the engine gives every raw image, so that a frame develops unchanged.
-constexpr double kBaselineExposureEv = -0.5;
+constexpr double kBaselineExposureEv = -kRawExposureOffsetEv;
 constexpr int kGainMapPointCount = 17;
 // The sensor has sRGB's primaries, with these responses to white.
 constexpr std::array kNeutral{0.5, 1.0, 0.65};
@@ -41,30 +41,24 @@ cv::Mat1w createMosaic(const cv::Mat3w& image) {
 }
 
 // Opcode lists are big-endian in any file.
-template <typename Value>
-void appendBigEndian(Bytes& bytes, std::initializer_list<Value> values) {
-  for (const Value value : values) {
-    std::conditional_t<sizeof(Value) == 8, std::uint64_t, std::uint32_t> bits = 0;
-    std::memcpy(&bits, &value, sizeof(Value));
-    appendUnsigned(bytes, bits, sizeof(Value), ByteOrder::BigEndian);
-  }
+void appendLongs(Bytes& bytes, std::initializer_list<int> values) {
+  for (const int value : values) appendUnsigned(bytes, value, 4, ByteOrder::BigEndian);
 }
 
 Bytes encodeGainMap(cv::Size size, cv::Point cfaOffset, double vignetting) {
   constexpr double kSpacing = 1.0 / (kGainMapPointCount - 1);
   Bytes bytes;
   // Area (top, left, bottom, right), first plane, plane count, row and column pitch, and point counts.
-  appendBigEndian(bytes, {cfaOffset.y, cfaOffset.x, size.height, size.width, 0, 1, 2, 2, kGainMapPointCount,
-                          kGainMapPointCount});
+  appendLongs(bytes, {cfaOffset.y, cfaOffset.x, size.height, size.width, 0, 1, 2, 2, kGainMapPointCount,
+                      kGainMapPointCount});
   // Spacing and origin of the points, then the map's plane count.
-  appendBigEndian(bytes, {kSpacing, kSpacing, 0.0, 0.0});
-  appendBigEndian(bytes, {1});
+  for (const double value : {kSpacing, kSpacing, 0.0, 0.0}) appendDouble(bytes, value);
+  appendLongs(bytes, {1});
   const cv::Point2d corner(size.width / 2.0, size.height / 2.0);
   for (int row = 0; row < kGainMapPointCount; ++row) {
     for (int column = 0; column < kGainMapPointCount; ++column) {
       const cv::Point2d point = cv::Point2d(column * size.width, row * size.height) * kSpacing - corner;
-      appendBigEndian(bytes,
-                      {static_cast<float>(1 / (1 - vignetting * point.dot(point) / corner.dot(corner)))});
+      appendFloat(bytes, static_cast<float>(1 / (1 - vignetting * point.dot(point) / corner.dot(corner))));
     }
   }
   return bytes;
@@ -77,11 +71,10 @@ Bytes encodeOpcodeList(cv::Size size, double vignetting) {
   constexpr int kOptionalFlag = 1;
   constexpr int kOpcodeCount = 4;
   Bytes bytes;
-  appendBigEndian(bytes, {kOpcodeCount});
+  appendLongs(bytes, {kOpcodeCount});
   for (int index = 0; index < kOpcodeCount; ++index) {
     const Bytes gainMap = encodeGainMap(size, {index % 2, index / 2}, vignetting);
-    appendBigEndian(bytes,
-                    {kGainMapOpcodeId, kOpcodeVersion, kOptionalFlag, static_cast<int>(gainMap.size())});
+    appendLongs(bytes, {kGainMapOpcodeId, kOpcodeVersion, kOptionalFlag, static_cast<int>(gainMap.size())});
     appendBytes(bytes, gainMap);
   }
   return bytes;

@@ -5,6 +5,7 @@
 #include <ctime>
 
 #include "io/image_writer.hpp"
+#include "io/metadata/camera_settings.hpp"
 #include "simulation/dng_writer.hpp"
 #include "simulation/tiff_fields.hpp"
 
@@ -16,7 +17,6 @@ constexpr TiffTag kGpsLatitudeTag{2};
 constexpr TiffTag kGpsLongitudeRefTag{3};
 constexpr TiffTag kGpsLongitudeTag{4};
 
-constexpr double kFullFrameDiagonalMm = 43.27;
 constexpr double kCropFactor = 4;
 constexpr double kBaseExposureTimeS = 1.0 / 250;
 // 1 June 2026, 10:00.

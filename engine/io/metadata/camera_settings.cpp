@@ -9,7 +9,6 @@
 namespace cyclora {
 namespace {
 
-constexpr double kFullFrameDiagonalMm = 43.267;
 constexpr int kSweepPanoramaRendering = 6;
 
 struct ValidRange {

@@ -5,6 +5,8 @@
 
 namespace cyclora {
 
+constexpr double kFullFrameDiagonalMm = 43.267;
+
 CameraSettings getCameraSettings(const Exif& exif, cv::Size storedSize);
 
 }  // namespace cyclora
