@@ -32,8 +32,10 @@ cv::Mat averageLayers(const std::vector<TileLayer>& layers, int type) {
               weightSum)
         .convertTo(planes[channel], depth);
   }
-  // Weights are whole numbers, so any weight saturates the alpha.
-  if (planes.size() == 4) weightSum.convertTo(planes[3], depth, getFullScale(depth));
+  if (planes.size() == 4) {
+    mapPlanes([opaque = getFullScale(depth)](float weight) { return weight > 0 ? opaque : 0; }, weightSum)
+        .convertTo(planes[3], depth);
+  }
   cv::Mat tile;
   cv::merge(planes, tile);
   return tile;

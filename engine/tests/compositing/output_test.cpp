@@ -129,6 +129,14 @@ TEST_F(OutputTest, PngHasAlphaOnlyIfAPixelIsEmpty) {
   EXPECT_FALSE(hasAlphaChannel());
 }
 
+TEST_F(OutputTest, CoveredPixelsAreOpaqueAt16Bits) {
+  addPair();
+  const auto countVisiblePixels = [&](OutputFormat format) {
+    return cv::countNonZero(extractGreen(stitchFrames({.encoding = {format}, .autoCrop = false})));
+  };
+  EXPECT_NEAR(countVisiblePixels(OutputFormat::Tiff16), countVisiblePixels(OutputFormat::Png), 20);
+}
+
 TEST_F(OutputTest, Tiff16IsDeepWhilePngFollowsTheFrames) {
   addPair();
   EXPECT_EQ(stitchFrames({.encoding = {OutputFormat::Tiff16}}).depth(), CV_16U);
