@@ -3,11 +3,12 @@ import {
   convertPoseToQuaternion,
   measureRotationAngleDeg,
   multiplyQuaternions,
+  NO_ROTATION,
   rotateVector,
 } from '../rotation';
 import type {PlanarSurface} from './model';
 import {getFacingPose} from './planarGrid';
-import {findHeadingRotation, NO_ROTATION, type Viewpoint} from './viewpoint';
+import {findHeadingRotation, type Viewpoint} from './viewpoint';
 
 const MAX_ROLL_DEG = 8;
 const MAX_TILT_DEG = 8;

@@ -15,7 +15,6 @@ export interface Viewpoint {
 }
 
 export const ORIGIN: Vector3 = {x: 0, y: 0, z: 0};
-export const NO_ROTATION: Quaternion = {x: 0, y: 0, z: 0, w: 1};
 
 export const subtractVectors = (first: Vector3, second: Vector3): Vector3 => {
   'worklet';

@@ -5,12 +5,8 @@ import {getLockRules, SEARCHING} from '../../domain/capture/lockOn';
 import type {GridTarget} from '../../domain/capture/model';
 import {getViewExtent} from '../../domain/capture/optics';
 import {getTargetPoint} from '../../domain/capture/targets';
-import {
-  NO_ROTATION,
-  ORIGIN,
-  type Viewpoint,
-} from '../../domain/capture/viewpoint';
-import {convertPoseToQuaternion} from '../../domain/rotation';
+import {ORIGIN, type Viewpoint} from '../../domain/capture/viewpoint';
+import {convertPoseToQuaternion, NO_ROTATION} from '../../domain/rotation';
 import {selectSetting} from '../settings';
 import type {AppThunk} from '../types';
 import {CaptureGrid, type CaptureDocument} from './captureGrid';

@@ -1,8 +1,8 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Hint} from '../../domain/capture/guidance';
 import type {Rejection} from '../../domain/capture/verdict';
-import {NO_ROTATION} from '../../domain/capture/viewpoint';
 import type {Quaternion} from '../../domain/geometry';
+import {NO_ROTATION} from '../../domain/rotation';
 import type {RootState} from '../types';
 
 export type SessionPhase =

@@ -2,12 +2,15 @@ import type {AimSample} from '../../domain/capture/aimer';
 import {
   findHeadingRotation,
   locateCamera,
-  NO_ROTATION,
   ORIGIN,
 } from '../../domain/capture/viewpoint';
 import {ViewpointHistory} from '../../domain/capture/viewpointHistory';
 import type {Point, Quaternion} from '../../domain/geometry';
-import {invertQuaternion, multiplyQuaternions} from '../../domain/rotation';
+import {
+  invertQuaternion,
+  multiplyQuaternions,
+  NO_ROTATION,
+} from '../../domain/rotation';
 import type {TranslationSample} from '../../services/cameraEngine';
 import type {MotionSample} from '../../services/motionSource';
 import type {Services} from '../../services/services';

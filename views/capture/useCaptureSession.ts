@@ -1,18 +1,15 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
-import {
-  measureMotionDeg,
-  NO_ROTATION,
-  ORIGIN,
-} from '../../domain/capture/viewpoint';
-import {useServices} from '../../helpers/services';
+import {measureMotionDeg, ORIGIN} from '../../domain/capture/viewpoint';
+import {NO_ROTATION} from '../../domain/rotation';
+import {useKeepAwake} from '../../helpers/useKeepAwake';
 import {
   openCaptureSession,
   type CaptureSession,
   type Reading,
   type SessionOptions,
 } from '../../store/capture/captureSession';
-import {useAppDispatch, useSetting} from '../../store/hooks';
+import {useAppDispatch} from '../../store/hooks';
 
 const INITIAL_READING: Reading = {
   orientation: NO_ROTATION,
@@ -54,8 +51,7 @@ export const useCaptureSession = (
   options: Omit<SessionOptions, 'onReading'>,
 ): OpenSession => {
   const dispatch = useAppDispatch();
-  const {keepAwake} = useServices();
-  const keepsAwake = useSetting('keepAwake');
+  useKeepAwake(true);
   const reading = useSharedValue(INITIAL_READING);
   const [session, setSession] = useState<CaptureSession | null>(null);
 
@@ -71,13 +67,6 @@ export const useCaptureSession = (
       openedSession.close();
     };
   }, []);
-
-  useEffect(() => {
-    if (keepsAwake) {
-      const lock = keepAwake.acquireLock();
-      return () => lock.remove();
-    }
-  }, [keepAwake, keepsAwake]);
 
   return {session, reading};
 };

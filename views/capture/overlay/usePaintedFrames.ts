@@ -1,4 +1,8 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useLayoutEffect, useState} from 'react';
+import {
+  releaseSkiaImage,
+  retainSkiaImage,
+} from '../../../components/skia/images';
 import {useServices} from '../../../helpers/services';
 import type {CaptureDocument} from '../../../store/capture/captureGrid';
 import type {PaintedFrame} from './drawing';
@@ -56,6 +60,12 @@ export const usePaintedFrames = ({
     },
     [textures],
   );
+
+  // An undone frame is still drawn until the render without it has been committed.
+  useLayoutEffect(() => {
+    paintedFrames.forEach(({image}) => retainSkiaImage(image));
+    return () => paintedFrames.forEach(({image}) => releaseSkiaImage(image));
+  }, [paintedFrames]);
 
   return paintedFrames;
 };
