@@ -5,10 +5,12 @@ import {checkCpp, checkVcpkgManifest} from './cpp';
 import {checkAutolinking, checkCodegen, checkNitrogen} from './generatedCode';
 import {assertNoProblems} from './support';
 import {checkNativeSyntax} from './syntax';
+import {checkWorklets} from './worklets';
 import {checkXcodeProject} from './xcodeProject';
 
 const CHECKS: Record<string, () => void | Promise<void>> = {
   syntax: checkNativeSyntax,
+  worklets: checkWorklets,
   xcode: checkXcodeProject,
   vcpkg: checkVcpkgManifest,
   nitrogen: checkNitrogen,
