@@ -1,6 +1,7 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   ScrollView,
   useWindowDimensions,
@@ -14,6 +15,9 @@ import {createThemedStyles, DURATIONS_MS, SPACING} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/messages';
 import {IconButton} from '../icons/IconButton';
 import {Text} from '../Text';
+
+/** `onModalHide` comes before iOS has dismissed the sheet's view controller; only iOS has `onDismiss`. */
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -43,7 +47,7 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      {...{[HIDDEN_EVENT_NAME]: onHidden}}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={DURATIONS_MS.fade}

@@ -1,13 +1,13 @@
 import {useEffect, useRef} from 'react';
 
-/** react-native-modal without its animations. */
-export const ImmediateModal = ({isVisible, onModalHide, children}) => {
+/** react-native-modal on iOS, without its animations. */
+export const ImmediateModal = ({isVisible, onDismiss, children}) => {
   const wasVisible = useRef(isVisible);
   useEffect(() => {
     const hasClosed = wasVisible.current && !isVisible;
     wasVisible.current = isVisible;
     if (hasClosed) {
-      onModalHide?.();
+      onDismiss?.();
     }
   });
   return isVisible ? children : null;
