@@ -74,7 +74,7 @@ export const errorMessages = defineMessages<ErrorCode>('error', {
   formatLimitExceeded: 'The panorama is too large for this format',
   writeFailed: "The file couldn't be saved",
   invalidRequest: "These options aren't valid",
-  permissionDenied: 'Access is turned off',
+  permissionDenied: 'Access is off',
   cameraFailed: "The camera isn't responding",
   internal: 'Something went wrong',
 });
@@ -105,3 +105,14 @@ export const projectionLimitMessages = defineMessages<ProjectionLimit>(
     flatMosaic: 'A mosaic of a flat surface can only be planar.',
   },
 );
+
+export const projectNameMessages = defineMessages('projectName', {
+  panorama: 'Panorama {number}',
+  mosaic: 'Mosaic {number}',
+  recovered: 'Recovered project',
+});
+
+export const notificationMessages = defineMessages('stitchNotification', {
+  channel: 'Finished panoramas',
+  done: '{count, plural, one {Your panorama is ready} other {Your # panoramas are ready}}',
+});

@@ -1,14 +1,8 @@
 import type {ProjectMode} from '../../domain/project';
-import {defineMessages} from '../../i18n/defineMessages';
+import {projectNameMessages} from '../../i18n/messages';
 import {getIntl} from '../intl';
 import type {AppThunk} from '../types';
 import {selectProjectSummaries} from './selectors';
-
-export const projectNameMessages = defineMessages('projectName', {
-  panorama: 'Panorama {number}',
-  mosaic: 'Mosaic {number}',
-  recovered: 'Recovered project',
-});
 
 /** Returns a numbered name that no project has yet. */
 export const getDefaultProjectName =

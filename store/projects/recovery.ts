@@ -6,6 +6,7 @@ import {
   summarizeProject,
 } from '../../domain/projectDocument';
 import {getProjectPaths, PROJECTS_DIRECTORY} from '../../domain/projectPaths';
+import {projectNameMessages} from '../../i18n/messages';
 import {stageFrames} from '../../services/frameImport';
 import {
   INDEX_JOURNAL_DIRECTORY,
@@ -16,7 +17,6 @@ import {
 import {getIntl} from '../intl';
 import type {AppThunk} from '../types';
 import {createId, saveProject} from './documents';
-import {projectNameMessages} from './naming';
 import {selectProjectSummary} from './selectors';
 import {indexRebuilt} from './slices';
 

@@ -160,7 +160,7 @@ describe('Export', () => {
     const {services} = await openEditor();
     services.permissions.statuses.photos = 'denied';
     await exportWithPreset('PNG');
-    expect(screen.getByText('Photo access is turned off')).toBeOnTheScreen();
+    expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
 
     await press('Share');
 

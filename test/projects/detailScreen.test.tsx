@@ -303,7 +303,7 @@ describe('a capture', () => {
 
     await pressControl('Continue capture');
 
-    expect(screen.getByText(/4 of 12 dots are done/)).toBeOnTheScreen();
+    expect(screen.getByText(/4 of 12 targets are done/)).toBeOnTheScreen();
     expect(navigator.push).toHaveBeenCalledWith({
       name: 'capture',
       params: {projectId},

@@ -109,9 +109,7 @@ test('a failed import shows the cause and the next step', async () => {
   await renderImport({arrange: ({files}) => (files.freeBytes = 0)});
 
   expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
-  expect(
-    screen.getByText('Free up some space, then try again.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Free up space, then try again.')).toBeOnTheScreen();
 });
 
 test('denied access blocks the import and links to the system settings', async () => {

@@ -57,7 +57,7 @@ test('a preset without a name is refused', async () => {
 
   await pressControl('Save');
 
-  expect(screen.getByText('Give the preset a name')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a name')).toBeOnTheScreen();
 });
 
 test('leaving with changes asks first', async () => {

@@ -73,7 +73,7 @@ test('denied photo access is explained, with a link to the system settings', asy
 
   await press('Open Settings');
 
-  expect(screen.getByText('Photo access is turned off')).toBeOnTheScreen();
+  expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
   expect(services.permissions.settingsOpenCount).toBe(1);
 });
 

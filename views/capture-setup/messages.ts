@@ -51,7 +51,7 @@ export const resolutionLimitMessages = defineMessages<ResolutionLimit>(
   'captureSetup.resolutionLimit',
   {
     format:
-      '{sizes}: only as a processed photo. Raw keeps the sensor’s own size.',
+      '{sizes}: only as a processed photo. Raw keeps the size of the sensor.',
     lens: '{sizes}: only with another lens.',
     device: "{sizes}: this phone's camera doesn't offer that to apps.",
   },
@@ -84,7 +84,7 @@ export const rigMessages = defineMessages('captureSetup.rig', {
   sensorHmm: 'Sensor height',
   overlapPct: 'Overlap',
   millimetres: 'mm',
-  orientation: 'Held in',
+  orientation: 'Orientation',
   landscape: 'Landscape',
   portrait: 'Portrait',
   fieldOfView: 'field of view',

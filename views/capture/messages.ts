@@ -17,7 +17,7 @@ export const messages = defineMessages('capture', {
   coverageMap: 'Coverage map',
   steadiness: 'Steadiness',
   exposure: 'Exposure {number} of {total}',
-  bracket: '{total} exposures a target',
+  bracket: '{total} exposures per target',
   starting: 'Starting the camera…',
   exposing: 'Hold still',
   saving: 'Saving…',
@@ -86,7 +86,7 @@ export const promptMessages = defineMessages('capture.prompt', {
   saveFailedBody: 'Your earlier frames are safe.',
   bracketFailedTitle: "HDR isn't working here",
   bracketFailedBody:
-    'The camera took all three exposures alike. The light may be at its limit.',
+    'The camera took all three exposures alike. The scene may be too bright or too dark.',
   withoutHdr: 'Continue without HDR',
   repeatedRejectionTitle: 'This one is tricky',
   repeatedRejectionBody:

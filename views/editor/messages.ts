@@ -55,11 +55,11 @@ export const messages = defineMessages('editor', {
   saved: 'Changes saved',
   exported: 'Saved to your photo library',
 
-  deniedTitle: 'Photo access is turned off',
+  deniedTitle: 'Photo access is off',
   deniedBody:
-    'Allow Cyclora to use your photos in Settings to export to your library. You can share the panorama without it.',
+    'Allow Cyclora to access your photos in Settings to export to your library. You can share the panorama without it.',
   storageBody:
-    'Free up some space on this phone and try again. Your panorama and your changes are still here.',
+    'Free up space, then try again. Your panorama and your changes are still here.',
   formatLimitBody:
     'Keep the full size as a TIFF file, or scale the panorama down to the largest size that this format allows.',
   useTiff: 'Use TIFF',

@@ -28,11 +28,11 @@ export const messages = defineMessages('import', {
   videoDoneBody:
     '{count, plural, one {# blurred or near-duplicate frame was dropped.} other {# blurred or near-duplicate frames were dropped.}}',
   skippedBody:
-    '{count, plural, one {One file could not be used.} other {# files could not be used.}}',
+    "{count, plural, one {# file couldn't be used.} other {# files couldn't be used.}}",
   skippedFiles: 'Skipped',
   nothingImported: 'Nothing was imported',
   continue: 'Continue',
-  storageAdvice: 'Free up some space, then try again.',
+  storageAdvice: 'Free up space, then try again.',
   videoOverlapAdvice:
     'The video needs to pan across the scene. Choose one that turns slowly and steadily.',
   failureAdvice: 'Nothing was changed. Try again, or choose something else.',

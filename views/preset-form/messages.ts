@@ -4,7 +4,7 @@ export const messages = defineMessages('presetForm', {
   newTitle: 'New preset',
   editTitle: 'Edit preset',
   name: 'Name',
-  nameError: 'Give the preset a name',
+  nameError: 'Enter a name',
   format: 'Format',
   quality: 'Quality',
   fullSize: 'Full size',

@@ -4,5 +4,5 @@ export const messages = defineMessages('presetList', {
   title: 'Export presets',
   add: 'New preset',
   footnote:
-    'TIFF and PNG keep all 16 bits of an HDR or raw panorama. Every format carries the 360 metadata.',
+    'TIFF and PNG keep all 16 bits of an HDR or raw panorama. Every format carries the 360° metadata.',
 });

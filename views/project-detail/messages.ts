@@ -10,7 +10,7 @@ export const messages = defineMessages('projectDetail', {
   missingBody: 'Anything you exported is still in your photo library.',
   damagedTitle: "This project can't be opened",
   damagedBody:
-    'Its description is damaged. Cyclora can rebuild it from the frames, which you then stitch again.',
+    'The project file is damaged. Cyclora can rebuild it from the frames, which you then stitch again.',
   rebuild: 'Rebuild from frames',
   rebuilding: 'Rebuilding…',
   newerVersionBody:
@@ -23,13 +23,13 @@ export const messages = defineMessages('projectDetail', {
 
   unfinishedTitle: "This capture isn't finished",
   unfinishedBody:
-    '{capturedCount} of {targetCount} dots are done. Everything you shot is saved.',
+    '{capturedCount} of {targetCount} targets are done. Everything you shot is saved.',
   continueCapture: 'Continue capture',
   finishCapture: 'Finish here',
 
   analysing: 'Matching frames · {percent}',
   groupsFound: '{count} panoramas found',
-  groupsFoundBody: 'Each group of frames is stitched into its own picture.',
+  groupsFoundBody: 'Each group of frames is stitched into its own panorama.',
   unusedTitle:
     '{count, plural, one {# frame is unused} other {# frames are unused}}',
   unusedBody:
@@ -39,7 +39,7 @@ export const messages = defineMessages('projectDetail', {
   unreadableFrame: '{name}: {cause}',
   gapsTitle:
     '{count, plural, one {The panorama has a gap} other {The panorama has # gaps}}',
-  gapsPendingBody: 'Shoot the remaining dots to fill it in.',
+  gapsPendingBody: 'Shoot the remaining targets to fill it in.',
   gapsRetakeBody: 'Retake a frame next to it, or use auto-crop.',
   gapsImportedBody: 'Add photos of the missing part, or use auto-crop.',
   poorlyAlignedTitle:
@@ -58,7 +58,7 @@ export const messages = defineMessages('projectDetail', {
   storageFigures:
     'This stitch needs {required}, and {free} is free. Free up space, or choose a smaller export preset.',
   formatLimitFigures:
-    'It would be {size} px, and this format ends at {limit} px a side.',
+    'It would be {size} px, and this format allows up to {limit} px a side.',
   useTiff: 'Use TIFF',
   scaleToFit: 'Scale to fit',
   projectionAdvice: 'Choose another projection and stitch again.',

@@ -15,7 +15,7 @@ export const messages = defineMessages('settings', {
   overlap: 'Overlap',
   overlapHint: 'More overlap needs more frames',
   blurThreshold: 'Blur threshold',
-  blurThresholdHint: 'Higher retakes more soft frames',
+  blurThresholdHint: 'Higher is stricter about sharpness',
   steadiness: 'Steadiness threshold',
   steadinessHint: 'Higher is easier on shaky hands',
   degreesPerSecond: '{value}°/s',

@@ -9,7 +9,7 @@ export const messages = defineMessages('viewerHome', {
   emptyTitle: 'Step inside a panorama',
   emptyBody:
     'Open any panorama from your photo library and look around. The ones you stitch appear here too.',
-  deniedTitle: 'Photo access is turned off',
+  deniedTitle: 'Photo access is off',
   deniedBody:
-    'Allow Cyclora to use your photos in Settings to open panoramas from your library.',
+    'Allow Cyclora to access your photos in Settings to open panoramas from your library.',
 });
