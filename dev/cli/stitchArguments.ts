@@ -1,11 +1,9 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import {parseArgs} from 'node:util';
-import {array, number, object, string} from 'yup';
+import {string} from 'yup';
 import {AutomationError} from '../../automation/errors';
 import type {StitchRequest} from '../../automation/stitch';
-import type {InputFile} from '../../automation/stitchInput';
 import {PROJECTIONS} from '../../domain/panorama';
+import {attachPoses} from './posesFile';
 
 const OPTIONS = {
   'output-directory': {type: 'string'},
@@ -17,36 +15,6 @@ const OPTIONS = {
   'no-auto-crop': {type: 'boolean'},
   'poses-file': {type: 'string'},
 } as const;
-
-const posesSchema = array(
-  object({
-    file: string().required(),
-    targetId: string(),
-    yaw: number().required(),
-    pitch: number().required(),
-    roll: number().required(),
-  }),
-).required();
-
-/** Adds what the poses file says of each photo, which it names by file name. */
-const attachPoses = (filePaths: string[], posesPath: string): InputFile[] => {
-  const entries = posesSchema.validateSync(
-    JSON.parse(fs.readFileSync(posesPath, 'utf8')),
-  );
-  const entriesByName = new Map(
-    entries.map(entry => [path.basename(entry.file), entry]),
-  );
-  return filePaths.map(uri => {
-    const entry = entriesByName.get(path.basename(uri));
-    return entry
-      ? {
-          uri,
-          targetId: entry.targetId,
-          pose: {yawDeg: entry.yaw, pitchDeg: entry.pitch, rollDeg: entry.roll},
-        }
-      : {uri};
-  });
-};
 
 const parseRequest = (
   args: string[],

@@ -4,6 +4,18 @@ import {parseStitchArguments} from '../../dev/cli/stitchArguments';
 const parseArguments = text =>
   parseStitchArguments(text.split(' '), uri => `/photos/${uri}`);
 
+const parseWithPoses = (posesText, fileNames = 'a.jpg b.jpg') => {
+  jest.spyOn(fs, 'readFileSync').mockReturnValueOnce(Buffer.from(posesText));
+  return parseArguments(
+    `--output-directory out --poses-file poses.json ${fileNames}`,
+  );
+};
+
+const buildPosesText = (...fileNames) =>
+  JSON.stringify(
+    fileNames.map(file => ({file, targetId: '7', yaw: 30, pitch: 5, roll: -1})),
+  );
+
 afterEach(() => jest.restoreAllMocks());
 
 test('each option reaches the request', () => {
@@ -22,17 +34,7 @@ test('each option reaches the request', () => {
 });
 
 test('the poses file applies to the photos that it names', () => {
-  jest
-    .spyOn(fs, 'readFileSync')
-    .mockReturnValueOnce(
-      JSON.stringify([
-        {file: 'b.jpg', targetId: '7', yaw: 30, pitch: 5, roll: -1},
-      ]),
-    );
-
-  const {files} = parseArguments(
-    '--output-directory out --poses-file poses.json a.jpg b.jpg',
-  );
+  const {files} = parseWithPoses(buildPosesText('b.jpg'));
 
   expect(files).toEqual([
     {uri: '/photos/a.jpg'},
@@ -57,3 +59,23 @@ test.each([
     }),
   );
 });
+
+test.each([
+  ['a byte order mark', `\uFEFF${buildPosesText('a.jpg')}`],
+  ['Windows paths', buildPosesText('C:\\frames\\a.jpg')],
+])('a poses file with %s is read', (_description, posesText) => {
+  expect(parseWithPoses(posesText).files[0].pose.yawDeg).toBe(30);
+});
+
+test.each([
+  ['names none of the photos', ['c.jpg'], 'a.jpg b.jpg', 'no entry'],
+  ['names a photo twice', ['a.jpg', 'a.jpg'], 'a.jpg b.jpg', '"a.jpg"'],
+  ['has one name for two photos', ['a.jpg'], '1/a.jpg 2/a.jpg', '"a.jpg"'],
+])(
+  'a poses file that %s is refused',
+  (_description, posedNames, fileNames, expectedText) => {
+    expect(() =>
+      parseWithPoses(buildPosesText(...posedNames), fileNames),
+    ).toThrow(expectedText);
+  },
+);
