@@ -99,11 +99,40 @@ const createNoPanoramaError = (
       );
 };
 
+interface RunDirectories {
+  outputDirectory: string;
+  stagingDirectory: string;
+  workDirectory: string;
+}
+
+/** Removes the directories of the run however it ends, with any partial file of an engine that was killed. */
+const runInDirectories = async <Result>(
+  app: App,
+  outputUri: string,
+  work: (directories: RunDirectories) => Promise<Result>,
+): Promise<Result> => {
+  const {files} = app.services;
+  const name = `automation-${nanoid()}`;
+  const outputDirectory = convertToPath(app, outputUri).replace(/\/$/, '');
+  const stagingDirectory = `${outputDirectory}/.${name}`;
+  const workDirectory = `${TEMPORARY_DIRECTORY}/${name}`;
+  // This refuses an output directory that cannot be written before any work is done.
+  await files.makeDirectory(stagingDirectory);
+  try {
+    return await work({outputDirectory, stagingDirectory, workDirectory});
+  } finally {
+    await Promise.all([
+      files.remove(stagingDirectory),
+      files.remove(workDirectory),
+    ]).catch(console.warn);
+  }
+};
+
 const runStitch = async (
   app: App,
   context: PipelineContext,
   request: StitchRequest,
-  workDirectory: string,
+  {workDirectory, ...outputDirectories}: RunDirectories,
 ): Promise<StitchResult> => {
   const {
     files: inputFiles,
@@ -120,7 +149,6 @@ const runStitch = async (
     autoCrop,
   };
   const encoding = getEncoding(requirePreset(app, presetId));
-  const outputDirectory = convertToPath(app, request.outputDirectory);
 
   const isSingleFile = inputFiles.length === 1;
   const [videoContext, alignContext, outputContext] = splitProgress(context, [
@@ -151,7 +179,7 @@ const runStitch = async (
     panoramas: await renderGroups(outputContext, alignment.groups, frames, {
       options,
       encoding,
-      outputDirectory,
+      ...outputDirectories,
     }),
     unusedFramePaths: listSourcePaths(frames, [
       ...alignment.unusedFrameIds,
@@ -179,20 +207,22 @@ export const startStitch = (
       }),
     ),
   };
-  const workDirectory = `${TEMPORARY_DIRECTORY}/automation-${nanoid()}`;
 
-  const runAndCleanUp = async (): Promise<StitchResult> => {
+  const runWithLock = async (): Promise<StitchResult> => {
     const lock = backgroundTime.acquireLock();
     try {
-      const result = await runStitch(app, context, request, workDirectory);
+      const result = await runInDirectories(
+        app,
+        request.outputDirectory,
+        directories => runStitch(app, context, request, directories),
+      );
       context.onProgress({stage: 'saving', fraction: 1});
       return result;
     } catch (error) {
       throw convertToAutomationError(app, error);
     } finally {
-      await files.remove(workDirectory).catch(console.warn);
       lock.remove();
     }
   };
-  return {result: runAndCleanUp(), cancel: control.cancel};
+  return {result: runWithLock(), cancel: control.cancel};
 };

@@ -5,7 +5,7 @@ import {
   type ErrorCode,
 } from '../domain/errors';
 import type {Pose} from '../domain/geometry';
-import {getFileName} from '../domain/projectPaths';
+import {getFileName} from '../domain/fileNames';
 import {errorMessages} from '../i18n/messages';
 import type {InputFrame} from '../services/engine/registrationRequests';
 import {runRequest, type PipelineContext} from '../services/stitching/context';

@@ -35,6 +35,8 @@ interface OutputSettings {
   options: StitchOptions;
   encoding: OutputEncoding;
   outputDirectory: string;
+  /** On the volume of `outputDirectory`; holds the files until all of them are complete. */
+  stagingDirectory: string;
 }
 
 const NAME_SUFFIX_LENGTH = 4;
@@ -48,21 +50,44 @@ const chooseOutputPath = async (
   const stem = `panorama-${lightFormat(new Date(), 'yyyyMMdd-HHmmss')}-${nanoid(
     NAME_SUFFIX_LENGTH,
   )}`;
-  const path = `${directory.replace(/\/$/, '')}/${stem}.${
-    FILE_EXTENSIONS[exportFormat]
-  }`;
+  const path = `${directory}/${stem}.${FILE_EXTENSIONS[exportFormat]}`;
   return (await files.exists(path))
     ? chooseOutputPath(files, directory, exportFormat)
     : path;
 };
 
-/** Writes one file for each group, or none: every group is checked first, and a failure removes the earlier files. */
+/** Moves all of the files into `outputDirectory`, or none. */
+const publishPanoramas = async (
+  files: Files,
+  stagedPanoramas: StitchedPanorama[],
+  {encoding, outputDirectory}: OutputSettings,
+): Promise<StitchedPanorama[]> => {
+  const panoramas: StitchedPanorama[] = [];
+  try {
+    for (const staged of stagedPanoramas) {
+      const path = await chooseOutputPath(
+        files,
+        outputDirectory,
+        encoding.format,
+      );
+      await files.move(staged.path, path);
+      panoramas.push({...staged, path});
+    }
+    return panoramas;
+  } catch (error) {
+    await Promise.all(panoramas.map(({path}) => files.remove(path)));
+    throw error;
+  }
+};
+
+/** Writes one file for each group, or none. Every group is checked before the first is rendered. */
 export const renderGroups = async (
   context: PipelineContext,
   groups: FrameGroup[],
   frames: SourcedFrame[],
-  {options, encoding, outputDirectory}: OutputSettings,
+  settings: OutputSettings,
 ): Promise<StitchedPanorama[]> => {
+  const {options, encoding, stagingDirectory} = settings;
   const plans: RenderPlan[] = [];
   for (const group of groups) {
     const view = await selectView(context, group, options);
@@ -76,35 +101,25 @@ export const renderGroups = async (
     groups.map(({frameIds}) => frameIds.length),
   );
   const panoramas: StitchedPanorama[] = [];
-  try {
-    for (const [index, plan] of plans.entries()) {
-      const path = await chooseOutputPath(
-        context.files,
-        outputDirectory,
-        encoding.format,
-      );
-      const {geometry, bitDepth} = await renderPlan(
-        groupContexts[index],
-        plan,
-        options,
-        {outputPath: path, tileDirectory: null},
-      );
-      const {widthPx, heightPx, projection, hfovDeg, vfovDeg} = geometry;
-      const framePaths = listSourcePaths(frames, groups[index].frameIds);
-      panoramas.push({
-        path,
-        widthPx,
-        heightPx,
-        bitDepth,
-        projection,
-        hfovDeg,
-        vfovDeg,
-        framePaths,
-      });
-    }
-    return panoramas;
-  } catch (error) {
-    await Promise.all(panoramas.map(({path}) => context.files.remove(path)));
-    throw error;
+  for (const [index, plan] of plans.entries()) {
+    const path = `${stagingDirectory}/${index}`;
+    const {geometry, bitDepth} = await renderPlan(
+      groupContexts[index],
+      plan,
+      options,
+      {outputPath: path, tileDirectory: null},
+    );
+    const {widthPx, heightPx, projection, hfovDeg, vfovDeg} = geometry;
+    panoramas.push({
+      path,
+      widthPx,
+      heightPx,
+      bitDepth,
+      projection,
+      hfovDeg,
+      vfovDeg,
+      framePaths: listSourcePaths(frames, groups[index].frameIds),
+    });
   }
+  return publishPanoramas(context.files, panoramas, settings);
 };

@@ -8,6 +8,7 @@ export interface ProjectPaths {
   directory: string;
   documentPath: string;
   framesDirectory: string;
+  unreadableFramesDirectory: string;
   thumbnailsDirectory: string;
   alignmentsDirectory: string;
   rendersDirectory: string;
@@ -19,6 +20,7 @@ export const getProjectPaths = (projectId: string): ProjectPaths => {
     directory,
     documentPath: `${directory}/project.json`,
     framesDirectory: `${directory}/frames`,
+    unreadableFramesDirectory: `${directory}/unreadable-frames`,
     thumbnailsDirectory: `${directory}/thumbnails`,
     alignmentsDirectory: `${directory}/alignments`,
     rendersDirectory: `${directory}/renders`,
@@ -32,9 +34,6 @@ export const getFrameThumbnailPath = (
 
 export const getPyramidThumbnailPath = ({directory}: TilePyramid): string =>
   `${directory}/thumbnail.jpg`;
-
-export const getFileName = (path: string): string =>
-  path.slice(path.lastIndexOf('/') + 1);
 
 /** Returns the child of `directory` that is or contains `path`. */
 const getChildContaining = (directory: string, path: string): string =>

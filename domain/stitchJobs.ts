@@ -1,4 +1,4 @@
-import {isFileErrorCode, type ErrorDescription} from './errors';
+import {AppError, isFileErrorCode, type ErrorDescription} from './errors';
 import type {Frame, ProjectDocument} from './project';
 import {getCurrentAlignment} from './projectDocument';
 import {
@@ -107,11 +107,12 @@ export const assignJobsToGroups = (
       id: `${unassignedJob.id}-${index}`,
       groupId,
       state: 'queued',
+      startCount: 0,
     }));
   }
 };
 
-export const changeJob = (
+const changeJob = (
   draft: ProjectDocument,
   jobId: string,
   changes: Partial<StitchJob>,
@@ -119,6 +120,23 @@ export const changeJob = (
   draft.jobs = draft.jobs.map(job =>
     job.id === jobId ? {...job, ...changes} : job,
   );
+};
+
+/** A job that ends the process this often, as by exhausting the memory, is not resumed again. */
+export const MAX_START_COUNT = 3;
+
+/** Marks the job as running. Throws if it has been started `MAX_START_COUNT` times. */
+export const startJob = (
+  draft: ProjectDocument,
+  {id, startCount}: StitchJob,
+): void => {
+  if (startCount >= MAX_START_COUNT) {
+    throw new AppError(
+      'internal',
+      `Job ${id} was interrupted ${startCount} times`,
+    );
+  }
+  changeJob(draft, id, {state: 'running', startCount: startCount + 1});
 };
 
 export const failJobs = (
@@ -132,16 +150,22 @@ export const failJobs = (
   }
 };
 
-/** Stores the job's panorama instead of the earlier ones of its group. */
+/**
+ * Stores the job's panorama instead of the earlier ones of its group. One whose
+ * frames now form several groups stays until each of those has a newer one.
+ */
 export const completeJob = (
   draft: ProjectDocument,
   group: FrameGroup,
   panorama: Panorama,
 ): void => {
-  const replacedIds = findGroupPanoramas(draft, group).map(({id}) => id);
-  draft.panoramas = [
-    ...draft.panoramas.filter(({id}) => !replacedIds.includes(id)),
-    panorama,
-  ];
+  const earlierIds = findGroupPanoramas(draft, group).map(({id}) => id);
+  draft.panoramas.push(panorama);
+  const latestIds = (draft.alignment?.groups ?? []).map(
+    currentGroup => findGroupPanoramas(draft, currentGroup).at(-1)?.id,
+  );
+  draft.panoramas = draft.panoramas.filter(
+    ({id}) => !earlierIds.includes(id) || latestIds.includes(id),
+  );
   changeJob(draft, panorama.jobId, {state: 'done'});
 };

@@ -80,6 +80,11 @@ export const files: Files = {
       fs.mv(resolvePath(sourcePath), resolvePath(destinationPath)),
     );
   },
+  copy: async (sourcePath, destinationPath) => {
+    await runWrite(() =>
+      fs.cp(resolvePath(sourcePath), resolvePath(destinationPath)),
+    );
+  },
   remove,
   getSizeBytes,
   getFreeBytes,

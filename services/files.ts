@@ -18,6 +18,8 @@ export interface Files {
   listDirectory(path: string): Promise<string[]>;
   /** Moves a file or directory into an existing directory. */
   move(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Copies a file to a new path in an existing directory. A failure may leave a part of it there. */
+  copy(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory with its content; a missing path is no error. */
   remove(path: string): Promise<void>;
   /** Returns the size of a file, or of all files below a directory; 0 if missing. */

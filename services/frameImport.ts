@@ -2,7 +2,6 @@ import type {ErrorCode} from '../domain/errors';
 import type {Frame, FrameSource} from '../domain/project';
 import {getFrameThumbnailPath, getProjectPaths} from '../domain/projectPaths';
 import type {ImageFormat} from './engine/fileRequests';
-import type {Files} from './files';
 import type {PickedFile} from './photoLibrary';
 import {runRequest, type PipelineContext} from './stitching/context';
 
@@ -84,14 +83,4 @@ export const stageFrames = async (
     });
   }
   return {stagedFrames, skippedFiles};
-};
-
-export const moveStagedFrames = async (
-  files: Files,
-  stagedFrames: StagedFrame[],
-): Promise<void> => {
-  for (const {frame, stagedPath, stagedThumbnailPath} of stagedFrames) {
-    await files.move(stagedPath, frame.path);
-    await files.move(stagedThumbnailPath, frame.thumbnailPath);
-  }
 };

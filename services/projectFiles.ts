@@ -10,7 +10,14 @@ import {TEMPORARY_DIRECTORY, type Files} from './files';
 /** Holds an entry for each project that was written since the launch, whose index entry may be stale. */
 export const INDEX_JOURNAL_DIRECTORY = 'index-journal';
 
-const journalProject = (files: Files, projectId: string): Promise<void> =>
+/** See `engine/io/output_file.hpp`. */
+const PARTIAL_FILE_SUFFIX = '.partial';
+
+/** Makes the next launch examine the project. Comes before any write into its directory. */
+export const journalProject = (
+  files: Files,
+  projectId: string,
+): Promise<void> =>
   files.makeDirectory(`${INDEX_JOURNAL_DIRECTORY}/${projectId}`);
 
 export const readProjectDocument = async (
@@ -83,20 +90,66 @@ export const removeReleasedFiles = async (
   await Promise.all(releasedPaths.map(path => files.remove(path)));
 };
 
-/** Removes the alignments and renders that an interrupted job left. Frames are never removed this way. */
-export const removeOrphanedOutputs = async (
+const removeUnreferencedEntries = async (
   files: Files,
   document: ProjectDocument,
+  directories: string[],
 ): Promise<void> => {
-  const {alignmentsDirectory, rendersDirectory} = getProjectPaths(
-    document.project.id,
-  );
   const keptPaths = listReferencedPaths(document);
-  for (const directory of [alignmentsDirectory, rendersDirectory]) {
+  for (const directory of directories) {
     for (const name of await files.listDirectory(directory)) {
       if (!keptPaths.has(`${directory}/${name}`)) {
         await files.remove(`${directory}/${name}`);
       }
     }
   }
+};
+
+/** Removes the alignments and renders that a failed or cancelled job left. */
+export const removeOrphanedOutputs = (
+  files: Files,
+  document: ProjectDocument,
+): Promise<void> => {
+  const {alignmentsDirectory, rendersDirectory} = getProjectPaths(
+    document.project.id,
+  );
+  return removeUnreferencedEntries(files, document, [
+    alignmentsDirectory,
+    rendersDirectory,
+  ]);
+};
+
+/** The engine replaces a model by way of a partial file in its directory. */
+const removePartialModels = async (
+  files: Files,
+  {alignment, panoramas}: ProjectDocument,
+): Promise<void> => {
+  const directories = new Set(
+    [...(alignment?.groups ?? []), ...panoramas].map(
+      ({modelDirectory}) => modelDirectory,
+    ),
+  );
+  for (const directory of directories) {
+    for (const name of await files.listDirectory(directory)) {
+      if (name.endsWith(PARTIAL_FILE_SUFFIX)) {
+        await files.remove(`${directory}/${name}`);
+      }
+    }
+  }
+};
+
+/** Removes all that a killed process left. Only for the launch: later, a frame may be about to be stored. */
+export const removeInterruptedFiles = async (
+  files: Files,
+  document: ProjectDocument,
+): Promise<void> => {
+  const {framesDirectory, thumbnailsDirectory} = getProjectPaths(
+    document.project.id,
+  );
+  await removeUnreferencedEntries(files, document, [
+    framesDirectory,
+    thumbnailsDirectory,
+  ]);
+  await removeOrphanedOutputs(files, document);
+  await removePartialModels(files, document);
 };

@@ -2,7 +2,6 @@ import type {Files} from '../../services/files';
 import {parseResponse} from '../../services/stitcher';
 
 export interface RemoteFiles extends Files {
-  copy(sourcePath: string, destinationPath: string): Promise<void>;
   upload(file: Blob, path: string): Promise<void>;
 }
 

@@ -70,6 +70,8 @@ export const createFakeFiles = (): FakeFiles => {
         }
       }
     },
+    copy: async (sourcePath, destinationPath) =>
+      files.writeText(destinationPath, await files.readText(sourcePath)),
     remove: async path => listPaths(path).forEach(removePath),
     getSizeBytes: async path =>
       listPaths(path).reduce(

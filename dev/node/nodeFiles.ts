@@ -6,6 +6,13 @@ import {pathToFileURL} from 'node:url';
 import {AppError} from '../../domain/errors';
 import type {Files} from '../../services/files';
 
+const throwWriteError = ({code, message}: NodeJS.ErrnoException): never => {
+  throw new AppError(
+    code === 'ENOSPC' ? 'notEnoughStorage' : 'writeFailed',
+    message,
+  );
+};
+
 const writeTextAtomically = async (
   filePath: string,
   text: string,
@@ -14,13 +21,8 @@ const writeTextAtomically = async (
   try {
     await fs.writeFile(partialPath, text);
     await fs.rename(partialPath, filePath);
-  } catch (error) {
+  } finally {
     await fs.rm(partialPath, {force: true});
-    const {code, message} = error as NodeJS.ErrnoException;
-    throw new AppError(
-      code === 'ENOSPC' ? 'notEnoughStorage' : 'writeFailed',
-      message,
-    );
   }
 };
 
@@ -51,13 +53,21 @@ export const createNodeFiles = (dataDirectory: string): Files => {
     exists: async filePath => existsSync(resolvePath(filePath)),
     readText: filePath => fs.readFile(resolvePath(filePath), 'utf8'),
     writeText: (filePath, text) =>
-      writeTextAtomically(resolvePath(filePath), text),
+      writeTextAtomically(resolvePath(filePath), text).catch(throwWriteError),
     makeDirectory: async directory => {
-      await fs.mkdir(resolvePath(directory), {recursive: true});
+      await fs
+        .mkdir(resolvePath(directory), {recursive: true})
+        .catch(throwWriteError);
     },
     listDirectory: directory => listEntries(resolvePath(directory)),
     move: (source, destination) =>
-      fs.rename(resolvePath(source), resolvePath(destination)),
+      fs
+        .rename(resolvePath(source), resolvePath(destination))
+        .catch(throwWriteError),
+    copy: (source, destination) =>
+      fs
+        .copyFile(resolvePath(source), resolvePath(destination))
+        .catch(throwWriteError),
     remove: filePath =>
       fs.rm(resolvePath(filePath), {recursive: true, force: true}),
     getSizeBytes: filePath => measureSizeBytes(resolvePath(filePath)),

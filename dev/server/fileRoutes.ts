@@ -1,5 +1,4 @@
 import {createWriteStream} from 'node:fs';
-import fs from 'node:fs/promises';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
 import express, {type ErrorRequestHandler, type Router} from 'express';
@@ -38,8 +37,7 @@ export const createFileRoutes = (dataDirectory: string): Router => {
     ],
     [
       'copy',
-      (source, destination) =>
-        fs.copyFile(resolvePath(source), resolvePath(destination)),
+      (source, destination) => files.copy(source, checkPath(destination)),
     ],
     ['remove', files.remove],
     ['getSizeBytes', files.getSizeBytes],

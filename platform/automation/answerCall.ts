@@ -4,7 +4,7 @@ import {getExportPresets} from '../../automation/presets';
 import {getSetting, setSetting} from '../../automation/settings';
 import {startStitch, type StitchResult} from '../../automation/stitch';
 import {AppError} from '../../domain/errors';
-import {getFileName} from '../../domain/projectPaths';
+import {getFileName} from '../../domain/fileNames';
 import type {AutomationCall} from '../../modules/cyclora-native/src';
 import type {App} from '../../store/launchApp';
 import {selectSetting} from '../../store/settings';

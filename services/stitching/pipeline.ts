@@ -191,11 +191,18 @@ export const renderPlan = async (
     renderContext.onProgress(progress);
     reportRenderProgress(progress);
   };
-  return runRequest({...context, onProgress}, 'renderPanorama', {
-    ...plan.view,
-    encoding: plan.encoding,
-    outputPath,
-    tileDirectory,
-    temporaryDirectory: `${TEMPORARY_DIRECTORY}/render-${nanoid()}`,
-  });
+  const temporaryDirectory = `${TEMPORARY_DIRECTORY}/render-${nanoid()}`;
+  try {
+    return await runRequest({...context, onProgress}, 'renderPanorama', {
+      ...plan.view,
+      encoding: plan.encoding,
+      outputPath,
+      tileDirectory,
+      temporaryDirectory,
+    });
+  } catch (error) {
+    // An engine process that was killed has not removed it.
+    await context.files.remove(temporaryDirectory);
+    throw error;
+  }
 };

@@ -1,11 +1,12 @@
 import {areEditsEqual} from '../../domain/editor/edit';
 import {AppError} from '../../domain/errors';
+import {buildFileName, getExtension, getFileName} from '../../domain/fileNames';
 import {FILE_EXTENSIONS, isLossyFormat} from '../../domain/presets';
 import type {Render} from '../../domain/stitching';
-import {TEMPORARY_DIRECTORY} from '../../services/files';
+import {TEMPORARY_DIRECTORY, type Files} from '../../services/files';
 import {planRender, type RenderPlan} from '../../services/stitching/pipeline';
 import type {CancellableTask} from '../../services/stitching/taskControl';
-import {createId, updateProject} from '../projects/documents';
+import {createId, loadProject, updateProject} from '../projects/documents';
 import {
   loadPanorama,
   renderPanoramaFile,
@@ -52,6 +53,28 @@ const isSameOutput = (
   render.geometry.widthPx === estimate.geometry.widthPx &&
   render.geometry.heightPx === estimate.geometry.heightPx;
 
+/** Returns `path` if the file is named after `name`, else the path of a copy in `directory` that is. */
+const provideNamedFile = async (
+  files: Files,
+  path: string,
+  name: string,
+  directory: string,
+): Promise<string> => {
+  const fileName = buildFileName(name, getExtension(path));
+  if (getFileName(path) === fileName) {
+    return path;
+  }
+  const copyPath = `${directory}/${fileName}`;
+  try {
+    await files.makeDirectory(directory);
+    await files.copy(path, copyPath);
+    return copyPath;
+  } catch (error) {
+    await files.remove(copyPath);
+    throw error;
+  }
+};
+
 /** Returns the path of the project's own file if it equals the request, else of a new file in `directory`. */
 const provideFile =
   (
@@ -72,14 +95,15 @@ const provideFile =
     );
     const isRendered =
       isSameOutput(render, plan) && (await files.exists(render.path));
+    const {name} = (await dispatch(loadProject(projectId))).project;
     throwIfCancelled(cancellation);
     if (isRendered) {
-      return render.path;
+      return provideNamedFile(files, render.path, name, directory);
     }
-    const path = `${directory}/panorama.${FILE_EXTENSIONS[encoding.format]}`;
+    const extension = FILE_EXTENSIONS[encoding.format];
+    const path = `${directory}/${buildFileName(name, extension)}`;
     cancellation.task = dispatch(renderPanoramaFile(request, path));
     await cancellation.task.result;
-    throwIfCancelled(cancellation);
     return path;
   };
 
@@ -121,6 +145,7 @@ export const exportToLibrary =
         const path = await dispatch(
           provideFile(request, directory, cancellation),
         );
+        throwIfCancelled(cancellation);
         const assetId = await dispatch(saveToLibrary(path));
         // The photo is in the library, so a failure to note that is no failed export.
         await dispatch(recordAssetId(request, assetId)).catch(console.warn);
@@ -135,7 +160,19 @@ export const exportToShareSheet =
   (dispatch, _getState, {files, sharing}) =>
     startCancellable(async cancellation => {
       await files.remove(SHARE_DIRECTORY);
-      await sharing.shareFile(
-        await dispatch(provideFile(request, SHARE_DIRECTORY, cancellation)),
+      const path = await dispatch(
+        provideFile(request, SHARE_DIRECTORY, cancellation),
       );
+      throwIfCancelled(cancellation);
+      await sharing.shareFile(path);
     });
+
+/** Hands an existing file to the share sheet, under the name that the user knows it by. */
+export const shareNamedFile =
+  (path: string, name: string): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, {files, sharing}) => {
+    await files.remove(SHARE_DIRECTORY);
+    await sharing.shareFile(
+      await provideNamedFile(files, path, name, SHARE_DIRECTORY),
+    );
+  };

@@ -1,3 +1,4 @@
+import {getErrorCode} from '../../domain/errors';
 import {
   NO_EDIT,
   type PanoramaEdit,
@@ -10,18 +11,28 @@ import {
   type Panorama,
 } from '../../domain/stitching';
 import type {OutputEstimate} from '../../services/engine/compositingRequests';
+import type {RequestParams} from '../../services/engine/protocol';
 import {TEMPORARY_DIRECTORY} from '../../services/files';
 import {
+  runRequest,
+  splitProgress,
   throttleProgress,
+  type PipelineContext,
   type ProgressListener,
 } from '../../services/stitching/context';
-import type {CancellableTask} from '../../services/stitching/taskControl';
+import {
+  createTaskControl,
+  type CancellableTask,
+} from '../../services/stitching/taskControl';
 import {createId} from '../projects/documents';
 import type {AppThunk} from '../types';
 
 const PREVIEW_LONG_EDGE_PX = 3072;
 
 export type PanoramaModel = Pick<Panorama, 'modelDirectory' | 'projection'>;
+
+export type PreviewModel = PanoramaModel & Pick<Panorama, 'modelOptions'>;
+export type PreviewExposure = RequestParams<'renderPreview'>['exposure'];
 
 /** A small image of the unedited panorama, from which the editor draws every edit. */
 export interface Preview {
@@ -40,38 +51,64 @@ export const estimateExport =
   (_dispatch, _getState, {stitcher}) =>
     stitcher.startRequest('estimateOutput', {...model, edit, encoding}).result;
 
+/** Renders the preview; a model that is missing, damaged or of another format version is first built again from the frames. */
+const renderPreviewFile = async (
+  context: PipelineContext,
+  {modelOptions, ...model}: PreviewModel,
+  output: {outputPath: string; exposure: PreviewExposure},
+): Promise<PanoramaGeometry> => {
+  const params = {
+    ...model,
+    ...output,
+    edit: NO_EDIT,
+    maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
+  };
+  try {
+    return (await runRequest(context, 'renderPreview', params)).geometry;
+  } catch (error) {
+    if (getErrorCode(error) !== 'fileNotFound') {
+      throw error;
+    }
+    const [buildContext, renderContext] = splitProgress(context, [1, 1]);
+    await runRequest(buildContext, 'buildModel', {
+      modelDirectory: model.modelDirectory,
+      ...modelOptions,
+    });
+    return (await runRequest(renderContext, 'renderPreview', params)).geometry;
+  }
+};
+
 /** Cancelling the task also removes the file of a finished preview. */
 export const renderPreview =
   (
-    model: PanoramaModel,
-    exposure: 'fused' | 'middle',
+    model: PreviewModel,
+    exposure: PreviewExposure,
     onProgress: ProgressListener,
   ): AppThunk<CancellableTask<Preview>> =>
   (dispatch, _getState, {files, stitcher}) => {
     const path = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
-    const task = stitcher.startRequest(
-      'renderPreview',
+    const control = createTaskControl(stitcher);
+    const rendering = renderPreviewFile(
       {
-        ...model,
-        edit: NO_EDIT,
-        outputPath: path,
-        maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
-        exposure,
+        files,
+        stitcher: control.stitcher,
+        onProgress: throttleProgress(onProgress),
       },
-      throttleProgress(onProgress),
+      model,
+      {outputPath: path, exposure},
     );
     return {
       result: Promise.all([
-        task.result,
+        rendering,
         dispatch(estimateExport(model, NO_EDIT, FULL_SIZE_TIFF)),
-      ]).then(([preview, estimate]) => ({
+      ]).then(([geometry, estimate]) => ({
         path,
-        geometry: preview.geometry,
+        geometry,
         source: estimate.geometry,
       })),
       cancel: () => {
-        task.cancel();
-        task.result.then(() => files.remove(path)).catch(() => {});
+        control.cancel();
+        rendering.then(() => files.remove(path)).catch(() => {});
       },
     };
   };

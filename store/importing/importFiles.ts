@@ -1,10 +1,9 @@
 import {AppError} from '../../domain/errors';
 import type {Frame} from '../../domain/project';
 import {createProjectDocument} from '../../domain/projectDocument';
-import {getFileName} from '../../domain/projectPaths';
+import {getFileName} from '../../domain/fileNames';
 import {TEMPORARY_DIRECTORY} from '../../services/files';
 import {
-  moveStagedFrames,
   stageFrames,
   type SkippedFile,
   type StagedFrame,
@@ -22,6 +21,7 @@ import {
   type CancellableTask,
 } from '../../services/stitching/taskControl';
 import {createId, createProject, removeProject} from '../projects/documents';
+import {addStagedFrames} from '../projects/frameFiles';
 import {getDefaultProjectName} from '../projects/naming';
 import {changeFrames} from '../stitching/stitches';
 import {keepAwakeDuring} from '../stitching/taskQueue';
@@ -86,29 +86,18 @@ const listCandidates = async (
   };
 };
 
-/** Adds all of the frames or none. */
-const addFrames =
-  (projectId: string, stagedFrames: StagedFrame[]): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {files}) => {
-    const frames = stagedFrames.map(({frame}) => frame);
-    try {
-      await moveStagedFrames(files, stagedFrames);
-      await dispatch(
-        changeFrames(projectId, draft => {
-          draft.frames.push(...frames);
-          draft.project.status = 'ready';
-        }),
-      );
-    } catch (error) {
-      await Promise.all(
-        frames.flatMap(({path, thumbnailPath}) => [
-          files.remove(path),
-          files.remove(thumbnailPath),
-        ]),
-      );
-      throw error;
-    }
-  };
+const addFrames = (
+  projectId: string,
+  stagedFrames: StagedFrame[],
+): AppThunk<Promise<void>> =>
+  addStagedFrames(
+    projectId,
+    stagedFrames,
+    changeFrames(projectId, draft => {
+      draft.frames.push(...stagedFrames.map(({frame}) => frame));
+      draft.project.status = 'ready';
+    }),
+  );
 
 /** The project is a `draft` until it has its frames, so that the launch can remove one that was interrupted. */
 const createImportedProject =

@@ -1,3 +1,4 @@
+import {truncateText} from '../../domain/fileNames';
 import {MAX_PROJECT_NAME_LENGTH} from '../../domain/project';
 import {changeFrames} from '../stitching/stitches';
 import {cancelTasks} from '../stitching/taskQueue';
@@ -19,7 +20,7 @@ export const renameProject =
     await dispatch(
       updateProject(projectId, ({project}) => {
         project.name =
-          name.trim().slice(0, MAX_PROJECT_NAME_LENGTH) || project.name;
+          truncateText(name.trim(), MAX_PROJECT_NAME_LENGTH) || project.name;
       }),
     );
   };

@@ -11,7 +11,7 @@ import {stageFrames} from '../../services/frameImport';
 import {
   INDEX_JOURNAL_DIRECTORY,
   readProjectDocument,
-  removeOrphanedOutputs,
+  removeInterruptedFiles,
   removeProjectDirectory,
 } from '../../services/projectFiles';
 import {getIntl} from '../intl';
@@ -58,7 +58,7 @@ const recoverProject =
       await removeProjectDirectory(files, projectId).catch(console.warn);
       return null;
     }
-    await removeOrphanedOutputs(files, document).catch(console.warn);
+    await removeInterruptedFiles(files, document).catch(console.warn);
     return summarizeProject(document);
   };
 
@@ -88,11 +88,12 @@ export const recoverProjects =
 export const rebuildProject =
   (projectId: string): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {files, stitcher}) => {
-    const {framesDirectory, thumbnailsDirectory} = getProjectPaths(projectId);
+    const {framesDirectory, unreadableFramesDirectory, thumbnailsDirectory} =
+      getProjectPaths(projectId);
     const frameFiles = (await files.listDirectory(framesDirectory)).map(
       name => ({name, path: `${framesDirectory}/${name}`}),
     );
-    const {stagedFrames} = await stageFrames(
+    const {stagedFrames, skippedFiles} = await stageFrames(
       {files, stitcher, onProgress: () => {}},
       frameFiles,
       {
@@ -102,6 +103,14 @@ export const rebuildProject =
         createFrameId: createId,
       },
     );
+    // The next launch would remove them as unreferenced, and they may be the only copies.
+    for (const {name} of skippedFiles) {
+      await files.makeDirectory(unreadableFramesDirectory);
+      await files.move(
+        `${framesDirectory}/${name}`,
+        `${unreadableFramesDirectory}/${name}`,
+      );
+    }
     const frames = stagedFrames.map(
       ({frame, stagedPath, stagedThumbnailPath}) => ({
         ...frame,

@@ -1,6 +1,5 @@
 import {AppError} from '../../domain/errors';
 import type {PanoramaEdit} from '../../domain/panorama';
-import {getProjectPaths} from '../../domain/projectPaths';
 import type {OutputEncoding, Panorama, Render} from '../../domain/stitching';
 import type {RenderedPanorama} from '../../services/engine/compositingRequests';
 import {
@@ -96,11 +95,10 @@ export const replacePanoramaRender =
     dispatch(
       enqueueRender(request, async (context, plan, {modelOptions}) => {
         const {projectId, panoramaId} = request;
-        const directory = `${
-          getProjectPaths(projectId).rendersDirectory
-        }/${createId()}`;
+        const {project} = await dispatch(loadProject(projectId));
         const render = await createRender(context, plan, modelOptions, {
-          directory,
+          project,
+          renderId: createId(),
         });
         await dispatch(
           updateProject(projectId, draft => {

@@ -10,6 +10,7 @@ import {
   applyAlignment,
   assignJobsToGroups,
   failJobs,
+  startJob,
 } from '../../domain/stitchJobs';
 import type {Stitcher} from '../../services/stitcher';
 import {
@@ -35,6 +36,15 @@ const ensureAlignment =
     if (currentAlignment) {
       return currentAlignment;
     }
+    // Registration too can end the process, which would otherwise repeat at every launch.
+    await dispatch(
+      updateProject(projectId, draft => {
+        const job = draft.jobs.find(isJobActive);
+        if (job) {
+          startJob(draft, job);
+        }
+      }),
+    );
     const alignment = await alignFrames(context, {
       ...listInputFrames(document),
       outputDirectory: `${

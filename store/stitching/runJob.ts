@@ -1,18 +1,16 @@
-import {AppError} from '../../domain/errors';
-import {getProjectPaths} from '../../domain/projectPaths';
 import {
   getEncoding,
   type FrameGroup,
   type Render,
   type StitchJob,
 } from '../../domain/stitching';
-import {changeJob, completeJob, getGroupFrames} from '../../domain/stitchJobs';
+import {completeJob, getGroupFrames, startJob} from '../../domain/stitchJobs';
 import {TEMPORARY_DIRECTORY} from '../../services/files';
 import type {PipelineContext} from '../../services/stitching/context';
 import {planRender, selectView} from '../../services/stitching/pipeline';
 import {createRender} from '../../services/stitching/projectRenders';
 import {selectDefaultPreset, selectPreset} from '../presets';
-import {createId, updateProject} from '../projects/documents';
+import {createId, loadProject, updateProject} from '../projects/documents';
 import type {AppThunk} from '../types';
 import {progressChanged} from './slice';
 
@@ -27,6 +25,7 @@ const renderGroup =
   ): AppThunk<Promise<Render>> =>
   async (dispatch, getState) => {
     const {projectId} = job;
+    const {project} = await dispatch(loadProject(projectId));
     const preset =
       selectPreset(getState(), job.presetId) ?? selectDefaultPreset(getState());
     const view = await selectView(context, group, job);
@@ -39,9 +38,8 @@ const renderGroup =
     const previewPath = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
     try {
       return await createRender(context, plan, job, {
-        directory: `${
-          getProjectPaths(projectId).rendersDirectory
-        }/${createId()}`,
+        project,
+        renderId: createId(),
         onModelReady: async () => {
           await context.stitcher.startRequest('renderPreview', {
             ...view,
@@ -62,9 +60,6 @@ const renderGroup =
     }
   };
 
-/** A job that ends the process this often, as by exhausting the memory, is not resumed again. */
-export const MAX_START_COUNT = 3;
-
 /** Runs one job to its stored panorama, or rejects. */
 export const runJob =
   (
@@ -73,24 +68,9 @@ export const runJob =
     group: FrameGroup,
   ): AppThunk<Promise<void>> =>
   async dispatch => {
-    const {
-      id: jobId,
-      projectId,
-      presetId,
-      deghost,
-      exposureMatch,
-      startCount,
-    } = job;
-    if (startCount >= MAX_START_COUNT) {
-      throw new AppError(
-        'internal',
-        `Job ${jobId} was interrupted ${startCount} times`,
-      );
-    }
+    const {id: jobId, projectId, presetId, deghost, exposureMatch} = job;
     const document = await dispatch(
-      updateProject(projectId, draft =>
-        changeJob(draft, jobId, {state: 'running', startCount: startCount + 1}),
-      ),
+      updateProject(projectId, draft => startJob(draft, job)),
     );
     const render = await dispatch(renderGroup(context, job, group));
     await dispatch(

@@ -1,6 +1,9 @@
 import pLimit from 'p-limit';
 import {AppError} from '../../domain/errors';
-import {removeOrphanedOutputs} from '../../services/projectFiles';
+import {
+  journalProject,
+  removeOrphanedOutputs,
+} from '../../services/projectFiles';
 import type {Services} from '../../services/services';
 import type {Stitcher} from '../../services/stitcher';
 import {
@@ -89,6 +92,8 @@ export const enqueueTask =
     const runWork = async (): Promise<Result> => {
       const subscription = pauseInBackground(control, services);
       try {
+        // On a full disk, `work` has to run all the same, to record that its job failed.
+        await journalProject(services.files, projectId).catch(() => {});
         return await dispatch(keepAwakeDuring(work(control.stitcher)));
       } finally {
         subscription.remove();

@@ -1,4 +1,4 @@
-import {getFileName} from '../../domain/projectPaths';
+import {getFileName} from '../../domain/fileNames';
 import {
   getCacheDirectory,
   VIEWER_CACHE_DIRECTORY,

@@ -1,5 +1,6 @@
 import {startStitch} from '../../automation/stitch';
 import {encodeFakeImage} from '../../dev/fakes/fakeImage';
+import {AppError} from '../../domain/errors';
 import {selectProjectSummaries} from '../../store/projects/selectors';
 import {
   arrangeFormatLimit,
@@ -200,3 +201,26 @@ test.each(['registerFrames', 'buildModel', 'renderPanorama'])(
     expect([...services.files.contents.keys()]).toEqual([]);
   },
 );
+
+test('Stitch removes the partial files of an engine that was killed', async () => {
+  services.stitcher.handlers.renderPanorama = async params => {
+    await services.files.writeText(`${params.outputPath}.partial`, 'rows');
+    await services.files.writeText(`${params.temporaryDirectory}/0`, 'tile');
+    throw new Error('engine process ended with SIGKILL');
+  };
+
+  await expect(startTestStitch().result).rejects.toThrow();
+
+  expect([...services.files.contents.keys()]).toEqual([]);
+});
+
+test('Stitch refuses an unwritable output directory before any work', async () => {
+  services.files.makeDirectory = () =>
+    Promise.reject(new AppError('writeFailed', 'permission denied'));
+
+  await expect(startTestStitch().result).rejects.toMatchObject({
+    code: 'writeFailed',
+  });
+
+  expect(services.stitcher.requests).toEqual([]);
+});

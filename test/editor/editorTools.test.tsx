@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
+import {AppError} from '../../domain/errors';
 import {NO_EDIT} from '../../domain/panorama';
 import {updateProject} from '../../store/projects/documents';
 import {EditedPicture} from '../../views/editor/EditedPicture';
@@ -63,6 +64,21 @@ describe('the preview', () => {
 
     await press('Try again');
 
+    expect(screen.getByText(UNCROPPED_SIZE)).toBeOnTheScreen();
+  });
+
+  test('rebuilds a model that cannot be read, with the options of the stitch', async () => {
+    const {services} = await openEditor({
+      options: {deghost: false},
+      arrange: project =>
+        jest
+          .spyOn(project.services.stitcher.handlers, 'renderPreview')
+          .mockRejectedValueOnce(new AppError('fileNotFound', 'no model')),
+    });
+
+    expect(listRequests(services, 'buildModel')).toMatchObject([
+      {params: {deghost: false}},
+    ]);
     expect(screen.getByText(UNCROPPED_SIZE)).toBeOnTheScreen();
   });
 

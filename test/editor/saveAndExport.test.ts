@@ -1,7 +1,8 @@
+import {getFileName} from '../../domain/fileNames';
 import {NO_EDIT} from '../../domain/panorama';
 import {FULL_SIZE_TIFF} from '../../domain/stitching';
 import {exportToLibrary, exportToShareSheet} from '../../store/editor/exports';
-import {deleteProject} from '../../store/projects/management';
+import {deleteProject, renameProject} from '../../store/projects/management';
 import {
   loadPanorama,
   replacePanoramaRender,
@@ -77,6 +78,25 @@ describe('an export', () => {
 
     expect(listRequests(project.services, 'renderPanorama')).toHaveLength(1);
   });
+
+  test.each([
+    ['the existing file', {}, 'Quay 1-2.jpg'],
+    ['a new render', {encoding: FULL_SIZE_TIFF}, 'Quay 1-2.tif'],
+  ])(
+    "of %s has the project's current name",
+    async (_description, overrides, expectedFileName) => {
+      const project = await stitchTestPanorama();
+      await project.store.dispatch(
+        renameProject(project.projectId, 'Quay 1/2'),
+      );
+
+      await startTask(project, exportToLibrary, overrides).result;
+
+      expect(project.services.photoLibrary.savedPaths.map(getFileName)).toEqual(
+        [expectedFileName],
+      );
+    },
+  );
 
   test('records its asset id and leaves no temporary file', async () => {
     const project = await stitchTestPanorama();

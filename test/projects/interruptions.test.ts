@@ -4,6 +4,7 @@ import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {AppError} from '../../domain/errors';
 import {NO_EDIT} from '../../domain/panorama';
 import {getProjectPaths, listReferencedPaths} from '../../domain/projectPaths';
+import {INDEX_JOURNAL_DIRECTORY} from '../../services/projectFiles';
 import {startImport} from '../../store/importing/importFiles';
 import {loadProject} from '../../store/projects/documents';
 import {deleteProject} from '../../store/projects/management';
@@ -52,6 +53,8 @@ const interruptAtEachStep = async (fault, arrange) => {
     const faultyFiles = createFaultyFiles(files, FAULTS[fault]);
     const app = await launchTestApp(createFakeServices(faultyFiles));
     const runOperation = await arrange(app);
+    // As after a launch, the journal names no project when the operation starts.
+    await files.remove(INDEX_JOURNAL_DIRECTORY);
     await app.persistor.flush();
     const keyValueItems = new Map(app.services.keyValueStorage.items);
 
@@ -105,14 +108,25 @@ const expectConsistentFiles = ({services, documents}) => {
   ).toEqual([]);
 };
 
-const arrangeImport = async ({store, services: {photoLibrary}}) => {
+const arrangeImport = async (
+  {store, services: {photoLibrary}},
+  projectId = undefined,
+) => {
   await photoLibrary.selectFiles(buildPhotos(3));
   const pickedFiles = await photoLibrary.pickPhotos();
   return () =>
     store.dispatch(
-      startImport({source: 'photos', pickedFiles, onProgress: () => {}}),
+      startImport({
+        source: 'photos',
+        pickedFiles,
+        projectId,
+        onProgress: () => {},
+      }),
     ).result;
 };
+
+const arrangeAddition = async app =>
+  arrangeImport(app, (await importTestProject({app})).projectId);
 
 const arrangeStitch = async app => (await importTestProject({app})).stitch;
 
@@ -153,6 +167,13 @@ describe.each(Object.keys(FAULTS))('after %s at any step', fault => {
       expect([[], [3]]).toContainEqual(
         outcome.documents.map(({frames}) => frames.length),
       );
+      expectConsistentFiles(outcome);
+    }
+  });
+
+  test('adding photos to a project adds all of them or none', async () => {
+    for (const outcome of await interruptAtEachStep(fault, arrangeAddition)) {
+      expect([4, 7]).toContain(outcome.documents[0].frames.length);
       expectConsistentFiles(outcome);
     }
   });

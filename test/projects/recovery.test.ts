@@ -25,6 +25,18 @@ test('the launch empties the temporary directory', async () => {
   expect(listFilePaths(services, 'temporary')).toEqual([]);
 });
 
+test('the launch removes the partial model file of a killed engine', async () => {
+  const {services, stitch, getDocument} = await importTestProject();
+  await stitch();
+  const paths = listFilePaths(services, 'projects');
+  const [{modelDirectory}] = getDocument().panoramas;
+  await services.files.writeText(`${modelDirectory}/.17.partial`, 'content');
+
+  await launchTestApp(services);
+
+  expect(listFilePaths(services, 'projects')).toEqual(paths);
+});
+
 test('the launch reads no document of a project that the last run did not change', async () => {
   const {services} = await importTestProject();
   await launchTestApp(services);
@@ -98,6 +110,19 @@ test('a damaged project is rebuilt from its frame files', async () => {
 
   const {frames} = await store.dispatch(loadProject(project.projectId));
   expect(frames.map(({path}) => path).sort()).toEqual(framePaths.sort());
+});
+
+test('a frame that a rebuild cannot read outlives the next launch', async () => {
+  const project = await importTestProject();
+  const {files} = project.services;
+  await files.writeText(project.getDocument().frames[0].path, 'truncated');
+  await damageDocument(project);
+  const {store} = await launchTestApp(project.services);
+
+  await store.dispatch(rebuildProject(project.projectId));
+  await launchTestApp(project.services);
+
+  expect([...files.contents.values()]).toContain('truncated');
 });
 
 test('a document of a later version is refused as unsupported', () => {

@@ -1,12 +1,12 @@
 import {createFakeServices} from '../../dev/fakes/fakeServices';
 import {getProjectPaths} from '../../domain/projectPaths';
+import {MAX_START_COUNT} from '../../domain/stitchJobs';
 import {startForegroundTimer} from '../../services/stitching/foregroundTimer';
 import {
   deleteProject,
   setFramesExcluded,
 } from '../../store/projects/management';
 import {settingsChanged} from '../../store/settings';
-import {MAX_START_COUNT} from '../../store/stitching/runJob';
 import {cancelStitch} from '../../store/stitching/stitches';
 import {
   bindProject,
@@ -144,16 +144,19 @@ test('a stitch that was killed while rendering resumes from its saved alignment'
   expect(listRequests(services, 'registerFrames')).toEqual([]);
 });
 
-test('a stitch that is killed again and again fails instead of resuming', async () => {
-  const killed = await holdStitch(await importTestProject());
-  for (let startCount = 1; startCount < MAX_START_COUNT; startCount++) {
-    await relaunchProject(killed, 'renderPanorama');
-  }
+test.each(['registerFrames', 'renderPanorama'])(
+  'a stitch that is killed in %s again and again fails instead of resuming',
+  async requestType => {
+    const killed = await holdStitch(await importTestProject(), requestType);
+    for (let startCount = 1; startCount < MAX_START_COUNT; startCount++) {
+      await relaunchProject(killed, requestType);
+    }
 
-  const {getDocument} = await relaunchProject(killed);
+    const {getDocument} = await relaunchProject(killed);
 
-  expect(getDocument().project.status).toBe('failed');
-});
+    expect(getDocument().project.status).toBe('failed');
+  },
+);
 
 test('the screen stays awake only while a stitch runs', async () => {
   const {services, finishStitch} = await holdStitch(await importTestProject());

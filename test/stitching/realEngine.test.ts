@@ -4,7 +4,7 @@ import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {SCENES_DIRECTORY} from '../../dev/node/paths';
 import {buildSimulatedPhoto} from '../../dev/simulation/photos';
-import {getFileName} from '../../domain/projectPaths';
+import {getFileName} from '../../domain/fileNames';
 import {startImport} from '../../store/importing/importFiles';
 import {bindProject} from '../support/projects';
 import {startRealEngine} from '../support/realEngine';

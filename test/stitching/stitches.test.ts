@@ -267,6 +267,46 @@ test('a restitch without a frame removes the earlier result and its alignment', 
   expect(getDocument().panoramas).toMatchObject([{framePaths: {length: 3}}]);
 });
 
+describe('a panorama whose group an exclusion has split', () => {
+  const stitchAndSplit = async () => {
+    const project = await importTestProject({photoCount: 5});
+    await project.stitch();
+    const {frames, panoramas} = project.getDocument();
+    await project.store.dispatch(
+      setFramesExcluded(project.projectId, [frames[2].id], true),
+    );
+    arrangeGroups(project.services, [
+      [0, 1],
+      [2, 3],
+    ]);
+    return {...project, earlierPanorama: panoramas[0]};
+  };
+
+  test('stays if one of the parts fails', async () => {
+    const {services, stitch, getDocument, earlierPanorama} =
+      await stitchAndSplit();
+    jest
+      .spyOn(services.stitcher.handlers, 'buildModel')
+      .mockResolvedValueOnce({})
+      .mockRejectedValueOnce(new Error('out of memory'));
+
+    await stitch();
+
+    expect(getDocument().panoramas).toContainEqual(earlierPanorama);
+  });
+
+  test('is replaced once both parts are stitched', async () => {
+    const {stitch, getDocument} = await stitchAndSplit();
+
+    await stitch();
+
+    expect(getDocument().panoramas).toMatchObject([
+      {framePaths: {length: 2}},
+      {framePaths: {length: 2}},
+    ]);
+  });
+});
+
 test('a stitch leaves no temporary files', async () => {
   const {services, stitch} = await importTestProject();
 

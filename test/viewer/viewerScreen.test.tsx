@@ -140,6 +140,7 @@ describe("a project's panorama", () => {
     const {services, panorama} = await openProject();
 
     fireEvent.press(screen.getByLabelText('Share'));
+    await advanceTime();
 
     expect(services.sharing.sharedPaths).toEqual([panorama.render.path]);
   });

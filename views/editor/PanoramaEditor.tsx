@@ -49,7 +49,13 @@ export const PanoramaEditor: FC<{projectId: string; panorama: Panorama}> = ({
   projectId,
   panorama,
 }) => {
-  const {id: panoramaId, modelDirectory, projection, render} = panorama;
+  const {
+    id: panoramaId,
+    modelDirectory,
+    modelOptions,
+    projection,
+    render,
+  } = panorama;
   const navigator = useNavigator();
   const translate = useTranslate(messages);
   const translateCommon = useTranslate(commonMessages);
@@ -58,8 +64,8 @@ export const PanoramaEditor: FC<{projectId: string; panorama: Panorama}> = ({
   >(null);
 
   const model = useMemo(
-    () => ({modelDirectory, projection}),
-    [modelDirectory, projection],
+    () => ({modelDirectory, modelOptions, projection}),
+    [modelDirectory, modelOptions, projection],
   );
   const previewTask = usePreview(model, 'fused');
   const preview = previewTask.result;

@@ -2,14 +2,18 @@ import {useMemo} from 'react';
 import {useSkiaImage} from '../../components/skia/useSkiaImage';
 import {useTask, type TaskState} from '../../helpers/useTask';
 import type {ProgressListener} from '../../services/stitching/context';
-import {renderPreview, type PanoramaModel} from '../../store/editor/previews';
+import {
+  renderPreview,
+  type PreviewExposure,
+  type PreviewModel,
+} from '../../store/editor/previews';
 import {useAppDispatch} from '../../store/hooks';
 import type {LoadedPreview} from './EditedPicture';
 
 /** Renders the unedited panorama into a texture. A null `model` waits. */
 export const usePreview = (
-  model: PanoramaModel | null,
-  exposure: 'fused' | 'middle',
+  model: PreviewModel | null,
+  exposure: PreviewExposure,
 ): TaskState<LoadedPreview> => {
   const dispatch = useAppDispatch();
   const startRender = useMemo(

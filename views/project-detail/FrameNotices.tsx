@@ -8,7 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import type {FrameFlag, FrameStack} from '../../domain/frameStacks';
 import type {ProjectDocument} from '../../domain/project';
 import {getCurrentAlignment} from '../../domain/projectDocument';
-import {getFileName} from '../../domain/projectPaths';
+import {getFileName} from '../../domain/fileNames';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
 import {MIN_TOUCH_SIZE, RADII, SPACING} from '../../helpers/theme';

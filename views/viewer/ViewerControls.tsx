@@ -9,7 +9,6 @@ import {Text} from '../../components/Text';
 import {countMegapixels} from '../../domain/geometry';
 import {useFormatters, useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
-import {useServices} from '../../helpers/services';
 import {
   createThemedStyles,
   DURATIONS_MS,
@@ -18,6 +17,8 @@ import {
   SPACING,
 } from '../../helpers/theme';
 import {commonMessages} from '../../i18n/messages';
+import {shareNamedFile} from '../../store/editor/exports';
+import {useAppDispatch} from '../../store/hooks';
 import {messages} from './messages';
 import type {FadingControls} from './useFadingControls';
 import type {ViewedPanorama} from './viewedPanorama';
@@ -25,7 +26,7 @@ import type {ViewedPanorama} from './viewedPanorama';
 const TitleRow: FC<{panorama: ViewedPanorama}> = ({panorama}) => {
   const styles = useStyles();
   const navigator = useNavigator();
-  const {sharing} = useServices();
+  const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const translate = useTranslate(messages);
   const translateCommon = useTranslate(commonMessages);
@@ -68,11 +69,9 @@ const TitleRow: FC<{panorama: ViewedPanorama}> = ({panorama}) => {
         variant="overlay"
         accessibilityLabel={translate('share')}
         onPress={() =>
-          sharing
-            .shareFile(panorama.path)
-            .catch(() =>
-              showToast({text: translate('shareFailed'), isError: true}),
-            )
+          dispatch(shareNamedFile(panorama.path, panorama.name)).catch(() =>
+            showToast({text: translate('shareFailed'), isError: true}),
+          )
         }
       />
     </>

@@ -36,6 +36,10 @@ const refuseExistingPath = filePath => {
 export const blobUtilMock = {
   fs: {
     dirs,
+    cp: async (source, destination) => {
+      refuseExistingPath(destination);
+      fs.copyFileSync(source, destination);
+    },
     exists: async filePath => fs.existsSync(filePath),
     isDir: async filePath =>
       fs.existsSync(filePath) && fs.statSync(filePath).isDirectory(),
