@@ -18,7 +18,7 @@ export type CameraStatus = 'starting' | 'ready' | 'interrupted' | 'failed';
 
 export interface CameraPreviewProps {
   configuration: CameraConfiguration;
-  /** At most one preview is active; the engine's methods act on that one. */
+  /** The engine's methods act on the preview that became active last. */
   isActive: boolean;
   onStatusChange: (status: CameraStatus) => void;
   /** The image covers the view and is centred in it. */

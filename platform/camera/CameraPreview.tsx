@@ -48,6 +48,19 @@ const useCameraLens = (
   return cameraLens;
 };
 
+const useOwnsCamera = (
+  {ownership}: CameraState,
+  isActive: boolean,
+): boolean => {
+  const [ownsCamera, setOwnsCamera] = useState(false);
+  useEffect(() => {
+    if (isActive) {
+      return ownership.claim(setOwnsCamera).remove;
+    }
+  }, [isActive, ownership]);
+  return ownsCamera;
+};
+
 export const CameraPreview: FC<
   CameraPreviewProps & {state: CameraState}
 > = props => {
@@ -55,6 +68,7 @@ export const CameraPreview: FC<
   const cameraLens = useCameraLens(configuration.lensId, () =>
     onStatusChange('failed'),
   );
+  const ownsCamera = useOwnsCamera(state, isActive);
   const Session = configuration.tracksTranslation
     ? TrackingCameraSession
     : CameraSession;
@@ -63,7 +77,7 @@ export const CameraPreview: FC<
   const sessionKey = JSON.stringify([lensId, photoSize, raw]);
   return (
     <>
-      {cameraLens && (
+      {cameraLens && ownsCamera && (
         <Session key={sessionKey} {...props} cameraLens={cameraLens} />
       )}
       {configuration.saveLocation && isActive && (

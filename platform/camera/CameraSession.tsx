@@ -104,6 +104,7 @@ export const CameraSession: FC<CameraSessionProps> = ({
   const reportStatus = useEffectEvent((status: CameraStatus) =>
     onStatusChange(status),
   );
+  useEffect(() => () => reportStatus('starting'), []);
   const isRaw = configuration.raw;
   useEffect(() => {
     reportStatus(problem ?? 'starting');
@@ -143,6 +144,8 @@ export const CameraSession: FC<CameraSessionProps> = ({
       style={style}
       previewOutput={previewOutput}
       resizeMode="cover"
+      // Android's default surface follows neither rounded corners nor a screen's fade.
+      implementationMode="compatible"
     />
   );
 };

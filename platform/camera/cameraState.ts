@@ -3,6 +3,7 @@ import type {
   CameraPhotoOutput,
   Location,
 } from 'react-native-vision-camera';
+import {createCameraOwnership, type CameraOwnership} from './cameraOwnership';
 import type {CameraLens} from './lenses';
 import {createTranslationFeed, type TranslationFeed} from './translationFeed';
 
@@ -12,8 +13,9 @@ export interface RunningCamera extends CameraLens {
   isRaw: boolean;
 }
 
-/** What the mounted preview shares with the camera engine's methods. */
+/** What the mounted previews share with the camera engine's methods. */
 export interface CameraState {
+  ownership: CameraOwnership;
   runningCamera: RunningCamera | null;
   /** Set only while the configuration saves the location. */
   location: Location | undefined;
@@ -21,6 +23,7 @@ export interface CameraState {
 }
 
 export const createCameraState = (): CameraState => ({
+  ownership: createCameraOwnership(),
   runningCamera: null,
   location: undefined,
   translationFeed: createTranslationFeed(),

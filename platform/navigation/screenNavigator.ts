@@ -103,7 +103,13 @@ export const createScreenNavigator = ({
       backHandler = handler;
       Navigation.mergeOptions(componentId, {popGesture: handler === null});
     },
-    subscribeToVisibility: visibilityListeners.subscribe,
+    subscribeToVisibility: listener => {
+      // A subscriber assumes that the screen is visible.
+      if (!isVisible) {
+        listener(false);
+      }
+      return visibilityListeners.subscribe(listener);
+    },
     attach: () => {
       const subscriptions = [
         BackHandler.addEventListener('hardwareBackPress', handleBackPress),

@@ -64,6 +64,48 @@ beforeEach(async () => {
   await prepareDataDirectory();
 });
 
+/** Renders each preview in a root of its own, as the navigation does with screens. */
+const renderPreview = async engine => {
+  const onStatusChange = jest.fn();
+  const {unmount} = render(
+    <engine.Preview
+      configuration={CONFIGURATION}
+      isActive
+      onStatusChange={onStatusChange}
+    />,
+  );
+  await waitFor(() => expect(onStatusChange).toHaveBeenLastCalledWith('ready'));
+  return {unmount, onStatusChange, session: camera.session};
+};
+
+describe('two previews', () => {
+  test('the earlier session closes before the later one is configured', async () => {
+    const engine = createCameraEngine();
+    const earlier = await renderPreview(engine);
+
+    const later = await renderPreview(engine);
+
+    const {configure} = earlier.session;
+    expect(configure).toHaveBeenLastCalledWith([]);
+    expect(configure.mock.invocationCallOrder.at(-1)).toBeLessThan(
+      later.session.configure.mock.invocationCallOrder[0],
+    );
+  });
+
+  test('the earlier preview starts a new session once the later one is gone', async () => {
+    const engine = createCameraEngine();
+    const earlier = await renderPreview(engine);
+    const later = await renderPreview(engine);
+
+    later.unmount();
+
+    await waitFor(() => expect(camera.session).not.toBe(later.session));
+    await waitFor(() =>
+      expect(earlier.onStatusChange).toHaveBeenLastCalledWith('ready'),
+    );
+  });
+});
+
 describe('the preview', () => {
   test('configures the session once', async () => {
     await startCamera();
