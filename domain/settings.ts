@@ -22,7 +22,7 @@ export const SETTING_RANGES = {
   steadinessThresholdDegPerS: {min: 0.5, max: 6, step: 0.5},
 } satisfies Record<string, NumberRange>;
 
-const defineNumber = ({min, max}: NumberRange) =>
+export const defineNumber = ({min, max}: Omit<NumberRange, 'step'>) =>
   number().defined().min(min).max(max);
 
 /** Types, ranges and defaults, for the Settings screen, automation and stored state alike. */

@@ -1,14 +1,11 @@
 import {boolean, number, object, string, type InferType} from 'yup';
-import type {Settings} from '../settings';
+import {defineNumber, type Settings} from '../settings';
 import {supportsHdr} from './bracket';
 import type {Lens} from './lens';
 import {PLANAR_DIRECTIONS} from './model';
 import {isAlongWall, PLANAR_RANGES, type PlanarPath} from './planarGrid';
 import {chooseResolution, type Resolution} from './resolution';
 import {ARC_SPAN_RANGE, COVERAGE_KINDS} from './sphericalGrid';
-
-const defineNumber = ({min, max}: {min: number; max: number}) =>
-  number().defined().min(min).max(max);
 
 export const coverageSchema = object({
   kind: string().defined().oneOf(COVERAGE_KINDS).default('sphere'),

@@ -11,7 +11,7 @@ export type Tool = 'horizon' | 'corners' | 'crop';
 const HANDLE_REACH = 24;
 
 /** A handle under a finger, with the touch and the value from which the drag started. */
-export type Grab = {touch: Point} & (
+export type HandleDrag = {touch: Point} & (
   | {kind: 'crop'; edges: CropEdges; crop: PlaneRect}
   | {kind: 'corner'; index: number; corners: Corners}
 );
@@ -79,10 +79,10 @@ const findCornerIndex = (touch: Point, positions: Point[]): number | null => {
 };
 
 /** Returns the handle that a touch takes, or null. Only the crop tool moves the crop as a whole. */
-export const findGrab = (
+export const findHandleDrag = (
   touch: Point,
   {tool, source, viewMatrix, crop, corners}: HandleLayout,
-): Grab | null => {
+): HandleDrag | null => {
   'worklet';
   if (hasCornerHandles(tool, source)) {
     const positions = getCornerPositions(source, corners, viewMatrix);

@@ -1,6 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {ProjectDocument, ProjectSummary} from '../../domain/project';
-import type {Panorama} from '../../domain/stitching';
 import type {RootState} from '../types';
 
 /** Newest first. */
@@ -23,12 +22,3 @@ export const selectProjectDocument = (
   state: RootState,
   projectId: string,
 ): ProjectDocument | undefined => state.projectDocuments[projectId];
-
-export const selectPanorama = (
-  state: RootState,
-  projectId: string,
-  panoramaId: string,
-): Panorama | undefined =>
-  selectProjectDocument(state, projectId)?.panoramas.find(
-    ({id}) => id === panoramaId,
-  );

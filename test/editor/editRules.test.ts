@@ -6,7 +6,7 @@ import {
   normalizeEdit,
 } from '../../domain/editor/edit';
 import {getDisplacedCorners} from '../../domain/editor/editMapping';
-import {findGrab} from '../../domain/editor/handles';
+import {findHandleDrag} from '../../domain/editor/handles';
 import {getScaleMatrix} from '../../domain/matrix';
 import {NO_EDIT} from '../../domain/panorama';
 import {ARC_BOUNDS, buildGeometry, SPHERE_BOUNDS} from '../viewer/builders';
@@ -128,20 +128,22 @@ describe('a touch', () => {
 
   test('on a bracket takes its two edges', () => {
     expect(
-      findGrab({x: 410, y: 5}, {...layout, tool: 'horizon'}).edges,
+      findHandleDrag({x: 410, y: 5}, {...layout, tool: 'horizon'}).edges,
     ).toEqual({left: false, top: true, right: true, bottom: false});
   });
 
   test('inside the crop moves it in the crop tool only', () => {
-    expect(findGrab({x: 200, y: 100}, {...layout, tool: 'crop'}).kind).toBe(
-      'crop',
-    );
-    expect(findGrab({x: 200, y: 100}, {...layout, tool: 'horizon'})).toBeNull();
+    expect(
+      findHandleDrag({x: 200, y: 100}, {...layout, tool: 'crop'}).kind,
+    ).toBe('crop');
+    expect(
+      findHandleDrag({x: 200, y: 100}, {...layout, tool: 'horizon'}),
+    ).toBeNull();
   });
 
   test('near a corner handle takes that corner', () => {
     expect(
-      findGrab({x: 10, y: 210}, {...layout, tool: 'corners'}),
+      findHandleDrag({x: 10, y: 210}, {...layout, tool: 'corners'}),
     ).toMatchObject({kind: 'corner', index: 3});
   });
 });

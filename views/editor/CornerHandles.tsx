@@ -1,7 +1,7 @@
 import {Circle, Fill, Group, Path, Points} from '@shopify/react-native-skia';
 import type {FC} from 'react';
 import {useDerivedValue, type DerivedValue} from 'react-native-reanimated';
-import {getCornerPositions, type Grab} from '../../domain/editor/handles';
+import {getCornerPositions, type HandleDrag} from '../../domain/editor/handles';
 import {clampNumber, type Point} from '../../domain/geometry';
 import {
   getScaleMatrix,
@@ -54,7 +54,7 @@ interface CornerHandlesProps {
   preview: LoadedPreview;
   edit: DerivedValue<PanoramaEdit>;
   viewMatrix: DerivedValue<Matrix3>;
-  grab: DerivedValue<Grab | null>;
+  handleDrag: DerivedValue<HandleDrag | null>;
   viewport: Viewport;
 }
 
@@ -63,7 +63,7 @@ export const CornerHandles: FC<CornerHandlesProps> = ({
   preview,
   edit,
   viewMatrix,
-  grab,
+  handleDrag,
   viewport,
 }) => {
   const {source} = preview;
@@ -72,7 +72,7 @@ export const CornerHandles: FC<CornerHandlesProps> = ({
   );
   const outline = useDerivedValue(() => closePolygon(positions.get()));
   const draggedPosition = useDerivedValue(() => {
-    const handle = grab.get();
+    const handle = handleDrag.get();
     return handle?.kind === 'corner' ? positions.get()[handle.index] : null;
   });
   const loupeTransform = useDerivedValue(() => {

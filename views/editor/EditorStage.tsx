@@ -71,7 +71,7 @@ export const EditorStage: FC<EditorStageProps> = ({
   const translate = useTranslate(messages);
   const {viewport, onLayout} = useViewport();
   const [isHeld, setIsHeld] = useState(false);
-  const {gesture, viewMatrix, grab} = useStageGestures({
+  const {gesture, viewMatrix, handleDrag} = useStageGestures({
     live,
     source,
     viewport,
@@ -92,7 +92,7 @@ export const EditorStage: FC<EditorStageProps> = ({
     return {x: left, y: top, width, height};
   });
   const thirdsOpacity = useDerivedValue<number>(() =>
-    withTiming(grab.get() || isAdjusting.get() ? THIRDS_OPACITY : 0, {
+    withTiming(handleDrag.get() || isAdjusting.get() ? THIRDS_OPACITY : 0, {
       duration: DURATIONS_MS.fade,
     }),
   );
@@ -130,7 +130,7 @@ export const EditorStage: FC<EditorStageProps> = ({
                   preview={preview}
                   edit={live.edit}
                   viewMatrix={viewMatrix}
-                  grab={grab}
+                  handleDrag={handleDrag}
                   viewport={viewport}
                 />
               )}

@@ -9,7 +9,11 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 import {dragCrop} from '../../domain/editor/crop';
 import {dragCorner} from '../../domain/editor/edit';
-import {findGrab, type Grab, type Tool} from '../../domain/editor/handles';
+import {
+  findHandleDrag,
+  type HandleDrag,
+  type Tool,
+} from '../../domain/editor/handles';
 import type {Point} from '../../domain/geometry';
 import type {Matrix3} from '../../domain/matrix';
 import type {PanoramaGeometry} from '../../domain/panorama';
@@ -46,7 +50,7 @@ interface StageGestures {
   /** From the output plane to the stage. */
   viewMatrix: DerivedValue<Matrix3>;
   /** The handle under the finger. */
-  grab: DerivedValue<Grab | null>;
+  handleDrag: DerivedValue<HandleDrag | null>;
 }
 
 /** One finger drags a handle, or else the picture; two fingers pan and zoom, and so does a double tap. */
@@ -60,7 +64,7 @@ export const useStageGestures = ({
   onHoldChange,
 }: StageGestureOptions): StageGestures => {
   const view = useSharedValue(FITTED_VIEW);
-  const grab = useSharedValue<Grab | null>(null);
+  const handleDrag = useSharedValue<HandleDrag | null>(null);
   const layout = useDerivedValue(
     (): FlatLayout => ({
       content: live.limits.get(),
@@ -78,7 +82,7 @@ export const useStageGestures = ({
       'worklet';
       view.set(moveFlatView(view.get(), step, layout.get()));
     };
-    const moveHandle = (handle: Grab, touch: Point): void => {
+    const moveHandle = (handle: HandleDrag, touch: Point): void => {
       'worklet';
       const scale = viewMatrix.get()[0];
       const offset = {
@@ -103,13 +107,13 @@ export const useStageGestures = ({
     };
     const commitHandle = (): void => {
       'worklet';
-      const handle = grab.get();
+      const handle = handleDrag.get();
       if (handle?.kind === 'crop') {
         scheduleOnRN(setCrop, live.crop.get());
       } else if (handle) {
         scheduleOnRN(adjust, {corners: live.edit.get().corners});
       }
-      grab.set(null);
+      handleDrag.set(null);
     };
 
     const drag = Gesture.Pan()
@@ -117,8 +121,8 @@ export const useStageGestures = ({
       .minDistance(2)
       .averageTouches(true)
       .onBegin(({x, y}) =>
-        grab.set(
-          findGrab(
+        handleDrag.set(
+          findHandleDrag(
             {x, y},
             {
               tool,
@@ -131,7 +135,7 @@ export const useStageGestures = ({
         ),
       )
       .onChange(({x, y, changeX, changeY, numberOfPointers}) => {
-        const handle = grab.get();
+        const handle = handleDrag.get();
         if (!handle) {
           moveView({
             from: {x: x - changeX, y: y - changeY},
@@ -145,7 +149,7 @@ export const useStageGestures = ({
         }
       })
       .onEnd(commitHandle)
-      .onFinalize(() => grab.set(null));
+      .onFinalize(() => handleDrag.set(null));
     const pinch = Gesture.Pinch()
       .withTestId('editor-pinch')
       .onChange(({focalX, focalY, scaleChange}) => {
@@ -171,7 +175,7 @@ export const useStageGestures = ({
     return Gesture.Simultaneous(drag, pinch, doubleTap, hold);
   }, [
     adjust,
-    grab,
+    handleDrag,
     layout,
     live,
     onHoldChange,
@@ -182,5 +186,5 @@ export const useStageGestures = ({
     viewMatrix,
   ]);
 
-  return {gesture, viewMatrix, grab};
+  return {gesture, viewMatrix, handleDrag};
 };
