@@ -29,3 +29,13 @@ target_link_libraries(cyclora_engine
   PUBLIC opencv_core opencv_imgproc nlohmann_json::nlohmann_json Threads::Threads
   PRIVATE opencv_features2d opencv_calib3d opencv_flann Ceres::ceres JPEG::JPEG PNG::PNG TIFF::TIFF ZLIB::ZLIB
           hwy::hwy pugixml::pugixml PkgConfig::LibRaw PkgConfig::LittleCms)
+
+# With CMAKE_UNITY_BUILD, each top-level directory is one translation unit. A Highway kernel includes
+# itself once per instruction set, so it stays apart.
+set_target_properties(cyclora_engine PROPERTIES UNITY_BUILD_MODE GROUP)
+foreach(SOURCE ${ENGINE_SOURCES})
+  file(RELATIVE_PATH RELATIVE_SOURCE ${CMAKE_CURRENT_SOURCE_DIR} ${SOURCE})
+  string(REGEX MATCH "^[^/]+" AREA ${RELATIVE_SOURCE})
+  set_source_files_properties(${SOURCE} PROPERTIES UNITY_GROUP ${AREA})
+endforeach()
+set_source_files_properties(compositing/pixels/bicubic.cpp PROPERTIES SKIP_UNITY_BUILD_INCLUSION ON)

@@ -25,9 +25,18 @@ const runCmake = (cmakeArguments: string[], failureMessage: string): void => {
   }
 };
 
+/** A unity build parses OpenCV's and Ceres's headers once a directory, not once a file. */
 export const configureEngineBuild = (): void => {
   runCmake(
-    ['-S', 'dev/engine', '-B', ENGINE_BUILD_DIRECTORY, '-G', 'Ninja'],
+    [
+      '-S',
+      'dev/engine',
+      '-B',
+      ENGINE_BUILD_DIRECTORY,
+      '-G',
+      'Ninja',
+      '-DCMAKE_UNITY_BUILD=ON',
+    ],
     `The engine needs the tool or library that CMake names above. ${PREREQUISITES_HINT}`,
   );
 };
