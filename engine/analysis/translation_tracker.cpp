@@ -11,6 +11,15 @@
 #include "analysis/shift_estimation.hpp"
 
 namespace cyclora {
+
+using Complex = std::complex<double>;
+
+// The similarity that maps a frame's points to the surface, or to another frame: centre + axis * point.
+struct FramePlacement {
+  Complex centre = 0;
+  Complex axis = 1;
+};
+
 namespace {
 
 constexpr int kMaxWorkingSidePx = 400;
@@ -24,31 +33,23 @@ constexpr std::size_t kRecoveryKeyframeCount = 4;
 // A larger change of size against a keyframe is a false match.
 constexpr double kMaxScaleRatio = 1.6;
 
-using Complex = std::complex<double>;
-
-// The similarity that maps a frame's points to the surface, or to another frame: centre + axis * point.
-struct Placement {
-  Complex centre = 0;
-  Complex axis = 1;
-};
-
-Placement compose(const Placement& outer, const Placement& inner) {
+FramePlacement composePlacements(const FramePlacement& outer, const FramePlacement& inner) {
   return {outer.centre + outer.axis * inner.centre, outer.axis * inner.axis};
 }
 
-Placement invert(const Placement& placement) {
+FramePlacement invertPlacement(const FramePlacement& placement) {
   return {-placement.centre / placement.axis, 1.0 / placement.axis};
 }
 
-cv::Matx33d convertToHomography(const Placement& placement) {
+cv::Matx33d convertToHomography(const FramePlacement& placement) {
   const auto& [centre, axis] = placement;
   return {axis.real(), -axis.imag(), centre.real(), axis.imag(), axis.real(), centre.imag(), 0, 0, 1};
 }
 
-// Places a frame in another one, given the homography between them, as if both faced the surface squarely.
+// Locates a frame in another one, given the homography between them, as if both faced the surface squarely.
 // A tilted target frame shrinks a point's neighbourhood by w across the point's direction and by w^2
 // along it. Taking that for a change of distance would make the scale drift with every keyframe.
-Placement removeTilt(const cv::Matx33d& homography) {
+FramePlacement removeTilt(const cv::Matx33d& homography) {
   const cv::Matx33d h = homography * (1 / homography(2, 2));
   const Complex centre(h(0, 2), h(1, 2));
   const cv::Matx22d jacobian(h(0, 0) - h(0, 2) * h(2, 0), h(0, 1) - h(0, 2) * h(2, 1),
@@ -61,9 +62,9 @@ Placement removeTilt(const cv::Matx33d& homography) {
 }
 
 // Averages the estimates of both directions, in which lens distortion has opposite effects.
-Placement placeInKeyframe(const cv::Matx33d& keyframeToFrame) {
-  const Placement forward = removeTilt(keyframeToFrame.inv());
-  const Placement backward = invert(removeTilt(keyframeToFrame));
+FramePlacement locateInKeyframe(const cv::Matx33d& keyframeToFrame) {
+  const FramePlacement forward = removeTilt(keyframeToFrame.inv());
+  const FramePlacement backward = invertPlacement(removeTilt(keyframeToFrame));
   return {(forward.centre + backward.centre) / 2.0, (forward.axis + backward.axis) / 2.0};
 }
 
@@ -97,7 +98,7 @@ bool isUsable(const LumaFrame& frame) {
 class TranslationTracker::Implementation {
  public:
   TranslationSample trackFrame(const LumaFrame& frame) {
-    const std::optional<Placement> placement =
+    const std::optional<FramePlacement> placement =
         isUsable(frame) ? trackImage(createWorkingImage(frame)) : std::nullopt;
     velocity_ = placement && isTracking_ ? placement->centre - placement_.centre : 0;
     isTracking_ = placement.has_value();
@@ -107,20 +108,21 @@ class TranslationTracker::Implementation {
 
  private:
   struct Keyframe {
-    Placement placement;
+    FramePlacement placement;
     AlignmentTemplate alignmentTemplate;
     ShiftSignature signature;
   };
 
-  std::optional<Placement> trackImage(const cv::Mat& image) {
+  std::optional<FramePlacement> trackImage(const cv::Mat& image) {
     heightInWidths_ = static_cast<double>(image.rows) / image.cols;
     const AlignmentPyramid pyramid = buildAlignmentPyramid(image);
     if (keyframes_.empty()) {
       addKeyframe({}, image, pyramid);
-      return keyframes_.empty() ? std::nullopt : std::optional(Placement());
+      return keyframes_.empty() ? std::nullopt : std::optional(FramePlacement());
     }
-    const Placement prediction{placement_.centre + velocity_, placement_.axis};
-    std::optional<Placement> placement = alignFrame(pyramid, findNearestKeyframe(prediction), prediction);
+    const FramePlacement prediction{placement_.centre + velocity_, placement_.axis};
+    std::optional<FramePlacement> placement =
+        alignFrame(pyramid, findNearestKeyframe(prediction), prediction);
     if (!placement) placement = searchKeyframes(image, pyramid);
     if (placement && measureDistance(findNearestKeyframe(*placement), *placement) > kKeyframeSpacing) {
       addKeyframe(*placement, image, pyramid);
@@ -128,18 +130,19 @@ class TranslationTracker::Implementation {
     return placement;
   }
 
-  static std::optional<Placement> alignFrame(const AlignmentPyramid& pyramid, const Keyframe& keyframe,
-                                             const Placement& guess) {
-    const std::optional<cv::Matx33d> keyframeToFrame = alignToTemplate(
-        keyframe.alignmentTemplate, pyramid, convertToHomography(compose(invert(guess), keyframe.placement)));
+  static std::optional<FramePlacement> alignFrame(const AlignmentPyramid& pyramid, const Keyframe& keyframe,
+                                                  const FramePlacement& guess) {
+    const std::optional<cv::Matx33d> keyframeToFrame =
+        alignToTemplate(keyframe.alignmentTemplate, pyramid,
+                        convertToHomography(composePlacements(invertPlacement(guess), keyframe.placement)));
     if (!keyframeToFrame) return std::nullopt;
-    const Placement relative = placeInKeyframe(*keyframeToFrame);
+    const FramePlacement relative = locateInKeyframe(*keyframeToFrame);
     const bool isPlausible = std::abs(std::log(std::abs(relative.axis))) < std::log(kMaxScaleRatio);
-    return isPlausible ? std::optional(compose(keyframe.placement, relative)) : std::nullopt;
+    return isPlausible ? std::optional(composePlacements(keyframe.placement, relative)) : std::nullopt;
   }
 
   // Tries the nearest keyframe and a few others in turn, so that the cost of a frame is bounded.
-  std::optional<Placement> searchKeyframes(const cv::Mat& image, const AlignmentPyramid& pyramid) {
+  std::optional<FramePlacement> searchKeyframes(const cv::Mat& image, const AlignmentPyramid& pyramid) {
     const ShiftSignature signature = createShiftSignature(image);
     const Keyframe* best = &findNearestKeyframe(placement_);
     ShiftEstimate bestEstimate = estimateShift(best->signature, signature);
@@ -153,24 +156,24 @@ class TranslationTracker::Implementation {
       }
     }
     const Complex shift(bestEstimate.shift.x, bestEstimate.shift.y * heightInWidths_);
-    return alignFrame(pyramid, *best, compose(best->placement, {shift}));
+    return alignFrame(pyramid, *best, composePlacements(best->placement, {shift}));
   }
 
   // The largest of the shifts in frame widths and heights, and the change of scale and angle.
-  double measureDistance(const Keyframe& keyframe, const Placement& placement) const {
-    const Placement relative = compose(invert(keyframe.placement), placement);
+  double measureDistance(const Keyframe& keyframe, const FramePlacement& placement) const {
+    const FramePlacement relative = composePlacements(invertPlacement(keyframe.placement), placement);
     return std::max({std::abs(relative.centre.real()), std::abs(relative.centre.imag()) / heightInWidths_,
                      std::abs(relative.axis - 1.0)});
   }
 
-  const Keyframe& findNearestKeyframe(const Placement& placement) const {
+  const Keyframe& findNearestKeyframe(const FramePlacement& placement) const {
     return *std::min_element(keyframes_.begin(), keyframes_.end(),
                              [&](const auto& first, const auto& second) {
                                return measureDistance(first, placement) < measureDistance(second, placement);
                              });
   }
 
-  void addKeyframe(const Placement& placement, const cv::Mat& image, const AlignmentPyramid& pyramid) {
+  void addKeyframe(const FramePlacement& placement, const cv::Mat& image, const AlignmentPyramid& pyramid) {
     std::optional<AlignmentTemplate> alignmentTemplate = buildAlignmentTemplate(pyramid);
     if (!alignmentTemplate) return;
     if (keyframes_.size() == kMaxKeyframeCount) keyframes_.pop_front();
@@ -181,7 +184,7 @@ class TranslationTracker::Implementation {
   std::size_t searchCursor_ = 0;
   double heightInWidths_ = 1;
   bool isTracking_ = false;
-  Placement placement_;
+  FramePlacement placement_;
   // In widths of the first frame, per frame.
   Complex velocity_;
 };
