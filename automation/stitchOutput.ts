@@ -15,9 +15,8 @@ import {
 } from '../services/stitching/context';
 import {
   checkRenderPlan,
-  planRender,
+  planGroupRender,
   renderPlan,
-  selectView,
   type RenderPlan,
 } from '../services/stitching/pipeline';
 import {listSourcePaths, type SourcedFrame} from './stitchInput';
@@ -90,8 +89,7 @@ export const renderGroups = async (
   const {options, encoding, stagingDirectory} = settings;
   const plans: RenderPlan[] = [];
   for (const group of groups) {
-    const view = await selectView(context, group, options);
-    const plan = await planRender(context, view, encoding, options.scalesToFit);
+    const plan = await planGroupRender(context, group, options, encoding);
     await checkRenderPlan(context, plan);
     plans.push(plan);
   }

@@ -1,24 +1,22 @@
 /** The engine reports the same names; see `engine/core/error.hpp`. */
-export const ERROR_CODES = [
-  'cancelled',
-  'noOverlap',
-  'notEnoughStorage',
-  'fileNotFound',
-  'emptyFile',
-  'damagedFile',
-  'unsupportedFormat',
-  'imageTooLarge',
-  'tooManyFrames',
-  'unsupportedLens',
-  'projectionUnavailable',
-  'formatLimitExceeded',
-  'writeFailed',
-  'invalidRequest',
-  'permissionDenied',
-  'cameraFailed',
-  'internal',
-] as const;
-export type ErrorCode = (typeof ERROR_CODES)[number];
+export type ErrorCode =
+  | 'cancelled'
+  | 'noOverlap'
+  | 'notEnoughStorage'
+  | 'fileNotFound'
+  | 'emptyFile'
+  | 'damagedFile'
+  | 'unsupportedFormat'
+  | 'imageTooLarge'
+  | 'tooManyFrames'
+  | 'unsupportedLens'
+  | 'projectionUnavailable'
+  | 'formatLimitExceeded'
+  | 'writeFailed'
+  | 'invalidRequest'
+  | 'permissionDenied'
+  | 'cameraFailed'
+  | 'internal';
 
 export interface ErrorDescription {
   code: ErrorCode;

@@ -12,7 +12,7 @@ import {deriveStatus} from './projectDocument';
 import {JOB_STATES} from './stitching';
 
 /** Raised with each change of the stored form; see docs/stored-data.md. */
-export const PROJECT_FORMAT_VERSION = 1;
+const PROJECT_FORMAT_VERSION = 1;
 
 const requiredText = string().required();
 const requiredNumber = number().required();

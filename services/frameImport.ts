@@ -1,4 +1,4 @@
-import type {ErrorCode} from '../domain/errors';
+import {AppError, isFileErrorCode, type ErrorCode} from '../domain/errors';
 import type {Frame, FrameSource} from '../domain/project';
 import {getFrameThumbnailPath, getProjectPaths} from '../domain/projectPaths';
 import type {ImageFormat} from './engine/fileRequests';
@@ -53,6 +53,10 @@ export const stageFrames = async (
   const skippedFiles: SkippedFile[] = [];
   for (const [index, {image, error}] of inspections.entries()) {
     const {name, path, thumbnailPath} = candidates[index];
+    if (error && !isFileErrorCode(error.code)) {
+      // The file itself is sound, as on a full disk, so it must not be skipped.
+      throw new AppError(error.code, error.message);
+    }
     if (!image) {
       skippedFiles.push({name, code: error.code});
       continue;

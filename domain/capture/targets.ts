@@ -69,7 +69,7 @@ export const getTargetPoint = (
       };
 
 /** Of equally near candidates, returns the first. */
-export const findNearestTarget = (
+const findNearestTarget = (
   candidates: GridTarget[],
   origin: GridTarget,
   settings: CaptureSettings,

@@ -12,7 +12,7 @@ import type {InputFrame} from '../engine/registrationRequests';
 const PHOTO_COUNTS_PER_TARGET = [1, 3];
 
 /** Pairs the photos of a Rig Guide project, by frame id, with its marked targets; empty if their counts disagree. */
-export const pairRigPoses = ({
+const pairRigPoses = ({
   project,
   targets,
   frames,

@@ -30,6 +30,12 @@ export const STEP_COSTS = {align: 0.25, buildModel: 0.1, render: 0.65};
 
 type QueryContext = Pick<PipelineContext, 'stitcher'>;
 
+/** The options that decide the size of the result. */
+export type PlanOptions = Pick<
+  StitchOptions,
+  'projection' | 'autoCrop' | 'scalesToFit'
+>;
+
 export class ProjectionError extends AppError {
   constructor(projection: Projection, readonly limit: ProjectionLimit) {
     super(
@@ -74,10 +80,10 @@ export const alignFrames = async (
 };
 
 /** Applies the projection and auto-crop options to a group. */
-export const selectView = async (
+const selectView = async (
   {stitcher}: QueryContext,
   group: FrameGroup,
-  options: Pick<StitchOptions, 'projection' | 'autoCrop'>,
+  options: PlanOptions,
 ): Promise<ModelView> => {
   const projection = options.projection ?? group.recommendedProjection;
   const limit = group.projectionLimits[projection];
@@ -124,6 +130,20 @@ export const planRender = async (
       )
     : {view, encoding, estimate};
 };
+
+/** Plans the first render of a group. Throws `projectionUnavailable` if the projection cannot hold it. */
+export const planGroupRender = async (
+  context: QueryContext,
+  group: FrameGroup,
+  options: PlanOptions,
+  encoding: OutputEncoding,
+): Promise<RenderPlan> =>
+  planRender(
+    context,
+    await selectView(context, group, options),
+    encoding,
+    options.scalesToFit,
+  );
 
 /** Throws `formatLimitExceeded` or `notEnoughStorage` if the render cannot succeed. */
 export const checkRenderPlan = async (

@@ -32,7 +32,7 @@ export const createCaptureProject =
     return id;
   };
 
-/** Marks the target captured, with `frames` instead of any earlier ones. A retake keeps its place in the order. */
+/** Marks the target captured, with `frames` instead of any earlier ones. A retake keeps its sequence number. */
 export const recordTarget = (
   projectId: string,
   targetId: string,

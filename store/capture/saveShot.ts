@@ -1,5 +1,6 @@
 import type {GridTarget} from '../../domain/capture/model';
 import {isSmallerThan, type Resolution} from '../../domain/capture/resolution';
+import {getExtension} from '../../domain/fileNames';
 import type {PixelSize} from '../../domain/geometry';
 import type {Frame} from '../../domain/project';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../../domain/projectPaths';
 import type {Services} from '../../services/services';
 import {createId} from '../projects/documents';
+import {addStagedFrames} from '../projects/frameFiles';
 import type {AppThunk} from '../types';
 import {recordTarget} from './captureProject';
 import type {Exposure, Shot} from './shot';
@@ -60,12 +62,12 @@ const createFrame = (
 ): Frame => {
   const id = createId();
   const {projectId} = target;
-  const extension = exposure.path.slice(exposure.path.lastIndexOf('.'));
+  const extension = getExtension(exposure.path);
   return {
     id,
     projectId,
     targetId: target.id,
-    path: `${getProjectPaths(projectId).framesDirectory}/${id}${extension}`,
+    path: `${getProjectPaths(projectId).framesDirectory}/${id}.${extension}`,
     thumbnailPath: getFrameThumbnailPath(projectId, id),
     widthPx: exposure.widthPx,
     heightPx: exposure.heightPx,
@@ -83,29 +85,28 @@ const createFrame = (
 export const saveShot =
   (shot: Shot, destination: ShotDestination): AppThunk<Promise<Frame[]>> =>
   async (dispatch, _getState, services) => {
-    const {files} = services;
-    const {target, resolution} = destination;
-    let frames: Frame[] = [];
+    const {projectId, id: targetId} = destination.target;
     try {
       const exposures = await fitExposures(
         services,
         shot.exposures,
-        resolution,
+        destination.resolution,
       );
-      frames = exposures.map((exposure, index) =>
-        createFrame(exposure, index, destination),
+      const stagedFrames = exposures.map((exposure, index) => ({
+        frame: createFrame(exposure, index, destination),
+        stagedPath: exposure.path,
+        stagedThumbnailPath: exposure.thumbnailPath,
+      }));
+      const frames = stagedFrames.map(({frame}) => frame);
+      await dispatch(
+        addStagedFrames(
+          projectId,
+          stagedFrames,
+          recordTarget(projectId, targetId, frames),
+        ),
       );
-      for (const [index, {path, thumbnailPath}] of exposures.entries()) {
-        await files.move(path, frames[index].path);
-        await files.move(thumbnailPath, frames[index].thumbnailPath);
-      }
-      await dispatch(recordTarget(target.projectId, target.id, frames));
       return frames;
-    } catch (error) {
-      const paths = frames.flatMap(frame => [frame.path, frame.thumbnailPath]);
-      await Promise.all(paths.map(path => files.remove(path)));
-      throw error;
     } finally {
-      await files.remove(shot.directory);
+      await services.files.remove(shot.directory);
     }
   };

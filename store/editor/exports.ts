@@ -6,6 +6,7 @@ import type {Render} from '../../domain/stitching';
 import {TEMPORARY_DIRECTORY, type Files} from '../../services/files';
 import {planRender, type RenderPlan} from '../../services/stitching/pipeline';
 import type {CancellableTask} from '../../services/stitching/taskControl';
+import {requirePhotoAccess} from '../photoAccess';
 import {createId, loadProject, updateProject} from '../projects/documents';
 import {
   loadPanorama,
@@ -135,11 +136,9 @@ const recordAssetId = (
 /** Writes the panorama to the photo library. The edit need not be saved, and is not saved by this. */
 export const exportToLibrary =
   (request: PanoramaRenderRequest): AppThunk<CancellableTask<void>> =>
-  (dispatch, _getState, {files, permissions}) =>
+  (dispatch, _getState, {files}) =>
     startCancellable(async cancellation => {
-      if ((await permissions.request('photos')) === 'denied') {
-        throw new AppError('permissionDenied', 'Photo access is denied');
-      }
+      await dispatch(requirePhotoAccess());
       const directory = `${TEMPORARY_DIRECTORY}/export-${createId()}`;
       try {
         const path = await dispatch(

@@ -20,6 +20,7 @@ import {
   createTaskControl,
   type CancellableTask,
 } from '../../services/stitching/taskControl';
+import {requirePhotoAccess} from '../photoAccess';
 import {createId, createProject, removeProject} from '../projects/documents';
 import {addStagedFrames} from '../projects/frameFiles';
 import {getDefaultProjectName} from '../projects/naming';
@@ -53,10 +54,8 @@ const VIDEO_EXTRACTION_COST = 9;
 /** Asks for photo access if need be, then opens the picker. Rejects with `permissionDenied`. */
 export const pickFiles =
   (source: ImportSource): AppThunk<Promise<PickedFile[]>> =>
-  async (_dispatch, _getState, {permissions, photoLibrary}) => {
-    if ((await permissions.request('photos')) === 'denied') {
-      throw new AppError('permissionDenied', 'The photos permission is denied');
-    }
+  async (dispatch, _getState, {photoLibrary}) => {
+    await dispatch(requirePhotoAccess());
     if (source === 'photos') {
       return photoLibrary.pickPhotos();
     }

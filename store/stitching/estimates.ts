@@ -3,10 +3,12 @@ import {
   getEncoding,
   getRequiredBytes,
   type FrameGroup,
-  type StitchOptions,
 } from '../../domain/stitching';
 import type {OutputEstimate} from '../../services/engine/compositingRequests';
-import {planRender, selectView} from '../../services/stitching/pipeline';
+import {
+  planGroupRender,
+  type PlanOptions,
+} from '../../services/stitching/pipeline';
 import {
   createTaskControl,
   type CancellableTask,
@@ -21,16 +23,11 @@ export interface StitchEstimate {
   freeBytes: number;
 }
 
-export type EstimateOptions = Pick<
-  StitchOptions,
-  'projection' | 'autoCrop' | 'scalesToFit'
->;
-
 /** Predicts what a stitch would produce, without waiting for the queue. */
 export const estimateStitch =
   (
     groups: FrameGroup[],
-    options: EstimateOptions,
+    options: PlanOptions,
     preset: ExportPreset,
   ): AppThunk<CancellableTask<StitchEstimate>> =>
   (_dispatch, _getState, {files, stitcher}) => {
@@ -38,12 +35,11 @@ export const estimateStitch =
     const estimateGroups = async (): Promise<StitchEstimate> => {
       const outputs: OutputEstimate[] = [];
       for (const group of groups) {
-        const view = await selectView(control, group, options);
-        const plan = await planRender(
+        const plan = await planGroupRender(
           control,
-          view,
+          group,
+          options,
           getEncoding(preset),
-          options.scalesToFit,
         );
         outputs.push(plan.estimate);
       }

@@ -7,7 +7,7 @@ import {
 import {completeJob, getGroupFrames, startJob} from '../../domain/stitchJobs';
 import {TEMPORARY_DIRECTORY} from '../../services/files';
 import type {PipelineContext} from '../../services/stitching/context';
-import {planRender, selectView} from '../../services/stitching/pipeline';
+import {planGroupRender} from '../../services/stitching/pipeline';
 import {createRender} from '../../services/stitching/projectRenders';
 import {selectDefaultPreset, selectPreset} from '../presets';
 import {createId, loadProject, updateProject} from '../projects/documents';
@@ -28,12 +28,11 @@ const renderGroup =
     const {project} = await dispatch(loadProject(projectId));
     const preset =
       selectPreset(getState(), job.presetId) ?? selectDefaultPreset(getState());
-    const view = await selectView(context, group, job);
-    const plan = await planRender(
+    const plan = await planGroupRender(
       context,
-      view,
+      group,
+      job,
       getEncoding(preset),
-      job.scalesToFit,
     );
     const previewPath = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
     try {
@@ -42,7 +41,7 @@ const renderGroup =
         renderId: createId(),
         onModelReady: async () => {
           await context.stitcher.startRequest('renderPreview', {
-            ...view,
+            ...plan.view,
             outputPath: previewPath,
             maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
             exposure: 'fused',

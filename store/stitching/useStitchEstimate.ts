@@ -1,17 +1,14 @@
 import {useEffect, useState} from 'react';
 import type {ExportPreset} from '../../domain/presets';
 import type {FrameGroup} from '../../domain/stitching';
+import type {PlanOptions} from '../../services/stitching/pipeline';
 import {useAppDispatch} from '../hooks';
-import {
-  estimateStitch,
-  type EstimateOptions,
-  type StitchEstimate,
-} from './estimates';
+import {estimateStitch, type StitchEstimate} from './estimates';
 
 /** Returns null while it is being computed, and if it fails: the stitch itself reports the cause. */
 export const useStitchEstimate = (
   groups: FrameGroup[] | undefined,
-  {projection, autoCrop, scalesToFit}: EstimateOptions,
+  {projection, autoCrop, scalesToFit}: PlanOptions,
   preset: ExportPreset,
 ): StitchEstimate | null => {
   const dispatch = useAppDispatch();

@@ -19,7 +19,7 @@ import {
   buildRigPlan,
   buildSphericalPlan,
 } from './support/builders';
-import {pressControl} from './support/screen';
+import {pressTopmostControl} from './support/screen';
 import {LOCK_TIME_MS} from './support/session';
 
 const renderCapture = async ({
@@ -116,7 +116,7 @@ describe('shooting', () => {
   test('Undo takes back the last frame', async () => {
     await renderWithFrames(2);
 
-    await pressControl('Undo last');
+    await pressTopmostControl('Undo last');
 
     expect(screen.getByText('1 of 32')).toBeOnTheScreen();
   });
@@ -128,7 +128,7 @@ describe('shooting', () => {
       await holdAt(buildPose());
     }
 
-    await pressControl('Keep the best attempt');
+    await pressTopmostControl('Keep the best attempt');
 
     expect(screen.getByText('1 of 32')).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('shooting', () => {
     expect(screen.getByText('Turn around the phone')).toBeOnTheScreen();
     expect(camera.photoCount).toBe(0);
 
-    await pressControl('Got it');
+    await pressTopmostControl('Got it');
     await holdAt(buildPose());
     expect(camera.photoCount).toBe(1);
   });
@@ -191,7 +191,7 @@ describe('states', () => {
     await act(async () => camera.emitStatus('failed'));
     expect(screen.getByText("The camera isn't responding")).toBeOnTheScreen();
 
-    await pressControl('Try again');
+    await pressTopmostControl('Try again');
     await holdAt(buildPose());
     expect(screen.getByText('1 of 32')).toBeOnTheScreen();
   });
@@ -220,13 +220,13 @@ describe('states', () => {
     await holdAt(buildPose(72));
     expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
 
-    await pressControl('Finish');
+    await pressTopmostControl('Finish');
     expect(getDocument().project.status).toBe('ready');
   });
 
   test('lost planar tracking offers to line up again', async () => {
     const {holdAt} = await renderCapture({plan: buildPlanarPlan()});
-    await pressControl('Start here');
+    await pressTopmostControl('Start here');
 
     await holdAt(buildPose());
 
@@ -241,7 +241,7 @@ describe('leaving', () => {
       2,
     );
 
-    await pressControl('Finish');
+    await pressTopmostControl('Finish');
 
     expect(navigator.openTab).toHaveBeenCalledWith('projects', {
       name: 'projectDetail',
@@ -254,7 +254,7 @@ describe('leaving', () => {
   test('Finish with one frame asks for another', async () => {
     const {navigator} = await renderWithFrames(1);
 
-    await pressControl('Finish');
+    await pressTopmostControl('Finish');
 
     expect(screen.getByText('Not enough to stitch yet')).toBeOnTheScreen();
     expect(navigator.openTab).not.toHaveBeenCalled();
@@ -280,8 +280,8 @@ describe('leaving', () => {
   test('"Save for later" keeps the capture open to resume', async () => {
     const {getDocument} = await renderWithFrames(1);
 
-    await pressControl('Close');
-    await pressControl('Save for later');
+    await pressTopmostControl('Close');
+    await pressTopmostControl('Save for later');
     await closeScreen();
 
     expect(getDocument()).toMatchObject({
@@ -293,8 +293,8 @@ describe('leaving', () => {
   test('"Discard capture" deletes the project and its files', async () => {
     const {services} = await renderWithFrames(1);
 
-    await pressControl('Close');
-    await pressControl('Discard capture');
+    await pressTopmostControl('Close');
+    await pressTopmostControl('Discard capture');
 
     expect(await services.files.listDirectory('projects')).toEqual([]);
   });
@@ -311,7 +311,7 @@ describe('leaving', () => {
     );
     await holdAt(buildPose());
 
-    await pressControl('Lined up');
+    await pressTopmostControl('Lined up');
     await holdAt(buildPose(36));
 
     expect(navigator.pop).toHaveBeenCalledTimes(1);
@@ -321,7 +321,7 @@ describe('leaving', () => {
 describe('Rig Guide', () => {
   const renderRigCapture = async () => {
     const capture = await renderCapture({plan: buildRigPlan()});
-    await pressControl('Start here');
+    await pressTopmostControl('Start here');
     await capture.holdAt(buildPose(), 10);
     return capture;
   };
@@ -355,7 +355,7 @@ describe('Rig Guide', () => {
     await holdAt(buildPose(), 1200);
     await holdAt(buildPose(27.7), 1200);
 
-    await pressControl('Finish');
+    await pressTopmostControl('Finish');
 
     expect(getDocument().project.status).toBe('draft');
   });

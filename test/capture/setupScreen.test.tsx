@@ -3,7 +3,7 @@ import {DEVICE_PROFILES} from '../../dev/fakes/deviceProfiles';
 import {settingsChanged} from '../../store/settings';
 import {renderScreen} from '../support/renderScreen';
 import {createTestServices, launchTestApp} from '../support/testApp';
-import {pressControl} from './support/screen';
+import {pressTopmostControl} from './support/screen';
 
 const renderSetup = async ({
   settings = {},
@@ -22,7 +22,7 @@ const fillField = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 const startCapture = async ({navigator, store}) => {
-  await pressControl('Start');
+  await pressTopmostControl('Start');
   const [{name, params}] = navigator.push.mock.lastCall;
   expect(name).toBe('capture');
   return store.getState().projectDocuments[params.projectId];
@@ -38,7 +38,7 @@ describe('camera access', () => {
   test('is explained before the system asks', async () => {
     await renderSetup(withPermission('undetermined'));
 
-    await pressControl('Continue');
+    await pressTopmostControl('Continue');
 
     expect(screen.getByLabelText('Start')).toBeEnabled();
   });
@@ -46,7 +46,7 @@ describe('camera access', () => {
   test('when denied, links to the system settings', async () => {
     const {services} = await renderSetup(withPermission('denied'));
 
-    await pressControl('Open Settings');
+    await pressTopmostControl('Open Settings');
 
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
     expect(services.permissions.settingsOpenCount).toBe(1);
@@ -73,14 +73,14 @@ describe('resolution', () => {
   test('a choice on the setup screen leaves the default in Settings alone', async () => {
     const {store} = await renderSetup();
 
-    await pressControl('48 MP');
+    await pressTopmostControl('48 MP');
 
     expect(store.getState().settings.megapixels).toBe(12);
   });
 
   test('a default changed in Settings replaces an earlier choice', async () => {
     const {store} = await renderSetup();
-    await pressControl('48 MP');
+    await pressTopmostControl('48 MP');
 
     await act(async () => store.dispatch(settingsChanged({megapixels: 24})));
 
@@ -98,7 +98,7 @@ describe('resolution', () => {
   test('a resolution that the lens lacks is disabled with the reason', async () => {
     await renderSetup();
 
-    await pressControl('5× lens');
+    await pressTopmostControl('5× lens');
 
     expect(screen.getByLabelText('48 MP')).toBeDisabled();
     expect(
@@ -120,10 +120,10 @@ describe('resolution', () => {
   test('the choice returns with a lens that has it', async () => {
     await renderSetup({settings: {megapixels: 48}});
 
-    await pressControl('5× lens');
+    await pressTopmostControl('5× lens');
     expect(screen.getByLabelText('12 MP')).toBeChecked();
 
-    await pressControl('1× lens');
+    await pressTopmostControl('1× lens');
     expect(screen.getByLabelText('48 MP')).toBeChecked();
   });
 });
@@ -151,7 +151,7 @@ describe('Start', () => {
   test('creates a capture with the chosen options', async () => {
     const app = await renderSetup();
     for (const label of ['24 MP', 'HDR', '360° band']) {
-      await pressControl(label);
+      await pressTopmostControl(label);
     }
 
     const {project, captureSettings, targets} = await startCapture(app);
@@ -169,7 +169,7 @@ describe('Start', () => {
   test('creates a planar capture under a ceiling', async () => {
     const app = await renderSetup();
     for (const label of ['Planar', 'Forward', 'Ceiling']) {
-      await pressControl(label);
+      await pressTopmostControl(label);
     }
 
     const {captureSettings} = await startCapture(app);
@@ -183,8 +183,8 @@ describe('Start', () => {
 
   test('the lens and the coverage are remembered after a relaunch', async () => {
     const {services, persistor} = await renderSetup();
-    await pressControl('5× lens');
-    await pressControl('Arc');
+    await pressTopmostControl('5× lens');
+    await pressTopmostControl('Arc');
     await act(() => persistor.flush());
 
     const {store} = await launchTestApp(services);
@@ -200,7 +200,7 @@ describe('Rig Guide', () => {
   test('acceptance check 5: typing 50 mm shows the field of view, the step and the shot count', async () => {
     await renderRigSetup();
 
-    await pressControl('360° band');
+    await pressTopmostControl('360° band');
     await fillField('Focal length', '50');
 
     ['40° × 27°', '27.7°', '13'].forEach(text =>
@@ -220,8 +220,8 @@ describe('Rig Guide', () => {
   test('a sensor preset fills both sides', async () => {
     await renderRigSetup();
 
-    await pressControl('Sensor');
-    await pressControl('Micro Four Thirds');
+    await pressTopmostControl('Sensor');
+    await pressTopmostControl('Micro Four Thirds');
 
     expect(screen.getByLabelText('Sensor width')).toHaveDisplayValue('17.3');
     expect(screen.getByLabelText('Sensor height')).toHaveDisplayValue('13');

@@ -9,11 +9,14 @@ import {getDisplacedCorners} from '../../domain/editor/editMapping';
 import {findHandleDrag} from '../../domain/editor/handles';
 import {getScaleMatrix} from '../../domain/matrix';
 import {NO_EDIT} from '../../domain/panorama';
+import {anyNumberBetween} from '../support/arbitraries';
 import {ARC_BOUNDS, buildGeometry, SPHERE_BOUNDS} from '../viewer/builders';
 
 const ARC = buildGeometry({bounds: ARC_BOUNDS, widthPx: 1000});
-const between = (min, max) => fc.double({min, max, noNaN: true});
-const anyOffset = fc.record({x: between(-3, 3), y: between(-3, 3)});
+const anyOffset = fc.record({
+  x: anyNumberBetween(-3, 3),
+  y: anyNumberBetween(-3, 3),
+});
 
 describe('the ruler', () => {
   test.each([

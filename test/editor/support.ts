@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime} from '../support/gestures';
 import {importTestProject} from '../support/projects';
-import {renderScreen} from '../support/renderScreen';
+import {pressControl, renderScreen} from '../support/renderScreen';
 
 /** Stitches a project on the fake engine. */
 export const stitchTestPanorama = async ({
@@ -34,9 +34,7 @@ export const openEditor = async ({
 
 /** Needs fake timers. Also waits for the animation that the press starts. */
 export const press = async label => {
-  await act(async () => {
-    fireEvent.press(screen.getByLabelText(label));
-  });
+  await pressControl(label);
   await advanceTime(500);
 };
 

@@ -125,6 +125,22 @@ test('a frame that a rebuild cannot read outlives the next launch', async () => 
   expect([...files.contents.values()]).toContain('truncated');
 });
 
+test('a rebuild that cannot write its thumbnails fails and keeps the frames', async () => {
+  const project = await importTestProject();
+  await damageDocument(project);
+  const {store, services} = await launchTestApp(project.services);
+  const paths = listFilePaths(services, 'projects');
+  services.stitcher.handlers.inspectImages = async ({files}) => ({
+    inspections: files.map(() => ({error: {code: 'notEnoughStorage'}})),
+  });
+
+  await expect(
+    store.dispatch(rebuildProject(project.projectId)),
+  ).rejects.toMatchObject({code: 'notEnoughStorage'});
+
+  expect(listFilePaths(services, 'projects')).toEqual(paths);
+});
+
 test('a document of a later version is refused as unsupported', () => {
   expect(() => parseProjectDocument('{"version": 2}')).toThrow(
     expect.objectContaining({code: 'unsupportedFormat'}),

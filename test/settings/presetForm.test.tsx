@@ -1,11 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {selectPreset, selectPresets} from '../../store/presets';
-import {renderScreen} from '../support/renderScreen';
-
-const pressControl = label =>
-  act(async () => fireEvent.press(screen.getByLabelText(label)));
-const enterText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+import {enterText, pressControl, renderScreen} from '../support/renderScreen';
 
 test('a new preset is added after the built-in ones', async () => {
   const {store} = await renderScreen('presetForm');

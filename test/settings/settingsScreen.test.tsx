@@ -1,10 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {selectSettings} from '../../store/settings';
-import {renderScreen} from '../support/renderScreen';
+import {pressControl, renderScreen} from '../support/renderScreen';
 import {createTestServices, launchTestApp} from '../support/testApp';
-
-const pressControl = label =>
-  act(async () => fireEvent.press(screen.getByLabelText(label)));
 
 const incrementSlider = label =>
   fireEvent(screen.getByLabelText(label), 'accessibilityAction', {

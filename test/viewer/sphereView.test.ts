@@ -21,15 +21,18 @@ import {
   scaleRotation,
   switchDevice,
 } from '../../domain/viewer/sphereView';
+import {anyNumberBetween} from '../support/arbitraries';
 import {ARC_BOUNDS, buildGeometry, buildView, PHONE_VIEWPORT} from './builders';
 
 const CENTER = {x: 215, y: 466};
-const between = (min, max) => fc.double({min, max, noNaN: true});
-const anyPoint = fc.record({x: between(100, 330), y: between(300, 630)});
+const anyPoint = fc.record({
+  x: anyNumberBetween(100, 330),
+  y: anyNumberBetween(300, 630),
+});
 const anyPose = fc.record({
-  yawDeg: between(-180, 180),
-  pitchDeg: between(-90, 90),
-  rollDeg: between(-180, 180),
+  yawDeg: anyNumberBetween(-180, 180),
+  pitchDeg: anyNumberBetween(-90, 90),
+  rollDeg: anyNumberBetween(-180, 180),
 });
 const buildDevice = pose =>
   convertPoseToQuaternion({yawDeg: 0, pitchDeg: 0, rollDeg: 0, ...pose});
@@ -55,8 +58,8 @@ test('the touched point stays under the finger during a drag', () => {
     fc.property(
       anyPoint,
       anyPoint,
-      between(-40, 40),
-      between(30, 110),
+      anyNumberBetween(-40, 40),
+      anyNumberBetween(30, 110),
       (from, to, pitchDeg, fovDeg) => {
         expect(
           measureSlip(buildView({pitchDeg, fovDeg}), {from, to, scale: 1}),
@@ -88,7 +91,7 @@ test('a drag beyond the zenith does not flip the view', () => {
 
 test('a pinch zooms about its focal point', () => {
   fc.assert(
-    fc.property(anyPoint, between(0.5, 2), (focus, scale) => {
+    fc.property(anyPoint, anyNumberBetween(0.5, 2), (focus, scale) => {
       expect(
         measureSlip(buildView({fovDeg: 70}), {from: focus, to: focus, scale}),
       ).toBeLessThan(1e-3);
@@ -141,17 +144,21 @@ test('a partial panorama opens on its content, filling the screen', () => {
 
 test('starting motion keeps the direction of the view, wherever an upright device points', () => {
   fc.assert(
-    fc.property(between(-180, 180), between(-85, 85), (yawDeg, pitchDeg) => {
-      const view = switchDevice(
-        buildView({yawDeg: 90, pitchDeg: 10}),
-        buildDevice({yawDeg, pitchDeg}),
-      );
+    fc.property(
+      anyNumberBetween(-180, 180),
+      anyNumberBetween(-85, 85),
+      (yawDeg, pitchDeg) => {
+        const view = switchDevice(
+          buildView({yawDeg: 90, pitchDeg: 10}),
+          buildDevice({yawDeg, pitchDeg}),
+        );
 
-      expect(getPose(view)).toMatchObject({
-        yawDeg: expect.closeTo(90),
-        pitchDeg: expect.closeTo(10),
-      });
-    }),
+        expect(getPose(view)).toMatchObject({
+          yawDeg: expect.closeTo(90),
+          pitchDeg: expect.closeTo(10),
+        });
+      },
+    ),
   );
 });
 

@@ -6,6 +6,7 @@ import {FITTED_VIEW, getFlatViewMatrix} from '../../domain/viewer/flatView';
 import {getSphereViewMatrix} from '../../domain/viewer/sphereView';
 import {getLevelPixelsPerUnit} from '../../domain/viewer/tiles';
 import {getTextureBytes, selectTiles} from '../../domain/viewer/tileSelection';
+import {anyNumberBetween} from '../support/arbitraries';
 import {
   buildGeometry,
   buildPyramid,
@@ -15,11 +16,10 @@ import {
 } from './builders';
 
 const SPHERE_739_MP = buildPyramid(buildGeometry({widthPx: 38446}));
-const between = (min, max) => fc.double({min, max, noNaN: true});
 const anyView = fc.record({
-  yawDeg: between(-180, 180),
-  pitchDeg: between(-90, 90),
-  fovDeg: between(30, 110),
+  yawDeg: anyNumberBetween(-180, 180),
+  pitchDeg: anyNumberBetween(-90, 90),
+  fovDeg: anyNumberBetween(30, 110),
 });
 
 const getViewMatrix = view =>
@@ -55,25 +55,30 @@ test('a 739 MP sphere needs under 200 MB of textures, even with the tiles of two
 
 test('the selected tiles cover every point of the screen', () => {
   fc.assert(
-    fc.property(anyView, between(0, 430), between(0, 932), (view, x, y) => {
-      const tiles = selectForView(SPHERE_739_MP, view);
-      const {levelIndex} = tiles[0];
-      const point = convertDirectionToPlane(
-        'equirectangular',
-        transformVector(invertMatrix(getViewMatrix(view)), {x, y, z: 1}),
-      );
-      const pixelsPerUnit = getLevelPixelsPerUnit(SPHERE_739_MP, levelIndex);
+    fc.property(
+      anyView,
+      anyNumberBetween(0, 430),
+      anyNumberBetween(0, 932),
+      (view, x, y) => {
+        const tiles = selectForView(SPHERE_739_MP, view);
+        const {levelIndex} = tiles[0];
+        const point = convertDirectionToPlane(
+          'equirectangular',
+          transformVector(invertMatrix(getViewMatrix(view)), {x, y, z: 1}),
+        );
+        const pixelsPerUnit = getLevelPixelsPerUnit(SPHERE_739_MP, levelIndex);
 
-      expect(tiles).toContainEqual({
-        levelIndex,
-        row: Math.floor(
-          ((point.y - SPHERE_BOUNDS.top) * pixelsPerUnit.y) / 512,
-        ),
-        column: Math.floor(
-          ((point.x - SPHERE_BOUNDS.left) * pixelsPerUnit.x) / 512,
-        ),
-      });
-    }),
+        expect(tiles).toContainEqual({
+          levelIndex,
+          row: Math.floor(
+            ((point.y - SPHERE_BOUNDS.top) * pixelsPerUnit.y) / 512,
+          ),
+          column: Math.floor(
+            ((point.x - SPHERE_BOUNDS.left) * pixelsPerUnit.x) / 512,
+          ),
+        });
+      },
+    ),
   );
 });
 

@@ -2,11 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {encodeFakeImage} from '../../dev/fakes/fakeImage';
 import {openLibraryFile} from '../../store/viewer/libraryPanoramas';
 import {importTestProject, listFilePaths} from '../support/projects';
-import {renderScreen} from '../support/renderScreen';
+import {pressControl, renderScreen} from '../support/renderScreen';
 import {launchTestApp} from '../support/testApp';
-
-const press = label =>
-  act(async () => fireEvent.press(screen.getByLabelText(label)));
 
 const renderDenied = async () => {
   const app = await launchTestApp();
@@ -45,7 +42,7 @@ test('a stitched panorama is listed and opens', async () => {
   await project.stitch();
   const {navigator} = await renderScreen('viewerHome', {}, project.app);
 
-  await press(project.getDocument().project.name);
+  await pressControl(project.getDocument().project.name);
 
   expect(navigator.push.mock.calls[0][0].params.source).toMatchObject({
     kind: 'project',
@@ -62,7 +59,7 @@ test('clearing the library photos removes their copies', async () => {
   ).result;
   await renderScreen('viewerHome', {}, app);
 
-  await press('Clear library photos from Recent');
+  await pressControl('Clear library photos from Recent');
 
   expect(screen.queryByLabelText('Lake.jpg')).toBeNull();
   expect(listFilePaths(app.services, 'viewer-cache')).toEqual([]);
@@ -71,7 +68,7 @@ test('clearing the library photos removes their copies', async () => {
 test('denied photo access is explained, with a link to the system settings', async () => {
   const {services} = await renderDenied();
 
-  await press('Open Settings');
+  await pressControl('Open Settings');
 
   expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
   expect(services.permissions.settingsOpenCount).toBe(1);

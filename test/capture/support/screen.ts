@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-export const pressControl = label =>
+/** A sheet's button comes after a control of the screen that has the same label. */
+export const pressTopmostControl = label =>
   act(async () => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
