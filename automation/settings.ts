@@ -10,8 +10,16 @@ import {
   type Settings,
 } from '../domain/settings';
 import type {App} from '../store/launchApp';
-import {selectSetting, settingsChanged} from '../store/settings';
-import {createRequestError, type AutomationError} from './errors';
+import {
+  selectSetting,
+  settingsChanged,
+  settingsPersistence,
+} from '../store/settings';
+import {
+  convertToAutomationError,
+  createRequestError,
+  type AutomationError,
+} from './errors';
 import {requirePreset} from './presets';
 
 export type SettingValue = Settings[SettingKey];
@@ -61,6 +69,23 @@ const createValueError = (app: App, key: SettingKey): AutomationError => {
       });
 };
 
+/** A value that cannot be stored is taken back. */
+const storeSetting = async (
+  app: App,
+  key: SettingKey,
+  value: unknown,
+): Promise<void> => {
+  const {store, flushSlice} = app;
+  const previousValue = selectSetting(store.getState(), key);
+  store.dispatch(settingsChanged({[key]: value}));
+  try {
+    await flushSlice(settingsPersistence.key);
+  } catch (error) {
+    store.dispatch(settingsChanged({[key]: previousValue}));
+    throw convertToAutomationError(app, error);
+  }
+};
+
 /** The GetSetting action. */
 export const getSetting = (app: App, key: string): SettingValue =>
   selectSetting(app.store.getState(), requireSettingKey(app, key));
@@ -82,7 +107,6 @@ export const setSetting = async (
   if (!isValidSetting(settingKey, parsedValue)) {
     throw createValueError(app, settingKey);
   }
-  app.store.dispatch(settingsChanged({[settingKey]: parsedValue}));
-  await app.persistor.flush();
+  await storeSetting(app, settingKey, parsedValue);
   return getSetting(app, key);
 };

@@ -4,6 +4,7 @@ import type {Services} from '../services/services';
 import {createStore, type PersistedStore} from './createStore';
 import {recoverProjects} from './projects/recovery';
 import {selectProjectSummaries} from './projects/selectors';
+import {projectIndexPersistence} from './projects/slices';
 import {enqueueProject} from './stitching/stitches';
 import {recoverLibraryPanoramas} from './viewer/libraryPanoramas';
 
@@ -14,14 +15,14 @@ export interface App extends PersistedStore {
 const recoverFiles = async ({
   services: {files},
   store,
-  persistor,
+  flushSlice,
 }: App): Promise<void> => {
   await files.remove(TEMPORARY_DIRECTORY);
   await store.dispatch(recoverProjects());
   await store.dispatch(recoverLibraryPanoramas());
-  await persistor.flush();
-  await files.remove(INDEX_JOURNAL_DIRECTORY);
   await files.makeDirectory(TEMPORARY_DIRECTORY);
+  await flushSlice(projectIndexPersistence.key);
+  await files.remove(INDEX_JOURNAL_DIRECTORY);
 };
 
 const resumeStitches = ({store}: App): void => {

@@ -1,5 +1,5 @@
 import type {Reducer} from '@reduxjs/toolkit';
-import {persistReducer} from 'redux-persist';
+import {KEY_PREFIX, persistReducer} from 'redux-persist';
 import type {KeyValueStorage} from '../services/system';
 
 export interface SlicePersistence<State> {
@@ -30,3 +30,30 @@ export const persistSlice = <State extends object>(
     },
     reducer,
   ) as Reducer<State>;
+
+export interface WatchedStorage extends KeyValueStorage {
+  /** Throws the error of the slice's latest write, if that failed. */
+  checkWritten(sliceKey: string): void;
+}
+
+/** redux-persist discards the error of a failed write. */
+export const watchWrites = (storage: KeyValueStorage): WatchedStorage => {
+  const errorsByKey = new Map<string, unknown>();
+  return {
+    getItem: key => storage.getItem(key),
+    removeItem: key => storage.removeItem(key),
+    setItem: async (key, value) => {
+      try {
+        await storage.setItem(key, value);
+        errorsByKey.delete(key);
+      } catch (error) {
+        errorsByKey.set(key, error);
+      }
+    },
+    checkWritten: sliceKey => {
+      if (errorsByKey.has(KEY_PREFIX + sliceKey)) {
+        throw errorsByKey.get(KEY_PREFIX + sliceKey);
+      }
+    },
+  };
+};

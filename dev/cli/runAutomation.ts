@@ -7,13 +7,14 @@ import {getSetting, setSetting} from '../../automation/settings';
 import {startStitch} from '../../automation/stitch';
 import {convertToPath} from '../../automation/stitchInput';
 import {getErrorCode} from '../../domain/errors';
+import type {Services} from '../../services/services';
 import {createStitcher} from '../../services/stitcher';
 import {createStore} from '../../store/createStore';
 import type {App} from '../../store/launchApp';
 import {createFakeServices} from '../fakes/fakeServices';
 import {createFileStorage} from '../fakes/fileStorage';
 import {buildEngineIfStale} from '../node/engineBuild';
-import {startEngineProcess, type EngineProcess} from '../node/engineProcess';
+import {startEngineProcess} from '../node/engineProcess';
 import {createNodeFiles} from '../node/nodeFiles';
 import {DEV_DATA_DIRECTORY} from '../node/paths';
 import {parseStitchArguments} from './stitchArguments';
@@ -26,12 +27,13 @@ const USAGE = `Usage: npm run -s run-automation -- ACTION
   get-export-presets`;
 
 /** Skips the recovery of `launchApp`, which would remove the temporary files of a run beside this one. */
-const openApp = async (engine: EngineProcess | null): Promise<App> => {
+const openApp = async (overrides: Partial<Services> = {}): Promise<App> => {
   const files = createNodeFiles(DEV_DATA_DIRECTORY);
   const services = {
     ...createFakeServices(files),
-    keyValueStorage: createFileStorage(files),
-    ...(engine && {stitcher: createStitcher(engine)}),
+    // Loading the state also stores it again, which could undo the change of another run.
+    keyValueStorage: {...createFileStorage(files), setItem: async () => {}},
+    ...overrides,
   };
   return {services, ...(await createStore(services))};
 };
@@ -40,7 +42,7 @@ const runStitch = async (args: string[]): Promise<unknown> => {
   buildEngineIfStale();
   const engine = startEngineProcess(DEV_DATA_DIRECTORY);
   try {
-    const app = await openApp(engine);
+    const app = await openApp({stitcher: createStitcher(engine)});
     // npm runs scripts from the project's root and names the caller's directory in INIT_CWD.
     const request = parseStitchArguments(args, uri =>
       path.resolve(process.env.INIT_CWD ?? '', convertToPath(app, uri)),
@@ -63,13 +65,16 @@ const runAction = async ([action, ...args]: string[]): Promise<unknown> => {
     return runStitch(args);
   }
   if (action === 'get-setting' && args.length === 1) {
-    return getSetting(await openApp(null), args[0]);
+    return getSetting(await openApp(), args[0]);
   }
   if (action === 'set-setting' && args.length === 2) {
-    return setSetting(await openApp(null), args[0], args[1]);
+    const keyValueStorage = createFileStorage(
+      createNodeFiles(DEV_DATA_DIRECTORY),
+    );
+    return setSetting(await openApp({keyValueStorage}), args[0], args[1]);
   }
   if (action === 'get-export-presets' && args.length === 0) {
-    return getExportPresets(await openApp(null));
+    return getExportPresets(await openApp());
   }
   throw new AutomationError('invalidRequest', USAGE);
 };

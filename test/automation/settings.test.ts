@@ -1,5 +1,6 @@
 import {getExportPresets} from '../../automation/presets';
 import {getSetting, setSetting} from '../../automation/settings';
+import {AppError} from '../../domain/errors';
 import {DEFAULT_SETTINGS} from '../../domain/settings';
 import {presetSaved} from '../../store/presets';
 import {launchTestApp} from '../support/testApp';
@@ -73,4 +74,16 @@ test("GetExportPresets lists the built-in presets and the user's own", async () 
     'tiff16',
     'web',
   ]);
+});
+
+test('SetSetting fails, and changes nothing, if the value cannot be stored', async () => {
+  const app = await launchTestApp();
+  app.services.keyValueStorage.setItem = () =>
+    Promise.reject(new AppError('notEnoughStorage', 'disk is full'));
+
+  await expect(setSetting(app, 'overlapPct', 40)).rejects.toThrow(
+    'Not enough storage',
+  );
+
+  expect(getSetting(app, 'overlapPct')).toBe(30);
 });

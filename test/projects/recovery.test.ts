@@ -80,6 +80,18 @@ test('an index that missed the last change is corrected', async () => {
   expect(await relaunchAndList(services)).toMatchObject([{name: 'Harbour'}]);
 });
 
+test('an index that a launch could not store is corrected again by the next', async () => {
+  const {store, persistor, services, projectId} = await importTestProject();
+  await persistor.flush();
+  services.keyValueStorage.setItem = () =>
+    Promise.reject(new Error('disk is full'));
+  await store.dispatch(renameProject(projectId, 'Harbour'));
+  jest.spyOn(console, 'warn').mockImplementation();
+  await launchTestApp(services);
+
+  expect(await relaunchAndList(services)).toMatchObject([{name: 'Harbour'}]);
+});
+
 test('an index entry without files is dropped', async () => {
   const {persistor, services, projectId} = await importTestProject();
   await persistor.flush();
