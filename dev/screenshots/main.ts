@@ -10,6 +10,7 @@ import {runMain} from '../node/runMain';
 import {CAPTURE_SCENARIOS} from './captureScenarios';
 import {EDITOR_SCENARIOS} from './editorScenarios';
 import {PROJECT_SCENARIOS} from './projectScenarios';
+import {README_SCENARIOS} from './readmeScenarios';
 import type {Scenario, TakeScreenshot} from './scenario';
 import {SETTINGS_SCENARIOS} from './settingsScenarios';
 import {VIEWER_SCENARIOS} from './viewerScenarios';
@@ -18,7 +19,7 @@ const OUTPUT_DIRECTORY = 'screenshots';
 /** Long enough for layout, images and transitions. */
 const SETTLE_TIME_MS = 600;
 
-const SCENARIOS = [...CAPTURE_SCENARIOS, ...PROJECT_SCENARIOS, ...EDITOR_SCENARIOS, ...VIEWER_SCENARIOS, ...SETTINGS_SCENARIOS];
+const SCENARIOS = [...CAPTURE_SCENARIOS, ...PROJECT_SCENARIOS, ...EDITOR_SCENARIOS, ...VIEWER_SCENARIOS, ...SETTINGS_SCENARIOS, ...README_SCENARIOS];
 
 const STANDARD = {width: 390, height: 844, appearance: 'dark', language: 'system', textScale: 1} as const;
 

@@ -2,6 +2,8 @@ import {movePhone, type ObservablePlacement} from './placement';
 
 const DRAG_DEG_PER_PX = 0.15;
 const KEY_STEP_DEG = {normal: 1, withShift: 5};
+/** The elements that handle the arrow keys themselves. */
+const ARROW_KEY_SELECTOR = 'input:not([type=checkbox]), select';
 
 const KEY_DIRECTIONS: Record<string, [right: number, up: number] | undefined> =
   {
@@ -17,7 +19,7 @@ export const aimWithKeys = (
 ): void =>
   target.addEventListener('keydown', event => {
     const direction = KEY_DIRECTIONS[event.key];
-    if (direction && !(event.target as Element).matches('input, select')) {
+    if (direction && !(event.target as Element).matches(ARROW_KEY_SELECTOR)) {
       const stepDeg = event.shiftKey
         ? KEY_STEP_DEG.withShift
         : KEY_STEP_DEG.normal;

@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {useState, type FC} from 'react';
 import {addSampleProjects} from '../../sampleProjects';
 import {SCENE_NAMES} from '../../simulation/scenes';
 import {aimWithDrag} from '../camera/aimingInput';
@@ -34,6 +34,20 @@ const AimPad: FC<Pick<Preview, 'placement'>> = ({placement}) => {
       onPointerMove={event => aimWithDrag(event, placement)}>
       yaw {yawDeg.toFixed(1)}°, pitch {pitchDeg.toFixed(1)}°
     </div>
+  );
+};
+
+const SampleProjectsButton: FC<Preview> = preview => {
+  const [isAdding, setIsAdding] = useState(false);
+  const addProjects = async (): Promise<void> => {
+    setIsAdding(true);
+    preview.navigation.openTab('projects');
+    await addSampleProjects(preview).finally(() => setIsAdding(false));
+  };
+  return (
+    <button disabled={isAdding} onClick={addProjects}>
+      {isAdding ? 'Adding projects…' : 'Sample projects'}
+    </button>
   );
 };
 
@@ -142,9 +156,7 @@ export const Panel: FC<Preview> = preview => {
       <button onClick={() => parent.location.reload()}>
         Kill and relaunch
       </button>
-      <button onClick={() => addSampleProjects(preview)}>
-        Sample projects
-      </button>
+      <SampleProjectsButton {...preview} />
       <button onClick={resetApp}>Reset</button>
       <p role="status">{useObservable(lastEvent).description}</p>
     </>
