@@ -1,7 +1,9 @@
-import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {useState, type FC, type PropsWithChildren, type ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, SPACING} from '../../helpers/theme';
+
+const CONTENT_BOTTOM_PADDING = SPACING.l;
 
 interface ScreenProps extends PropsWithChildren {
   /** A `TitleBar` or `TopBar`. */
@@ -21,6 +23,10 @@ export const Screen: FC<ScreenProps> = ({
 }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped =
+    contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View
@@ -37,13 +43,21 @@ export const Screen: FC<ScreenProps> = ({
         {isScrollable ? (
           <ScrollView
             contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled">
+            keyboardShouldPersistTaps="handled"
+            onLayout={({nativeEvent}) =>
+              setViewportHeight(nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}>
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, isContentClipped && styles.separated]}>
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -57,12 +71,15 @@ const useStyles = createThemedStyles(({colors}) => ({
     gap: SPACING.l,
     paddingHorizontal: SPACING.l,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.l,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
   },
   footer: {
     gap: SPACING.s,
     paddingHorizontal: SPACING.l,
     paddingTop: SPACING.s,
     paddingBottom: SPACING.m,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
   },
+  separated: {borderTopColor: colors.separator},
 }));

@@ -1,4 +1,9 @@
-import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {
+  useContext,
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -12,6 +17,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTranslate} from '../../helpers/locale';
 import {createThemedStyles, DURATIONS_MS, SPACING} from '../../helpers/theme';
+import {WindowBottomInsetContext} from '../../helpers/windowInset';
 import {commonMessages} from '../../i18n/messages';
 import {IconButton} from '../icons/IconButton';
 import {Text} from '../Text';
@@ -41,6 +47,7 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
   const styles = useStyles();
   const translate = useTranslate(commonMessages);
   const insets = useSafeAreaInsets();
+  const windowBottomInset = useContext(WindowBottomInsetContext);
   const window = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   return (
@@ -72,7 +79,11 @@ export const Sheet: FC<PropsWithChildren<SheetProps>> = ({
             styles.card,
             {
               marginTop: insets.top + SPACING.s,
-              marginBottom: Math.max(insets.bottom, SPACING.s),
+              marginBottom: Math.max(
+                insets.bottom,
+                windowBottomInset,
+                SPACING.s,
+              ),
             },
           ]}
           onAccessibilityEscape={onClose}>

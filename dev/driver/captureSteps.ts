@@ -55,3 +55,6 @@ export const aimPhone = (phone: Phone, pose: Partial<Pose>): Promise<void> =>
     const {placement} = window.cyclora;
     placement.update({pose: {...placement.get().pose, ...change}});
   }, pose);
+
+export const waitForLiveView = ({page}: Phone): Promise<void> =>
+  page.getByTestId('live-view').filter({visible: true}).first().waitFor();

@@ -3,6 +3,7 @@ import {
   captureTargets,
   changeCaptureSetup,
   startFirstCapture,
+waitForLiveView,
 } from '../driver/captureSteps';
 import type {Scenario} from './scenario';
 
@@ -14,6 +15,7 @@ export const CAPTURE_SCENARIOS: Scenario[] = [
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await phone.waitForText('targets');
+await waitForLiveView(phone);
       await takeScreenshot('capture-setup');
       await phone.tap('5× lens');
       await phone.tap('Arc');

@@ -18,6 +18,8 @@ import {VIEWER_SCENARIOS} from './viewerScenarios';
 const OUTPUT_DIRECTORY = 'screenshots';
 /** Long enough for layout, images and transitions. */
 const SETTLE_TIME_MS = 600;
+/** A resize reaches a Skia canvas through several frames, which take longer than `SETTLE_TIME_MS` on a slow machine. */
+const SETTLE_FRAME_COUNT = 8;
 
 const SCENARIOS = [...CAPTURE_SCENARIOS, ...PROJECT_SCENARIOS, ...EDITOR_SCENARIOS, ...VIEWER_SCENARIOS, ...SETTINGS_SCENARIOS, ...README_SCENARIOS];
 
@@ -41,6 +43,13 @@ const applyVariant = async (phone: Phone, variantName: VariantName, isLandscape:
   await phone.page.evaluate(scale => document.documentElement.style.setProperty('text-size-adjust', `${100 * scale}%`), textScale);
 };
 
+const waitForFrames = ({page}: Phone, frameCount: number): Promise<void> =>
+  page.evaluate(async count => {
+    for (let index = 0; index < count; index++) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, frameCount);
+
 /** Returns the console's problems. */
 const runScenario = async (
   browser: Browser,
@@ -52,7 +61,7 @@ const runScenario = async (
   const takeScreenshot: TakeScreenshot = async (name, {isLandscape = false} = {}) => {
     for (const variantName of variantNames) {
       await applyVariant(phone, variantName, isLandscape);
-      await phone.page.waitForTimeout(SETTLE_TIME_MS);
+      await Promise.all([phone.page.waitForTimeout(SETTLE_TIME_MS), waitForFrames(phone, SETTLE_FRAME_COUNT)]);
       await phone.page.screenshot({path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`)});
     }
     await applyVariant(phone, 'dark', false);

@@ -3,6 +3,7 @@ import {
   aimPhone,
   captureTargets,
   startFirstCapture,
+waitForLiveView,
 } from '../driver/captureSteps';
 import {dragFinger, getControlPoint, liftFinger} from '../driver/gestures';
 import type {Phone} from '../driver/phone';
@@ -34,6 +35,7 @@ export const README_SCENARIOS: Scenario[] = [
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await phone.tap('48\u00a0MP');
+await waitForLiveView(phone);
       await takeScreenshot('readme-1-setup');
       await phone.tap('12\u00a0MP');
       await startFirstCapture(phone);

@@ -9,7 +9,7 @@ import {
   getNominalMegapixels,
 } from '../../domain/capture/resolution';
 import {useFormatters, useTranslate} from '../../helpers/locale';
-import {SPACING} from '../../helpers/theme';
+import {MIN_TOUCH_SIZE, SPACING} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/messages';
 import type {CaptureDocument} from '../../store/capture/captureGrid';
 import {selectCaptureSession} from '../../store/capture/sessionSlice';
@@ -82,38 +82,46 @@ export const CaptureHeader: FC<CaptureHeaderProps> = ({
   const translateCommon = useTranslate(commonMessages);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={styles.start}>
         <IconButton
           icon="close"
           accessibilityLabel={translateCommon('close')}
           onPress={onClose}
         />
       </View>
-      <Pill>
-        <Text
-          variant="control"
-          color="onOverlay"
-          isTabular
-          maxFontSizeMultiplier={1.2}
-          aria-live="polite">
-          {isRetake
-            ? translate('retake')
-            : translate('progress', {
-                count: capturedCount,
-                total: document.targets.length,
-              })}
-        </Text>
-      </Pill>
-      <View style={[styles.side, styles.rightSide]}>
+      <View style={styles.center}>
+        <Pill>
+          <Text
+            variant="control"
+            color="onOverlay"
+            isTabular
+            maxFontSizeMultiplier={1.2}
+            aria-live="polite">
+            {isRetake
+              ? translate('retake')
+              : translate('progress', {
+                  count: capturedCount,
+                  total: document.targets.length,
+                })}
+          </Text>
+        </Pill>
+      </View>
+      <View style={styles.end}>
         <FormatPill document={document} lens={lens} />
       </View>
     </View>
   );
 };
 
+/** Three equal columns, unless a long format takes room from the first. */
 const styles = StyleSheet.create({
-  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.xs},
-  side: {flex: 1},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  start: {flex: 1, minWidth: MIN_TOUCH_SIZE},
+  center: {
+    minWidth: '33.3%',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+  end: {minWidth: '33.3%', flexShrink: 1, alignItems: 'flex-end'},
   format: {flexShrink: 1},
-  rightSide: {alignItems: 'flex-end'},
 });

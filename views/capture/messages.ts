@@ -21,7 +21,7 @@ export const messages = defineMessages('capture', {
   starting: 'Starting the camera…',
   exposing: 'Hold still',
   saving: 'Saving…',
-  complete: 'All done. Tap Finish',
+  complete: 'All done. Tap ✓ to finish',
   rigHold: 'Steady. Fire your camera',
   rigAim: 'Aim at the dot, then fire',
   planarAim: 'Slide to the dot',

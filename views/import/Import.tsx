@@ -65,7 +65,7 @@ export const Import: FC<ScreenParams['import']> = ({source, projectId}) => {
     }
   }, [hasNothingToReport, importedProjectId]);
 
-  const renderScreen = (content: ReactNode, footer: ReactNode) => (
+  const renderScreen = (content: ReactNode, footer?: ReactNode) => (
     <Screen
       header={<TopBar title={translate(`${source}Title`)} />}
       footer={footer}>
@@ -89,12 +89,12 @@ export const Import: FC<ScreenParams['import']> = ({source, projectId}) => {
       <StateMessage
         icon="lock"
         title={translate('deniedTitle')}
-        body={translate('deniedBody')}
-      />,
-      <Button
-        label={translateCommon('openSettings')}
-        onPress={() => permissions.openSystemSettings()}
-      />,
+        body={translate('deniedBody')}>
+        <Button
+          label={translateCommon('openSettings')}
+          onPress={() => permissions.openSystemSettings()}
+        />
+      </StateMessage>,
     );
   }
   if (state.phase === 'importing') {

@@ -1,11 +1,7 @@
 import {useCallback, useState, type FC} from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  useWindowDimensions,
-  type ListRenderItem,
-} from 'react-native';
+import {FlatList, StyleSheet, type ListRenderItem} from 'react-native';
 import {Button} from '../../components/Button';
+import {EmptyStateMark} from '../../components/EmptyStateMark';
 import {IconButton} from '../../components/icons/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {StateMessage} from '../../components/layout/StateMessage';
@@ -14,8 +10,6 @@ import {
   ActionSheet,
   type SheetButton,
 } from '../../components/overlays/ActionSheet';
-import {WireSphere} from '../../components/WireSphere';
-import {clampNumber} from '../../domain/geometry';
 import type {ProjectSummary} from '../../domain/project';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
@@ -25,11 +19,6 @@ import {selectProjectSummaries} from '../../store/projects/selectors';
 import {messages} from './messages';
 import {ProjectCard} from './ProjectCard';
 import {ProjectSheets, type ProjectSheetName} from './ProjectSheets';
-
-const MAX_MARK_SIZE = 180;
-/** The height that the empty state needs besides its mark, including the bars. */
-const EMPTY_STATE_HEIGHT = 490;
-const MIN_MARK_SIZE = 72;
 
 const useStartActions = (): SheetButton[] => {
   const translate = useTranslate(messages);
@@ -60,18 +49,9 @@ const useStartActions = (): SheetButton[] => {
 
 const EmptyState: FC = () => {
   const translate = useTranslate(messages);
-  const {height} = useWindowDimensions();
   return (
     <StateMessage
-      illustration={
-        <WireSphere
-          size={clampNumber(
-            height - EMPTY_STATE_HEIGHT,
-            MIN_MARK_SIZE,
-            MAX_MARK_SIZE,
-          )}
-        />
-      }
+      illustration={<EmptyStateMark />}
       title={translate('emptyTitle')}
       body={translate('emptyBody')}>
       {useStartActions().map(action => (

@@ -1,12 +1,12 @@
 import {useCallback, type FC} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
+import {EmptyStateMark} from '../../components/EmptyStateMark';
 import {Screen} from '../../components/layout/Screen';
 import {SectionLabel} from '../../components/layout/SectionLabel';
 import {StateMessage} from '../../components/layout/StateMessage';
 import {TitleBar} from '../../components/layout/TitleBar';
 import {Notice} from '../../components/Notice';
-import {WireSphere} from '../../components/WireSphere';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
 import {useServices} from '../../helpers/services';
@@ -54,8 +54,7 @@ export const ViewerHome: FC = () => {
       <Screen header={header}>
         <StateMessage
           icon={isDenied ? 'lock' : undefined}
-          illustration={!isDenied && <WireSphere size={140} />}
-          tone="warning"
+          illustration={!isDenied && <EmptyStateMark />}
           title={translate(isDenied ? 'deniedTitle' : 'emptyTitle')}
           body={translate(isDenied ? 'deniedBody' : 'emptyBody')}>
           {libraryButton}

@@ -2,6 +2,7 @@ import {memo, useMemo, type FC, type PropsWithChildren} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {AppProviders} from '../../../helpers/AppProviders';
+import {WindowBottomInsetContext} from '../../../helpers/windowInset';
 import type {App} from '../../../store/launchApp';
 import {ScreenRoot} from '../../../views/ScreenRoot';
 import {SCREENS} from '../../../views/screens';
@@ -42,11 +43,13 @@ export const PhoneScreen: FC<PhoneScreenProps> = ({
               style={entry === topEntry ? styles.fill : styles.hidden}>
               <SafeAreaInsetsContext
                 value={entry.isTabBarVisible ? insetsAboveTabBar : insets}>
-                <MemoizedScreenRoot
-                  app={app}
-                  route={entry.route}
-                  navigator={entry.navigator}
-                />
+                <WindowBottomInsetContext value={insets.bottom}>
+                  <MemoizedScreenRoot
+                    app={app}
+                    route={entry.route}
+                    navigator={entry.navigator}
+                  />
+                </WindowBottomInsetContext>
               </SafeAreaInsetsContext>
             </View>
           ))}
