@@ -13,13 +13,17 @@ namespace {
 
 thread_local bool isParallelWorker = false;
 
+int chooseThreadCount(int coreCount, int itemCount, const ParallelOptions& options) {
+  if (isParallelWorker) return 1;
+  const bool startsAllItems = options.hasLongItems && itemCount < 2 * coreCount;
+  return std::min({startsAllItems ? itemCount : coreCount, options.maxThreadCount, itemCount});
+}
+
 }  // namespace
 
 void runInParallel(const JobContext& context, int itemCount, const std::function<void(int)>& processItem,
                    const ParallelOptions& options) {
-  const int threadCount =
-      isParallelWorker ? 1
-                       : std::min({context.getEnvironment().threadCount, options.maxThreadCount, itemCount});
+  const int threadCount = chooseThreadCount(context.getEnvironment().threadCount, itemCount, options);
   std::atomic<int> nextIndex = 0;
   std::atomic<int> finishedCount = 0;
   std::mutex errorMutex;

@@ -8,10 +8,13 @@
 namespace cyclora {
 
 struct ParallelOptions {
-  // Lowers the environment's thread count, for work whose memory use is per thread.
+  // Limits the thread count, for work whose memory use is per thread.
   int maxThreadCount = std::numeric_limits<int>::max();
   // Reports the finished share of the items as the context's progress.
   bool reportsProgress = false;
+  // Starts all items at once if they are fewer than two a thread. Five long items on four threads
+  // would otherwise end with three cores idle for as long as one item takes.
+  bool hasLongItems = false;
 };
 
 // Calls `processItem(index)` for 0 <= index < itemCount, starting items in ascending order.
