@@ -15,24 +15,34 @@ export const Row: FC<PropsWithChildren<RowProps>> = ({
   hint,
   value,
   children,
-}) => (
-  <View style={styles.row}>
-    <View style={styles.labels}>
-      <Text>{label}</Text>
-      {!!hint && (
-        <Text variant="secondary" color="secondaryText">
-          {hint}
+}) => {
+  // A label may be one long word, so the value wraps unless there is a hint that can.
+  const doesValueWrap = !!value && !hint;
+  return (
+    <View style={styles.row}>
+      <View style={doesValueWrap ? styles.fitted : styles.flexible}>
+        <Text>{label}</Text>
+        {!!hint && (
+          <Text variant="secondary" color="secondaryText">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text
+          color="secondaryText"
+          numberOfLines={2}
+          style={[
+            styles.value,
+            doesValueWrap ? styles.flexible : styles.fitted,
+          ]}>
+          {value}
         </Text>
       )}
+      {children}
     </View>
-    {!!value && (
-      <Text color="secondaryText" numberOfLines={2} style={styles.value}>
-        {value}
-      </Text>
-    )}
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: {
@@ -42,6 +52,7 @@ const styles = StyleSheet.create({
     gap: SPACING.s,
     paddingVertical: SPACING.s,
   },
-  labels: {flex: 1},
-  value: {maxWidth: '55%', textAlign: 'right'},
+  flexible: {flex: 1},
+  fitted: {maxWidth: '60%'},
+  value: {textAlign: 'right'},
 });

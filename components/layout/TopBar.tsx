@@ -1,4 +1,4 @@
-import type {FC, ReactNode} from 'react';
+import {useState, type FC, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
@@ -19,9 +19,10 @@ interface TopBarProps {
 export const TopBar: FC<TopBarProps> = ({title, action, onBack}) => {
   const navigator = useNavigator();
   const translate = useTranslate(commonMessages);
+  const [actionWidth, setActionWidth] = useState(MIN_TOUCH_SIZE);
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>
+      <View style={[styles.back, {width: actionWidth}]}>
         <IconButton
           icon="left"
           variant="plain"
@@ -29,18 +30,20 @@ export const TopBar: FC<TopBarProps> = ({title, action, onBack}) => {
           onPress={onBack ?? navigator.pop}
         />
       </View>
-      {typeof title === 'string' ? (
-        <Text
-          role="heading"
-          variant="emphasis"
-          numberOfLines={1}
-          style={styles.title}>
-          {title}
-        </Text>
-      ) : (
-        title
-      )}
-      <View style={[styles.side, styles.action]}>{action}</View>
+      <View style={styles.title}>
+        {typeof title === 'string' ? (
+          <Text role="heading" variant="emphasis" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      <View
+        style={styles.action}
+        onLayout={({nativeEvent}) => setActionWidth(nativeEvent.layout.width)}>
+        {action}
+      </View>
     </View>
   );
 };
@@ -53,7 +56,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  side: {flexGrow: 1, flexBasis: 0, minWidth: MIN_TOUCH_SIZE},
-  action: {alignItems: 'flex-end'},
-  title: {flexShrink: 1},
+  // As wide as the action, which centres the title, and the first to give way to a long title.
+  back: {minWidth: MIN_TOUCH_SIZE, flexShrink: 1000},
+  title: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
+  action: {minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end'},
 });

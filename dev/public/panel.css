@@ -13,6 +13,8 @@ body {
 }
 #phone {
   flex: none;
+  /* Keeps the tab bar in view in a laptop's window, down to the smallest supported phone. */
+  max-height: max(568px, 100vh - 44px);
   border: 6px solid #000;
   border-radius: 44px;
   background: #0a0b0d;
@@ -53,6 +55,10 @@ body {
   color: inherit;
   font: inherit;
   cursor: pointer;
+}
+#panel select {
+  width: 168px;
+  padding-block: 2px;
 }
 #panel button {
   margin: 6px 6px 0 0;

@@ -58,7 +58,7 @@ export const messages = defineMessages('projectDetail', {
   storageFigures:
     'This stitch needs {required}, and {free} is free. Free up space, or choose a smaller export preset.',
   formatLimitFigures:
-    'It would be {size} px, and this format allows up to {limit} px a side.',
+    'It would be {size}\u00a0px, and this format allows up to {limit}\u00a0px a side.',
   useTiff: 'Use TIFF',
   scaleToFit: 'Scale to fit',
   projectionAdvice: 'Choose another projection and stitch again.',

@@ -116,10 +116,11 @@ export const LiveView: FC<LiveViewProps> = ({
 
   return (
     <View
+      testID={image ? 'live-view' : undefined}
       style={styles.view}
       onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
       {image && !isLensCovered && (
-        <Canvas testID="live-view" style={{width, height}}>
+        <Canvas style={{width, height}}>
           <Fill>
             <Shader
               source={LIVE_VIEW_SHADER}

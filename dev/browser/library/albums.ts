@@ -145,7 +145,7 @@ export const ALBUMS = {
     },
   },
   sphere: definePanorama('Citadel 360', 'citadella', false),
-  partialPanorama: definePanorama('Icy river', 'ice_river', true),
+  partialPanorama: definePanorama('Volcano', 'teide', true),
   panVideo: {
     title: 'Pan over the city (10 s)',
     kind: 'video',
