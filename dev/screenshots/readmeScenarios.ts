@@ -9,7 +9,15 @@ import {dragFinger, getControlPoint, liftFinger} from '../driver/gestures';
 import type {Phone} from '../driver/phone';
 import type {Scenario} from './scenario';
 
-/** Ends in the editor, with the whole panorama in view. */
+/** The targets around the one in view, after the first at yaw -36°. */
+const CAPTURED_POSES = [
+  {yawDeg: 0, pitchDeg: 45},
+  {yawDeg: 36, pitchDeg: -45},
+  {yawDeg: 0, pitchDeg: -45},
+  {yawDeg: 0, pitchDeg: 0},
+];
+
+/** Ends in the editor. */
 const stitchNamedProject = async (
   phone: Phone,
   albumId: AlbumId,
@@ -31,22 +39,24 @@ const stitchNamedProject = async (
 export const README_SCENARIOS: Scenario[] = [
   {
     name: 'readme-capture',
-    options: {controls: {scene: 'maskonaive', freeBytes: 41e9}},
+    options: {controls: {scene: 'teide', freeBytes: 41e9}},
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
+      await aimPhone(phone, {yawDeg: 44, pitchDeg: 19});
+      await phone.tap('HDR');
       await phone.tap('48\u00a0MP');
 await waitForLiveView(phone);
       await takeScreenshot('readme-1-setup');
       await phone.tap('12\u00a0MP');
+      await phone.tap('HDR');
+      await aimPhone(phone, {yawDeg: -36, pitchDeg: 0});
       await startFirstCapture(phone);
-      await captureTargets(phone, 2);
-      await aimPhone(phone, {yawDeg: 0, pitchDeg: -45});
-      await phone.waitForText('3 of 32');
-      await aimPhone(phone, {yawDeg: 36, pitchDeg: -45});
-      await phone.waitForText('4 of 32');
-      await aimPhone(phone, {yawDeg: 72, pitchDeg: -45});
-      await phone.waitForText('5 of 32');
-      await aimPhone(phone, {yawDeg: 67, pitchDeg: -3});
+      await captureTargets(phone, 1);
+      for (const [index, pose] of CAPTURED_POSES.entries()) {
+        await aimPhone(phone, pose);
+        await phone.waitForText(`${index + 2} of 32`);
+      }
+      await aimPhone(phone, {yawDeg: 33, pitchDeg: -1});
       await takeScreenshot('readme-2-capture');
     },
   },

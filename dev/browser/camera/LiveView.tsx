@@ -1,4 +1,10 @@
-import {Canvas, Fill, ImageShader, Shader} from '@shopify/react-native-skia';
+import {
+  Canvas,
+  Fill,
+  FilterMode,
+  ImageShader,
+  Shader,
+} from '@shopify/react-native-skia';
 import {useEffect, useState, type FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {compileShader} from '../../../components/skia/compileShader';
@@ -136,7 +142,11 @@ export const LiveView: FC<LiveViewProps> = ({
                   height / getViewExtent(lens.vfovDeg),
                 ),
               }}>
-              <ImageShader image={image} tx="repeat" />
+              <ImageShader
+                image={image}
+                tx="repeat"
+                sampling={{filter: FilterMode.Linear}}
+              />
             </Shader>
           </Fill>
         </Canvas>
