@@ -177,8 +177,10 @@ TEST_F(OutputTest, ResultOf70000ColumnsIsCorrect) {
   const cv::Mat1f green = extractGreen(stitchFrames({.view = {Projection::Planar}}));
 
   ASSERT_EQ(green.size(), cv::Size(70'000, 64));
-  for (int column = 200; column < green.cols; column += 400)
-    ASSERT_NEAR(green(32, column), 40 + column / 400, 1);
+  for (int column = 200; column < green.cols; column += 400) {
+    const int stripeIndex = column / 400;
+    ASSERT_NEAR(green(32, column), 40 + stripeIndex, 1);
+  }
 }
 
 TEST_F(OutputTest, JpegHolds40000Columns) {
