@@ -76,7 +76,8 @@ export const extractVideoFrames = async (
   const {inspections} = await context.stitcher.startRequest('inspectImages', {
     files: [{path: videoPath, thumbnailPath: `${workDirectory}/thumbnail.jpg`}],
   }).result;
-  if (inspections[0].image) {
+  const [{error: photoError}] = inspections;
+  if (!photoError) {
     throw new AppError('noOverlap', `${videoPath} is a single photo`);
   }
   try {
@@ -92,7 +93,10 @@ export const extractVideoFrames = async (
       sourcePath: `${videoPath}#frame=${index + 1}`,
     }));
   } catch (error) {
-    const code = getErrorCode(error);
+    const videoCode = getErrorCode(error);
+    // A file that is no video may be a damaged photo.
+    const code =
+      videoCode === 'unsupportedFormat' ? photoError.code : videoCode;
     throw isFileErrorCode(code)
       ? new AutomationError(
           code,

@@ -118,6 +118,15 @@ test('Stitch takes a single file that is no photo as a video', async () => {
   expect(panoramas[0].framePaths[0]).toBe('/in/pan.mp4#frame=1');
 });
 
+test('Stitch names the cause of a single damaged photo', async () => {
+  await services.files.writeText('/in/1.jpg', 'truncated');
+  services.stitcher.failures.extractVideoFrames = 'unsupportedFormat';
+
+  await expect(startTestStitch({uris: ['/in/1.jpg']}).result).rejects.toThrow(
+    '1.jpg: The file is damaged or incomplete',
+  );
+});
+
 test('Stitch refuses a single photo', async () => {
   await services.files.writeText('/in/1.jpg', encodeFakeImage());
 
