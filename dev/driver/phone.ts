@@ -31,6 +31,7 @@ export interface Phone {
   /** Chooses an album in the open photo picker. */
   pickAlbum(albumId: AlbumId): Promise<void>;
   setControls(changes: Partial<Controls>): Promise<void>;
+  /** Resolves once the changes are stored, so that they survive a relaunch. */
   changeSettings(changes: Partial<Settings>): Promise<void>;
   /** Kills the app and its engine, then launches them on the stored data. */
   relaunch(): Promise<void>;
@@ -45,7 +46,7 @@ const collectConsoleProblems = (page: Page): string[] => {
       ['error', 'warning'].includes(message.type()) &&
       !IGNORED_CONSOLE_MESSAGE.test(message.text())
     ) {
-      problems.push(message.text());
+      problems.push(`${message.text()} (${message.location().url})`);
     }
   });
   return problems;
@@ -80,10 +81,11 @@ export const openPhone = async (
   };
 
   const changeSettings: Phone['changeSettings'] = async changes => {
-    await page.evaluate(
-      action => window.cyclora.app.store.dispatch(action),
-      settingsChanged(changes),
-    );
+    await page.evaluate(async action => {
+      const {store, persistor} = window.cyclora.app;
+      store.dispatch(action);
+      await persistor.flush();
+    }, settingsChanged(changes));
   };
 
   await page.request.post(`${server.url}/reset`);
