@@ -20,8 +20,9 @@ constexpr float kMidtoneValue = 0.45F;
 // Shadows move this share of the way from the middle exposure to the brightest, on a logarithmic scale.
 constexpr float kShadowLiftShare = 0.7F;
 constexpr float kMaxShadowLift = 2.5F;
-// Single frames are tone-mapped only if exposure matching pushes their highlights past this pixel value.
-constexpr float kMaxUnmappedValue = 1.1F;
+// Single frames are tone-mapped only if exposure matching pushes their highlights past this multiple of the
+// clipping radiance. Pixel values would hide the excess under a strong shoulder.
+constexpr float kMaxUnmappedRadianceRatio = 1.2F;
 // A pixel adapts to its surroundings within this many nodes and tone levels, as standard deviations.
 constexpr double kSpatialSigmaNodes = 1.5;
 constexpr double kSpatialRadiusSigmas = 3;
@@ -176,7 +177,7 @@ LocalTone computeLocalTone(const Alignment& alignment, const std::vector<FrameGr
   const float highlight = std::max(measureHighlightRadiance(radiances), clipRadiance);
 
   LocalTone tone{{clipRadiance}, std::vector<ToneGrid>(stackCount)};
-  if (!hasBrackets(alignment) && response.convertToValue(highlight) < kMaxUnmappedValue) return tone;
+  if (!hasBrackets(alignment) && highlight < kMaxUnmappedRadianceRatio * clipRadiance) return tone;
 
   tone.scale = {highlight};
   const GlobalCurve curve = fitGlobalCurve(highlight, response, chooseShadowLift(photometry));

@@ -23,6 +23,16 @@ class BlendingTest : public CompositingTest {
     addFrame(frame, image);
   }
 
+  cv::Mat renderWithResponse(const FrameOptions& frame, ResponseCurve response, float gain) const {
+    cv::Mat1b table(1, 256);
+    for (int level = 0; level < 256; ++level) {
+      table(level) = cv::saturate_cast<uchar>(255 * response.convertToValue(gain * level / 255));
+    }
+    cv::Mat image;
+    cv::LUT(renderScene(frame), table, image);
+    return image;
+  }
+
   static std::vector<FrameOptions> aimPair(double secondExposureEv = 0) {
     std::vector<FrameOptions> frames = {aimFrame(-15), aimFrame(15)};
     frames[1].exposureEv = secondExposureEv;
@@ -71,18 +81,21 @@ TEST_F(BlendingTest, WhiteBalanceIsMatched) {
 
 TEST_F(BlendingTest, ResponseCurveWithAShoulderIsRecovered) {
   const ResponseCurve response{0.7F};
-  for (const FrameOptions& frame : aimPair()) {
-    const float gain = frame.pose.yawDeg < 0 ? 1 : 2;
-    cv::Mat1b table(1, 256);
-    for (int level = 0; level < 256; ++level) {
-      table(level) = cv::saturate_cast<uchar>(255 * response.convertToValue(gain * level / 255));
-    }
-    cv::Mat image;
-    cv::LUT(renderScene(frame), table, image);
-    addFrame(frame, image);
-  }
+  const std::vector<FrameOptions> frames = aimPair();
+  addFrame(frames[0], renderWithResponse(frames[0], response, 1));
+  addFrame(frames[1], renderWithResponse(frames[1], response, 2));
   prepareModel();
   EXPECT_NEAR(loadModel(directory, alignment)->photometry.response.shoulder, response.shoulder, 0.07);
+}
+
+TEST_F(BlendingTest, HighlightsOfABrightenedFrameDoNotClipUnderAStrongShoulder) {
+  const ResponseCurve response{0.8F};
+  const std::vector<FrameOptions> frames = aimPair();
+  cv::Mat darkImage = renderWithResponse(frames[0], response, 1);
+  darkImage(cv::Rect(20, 70, 40, 40)).setTo(242);
+  addFrame(frames[0], darkImage);
+  addFrame(frames[1], renderWithResponse(frames[1], response, 3));
+  EXPECT_LT(cv::countNonZero(extractGreen(stitchFrames()) == 255), 400);
 }
 
 TEST_F(BlendingTest, ClippedHighlightsOfADarkenedFrameStayWhite) {
