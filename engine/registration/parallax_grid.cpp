@@ -15,7 +15,9 @@ constexpr double kNoiseQuantile = 0.85;
 constexpr int kGridCellsPerLongSide = 14;
 constexpr float kOffsetCost = 0.004F;
 constexpr float kSlopeCost = 0.04F;
-constexpr float kCurvatureCost = 0.15F;
+// Curvature costs. A displacement along a row or column only stretches it; one across it bends its lines.
+constexpr float kStretchingCost = 0.1F;
+constexpr float kBendingCost = 2;
 constexpr double kFinalOutlierErrorPx = 1;
 constexpr int kReweightingCount = 4;
 constexpr int kIterationsPerReweighting = 16;
@@ -90,8 +92,9 @@ class GridProblem {
   // Weighs each match by its error under the current nodes, then improves the nodes.
   void improveNodes(double outlierErrorPx, const JobContext& context) {
     NodeVector residual = NodeVector::zeros(1, nodeCount_);
-    NodeVector diagonal(1, nodeCount_,
-                        cv::Vec2f::all(stiffness_ * (kOffsetCost + 4 * kSlopeCost + 12 * kCurvatureCost)));
+    NodeVector diagonal(
+        1, nodeCount_,
+        cv::Vec2f::all(stiffness_ * (kOffsetCost + 4 * kSlopeCost + 6 * (kStretchingCost + kBendingCost))));
     for (Constraint& constraint : constraints_) {
       const double error =
           cv::norm(constraint.weight * (constraint.evaluate(nodes_[0]) - constraint.error)) / outlierErrorPx;
@@ -146,14 +149,15 @@ class GridProblem {
   }
 
   // Adds the gradient of the slope and curvature costs along one row or column.
-  void addBendingGradient(const cv::Vec2f* values, cv::Vec2f* gradient, int count, int stride) const {
+  void addBendingGradient(const cv::Vec2f* values, cv::Vec2f* gradient, int count, int stride,
+                          const cv::Vec2f& curvatureCosts) const {
     for (int node = stride; node < count * stride; node += stride) {
       const cv::Vec2f slope = (values[node] - values[node - stride]) * (stiffness_ * kSlopeCost);
       gradient[node] += slope;
       gradient[node - stride] -= slope;
       if (node == stride) continue;
-      const cv::Vec2f curvature = (values[node] - 2 * values[node - stride] + values[node - 2 * stride]) *
-                                  (stiffness_ * kCurvatureCost);
+      const cv::Vec2f curvature = (values[node] - 2 * values[node - stride] + values[node - 2 * stride])
+                                      .mul(stiffness_ * curvatureCosts);
       gradient[node] += curvature;
       gradient[node - stride] -= 2 * curvature;
       gradient[node - 2 * stride] += curvature;
@@ -169,9 +173,11 @@ class GridProblem {
       const cv::Vec2f* gridValues = values[0] + layout.firstNode;
       cv::Vec2f* gridProduct = product[0] + layout.firstNode;
       for (int row = 0; row < height; ++row)
-        addBendingGradient(gridValues + row * width, gridProduct + row * width, width, 1);
+        addBendingGradient(gridValues + row * width, gridProduct + row * width, width, 1,
+                           {kStretchingCost, kBendingCost});
       for (int column = 0; column < width; ++column)
-        addBendingGradient(gridValues + column, gridProduct + column, height, width);
+        addBendingGradient(gridValues + column, gridProduct + column, height, width,
+                           {kBendingCost, kStretchingCost});
     }
     return product;
   }
