@@ -48,8 +48,8 @@ std::optional<double> detectImageCircle(const Proxy& grayThumbnail, cv::Size fra
       2 * edgeRing * ringWidthPx >= kMinDiameterShare * std::min(frameSize.width, frameSize.height);
   if (!hasPlausibleSize) return std::nullopt;
   for (int ring = edgeRing - 1; ring >= std::max(edgeRing - kEdgeRingCount, 2); --ring) {
-    // The rim is dark and fringed, so the usable circle ends two rings earlier.
-    if (litShares[ring] >= kMinInsideShare) return (ring - 2) * ringWidthPx;
+    // The rim is dark and fringed, so the usable circle ends one ring earlier.
+    if (litShares[ring] >= kMinInsideShare) return (ring - 1) * ringWidthPx;
   }
   return std::nullopt;
 }
