@@ -34,8 +34,10 @@ constexpr PoseDeviations kTrackerDeviations{kUnconstrained, kUnconstrained, 3 * 
 constexpr PoseDeviations kTrackerDriftDeviations{kUnconstrained, kUnconstrained, 3 * kDegree,
                                                  0.05,           0.05,           kUnconstrained};
 
-constexpr double kKnownLogFocalDeviation = 0.04;
+constexpr double kKnownLogFocalDeviation = 0.025;
 constexpr double kUnknownLogFocalDeviation = 0.5;
+// In deviations. Parallax biases the focal length of an open arc, so the prior must not yield early.
+constexpr double kFocalLossScale = 4;
 constexpr double kK1Deviation = 0.04;
 constexpr double kK2Deviation = 0.02;
 constexpr double kAxisOffsetDeviation = 0.01;
@@ -144,8 +146,8 @@ class BundleProblem {
     ceres::Matrix focalWeights = ceres::Matrix::Zero(1, kLensSize);
     focalWeights(0, 0) = 1 / (lens.isFocalLengthKnown ? kKnownLogFocalDeviation : kUnknownLogFocalDeviation);
     // The loss lets the matches overrule EXIF, which is wrong for a cropped photo.
-    problem_.AddResidualBlock(new ceres::NormalPrior(focalWeights, expected), new ceres::CauchyLoss(2),
-                              block.data());
+    problem_.AddResidualBlock(new ceres::NormalPrior(focalWeights, expected),
+                              new ceres::CauchyLoss(kFocalLossScale), block.data());
     ceres::Matrix shapeWeights = ceres::Matrix::Zero(kLensSize, kLensSize);
     shapeWeights.diagonal() << 0, 1 / kK1Deviation, 1 / kK2Deviation, 1 / kAxisOffsetDeviation,
         1 / kAxisOffsetDeviation;

@@ -14,6 +14,9 @@ constexpr double kFullFrameHalfDiagonalMm = 21.635;
 constexpr double kTypicalFocalLengthMm = 30;
 constexpr double kMinFocalLengthMm = 5;
 constexpr double kMaxFocalLengthMm = 3000;
+constexpr double kTypicalSensorAspectRatio = 4.0 / 3;
+constexpr double kMinSensorAspectRatio = 1.3;
+constexpr double kMaxSensorAspectRatio = 1.6;
 // The usable image circle of a 180° fisheye.
 constexpr double kImageCircleAngleRad = convertToRadians(86);
 
@@ -39,8 +42,17 @@ std::optional<double> findSharedImageCircle(const SourceFrames& frames,
   return 2 * radii.size() >= frameIndices.size() ? std::optional(computeMedian(radii)) : std::nullopt;
 }
 
-Lens createLens(const CameraSettings& camera, std::optional<double> imageCircleRadius) {
-  const double focalLengthMm = camera.focalLength35Mm.value_or(0);
+// Returns the sensor's diagonal over the frame's. Cameras report the equivalent focal length of their whole
+// sensor, also when they crop it to 16:9 or to a square.
+double estimateCropFactor(cv::Size size) {
+  const double aspectRatio = std::max(size.aspectRatio(), 1 / size.aspectRatio());
+  if (aspectRatio >= kMinSensorAspectRatio && aspectRatio <= kMaxSensorAspectRatio) return 1;
+  const double sensorShortSide = std::max(1.0, aspectRatio / kTypicalSensorAspectRatio);
+  return sensorShortSide * std::hypot(1, kTypicalSensorAspectRatio) / std::hypot(1, aspectRatio);
+}
+
+Lens createLens(const SourceFrame& frame, std::optional<double> imageCircleRadius) {
+  const double focalLengthMm = frame.info.camera.focalLength35Mm.value_or(0) * estimateCropFactor(frame.size);
   const bool isValid = focalLengthMm >= kMinFocalLengthMm && focalLengthMm <= kMaxFocalLengthMm;
   const double focalLength =
       imageCircleRadius ? *imageCircleRadius / kImageCircleAngleRad
@@ -73,7 +85,7 @@ CameraSolution createSolution(const SourceFrames& frames, const std::vector<int>
   CameraSolution solution{.motionModel = motionModel};
   for (const auto& [key, lensFrameIndices] : frameIndicesByLens) {
     const std::optional<double> circleRadius = findSharedImageCircle(frames, lensFrameIndices);
-    const Lens lens = createLens(frames[lensFrameIndices.front()].info.camera, circleRadius);
+    const Lens lens = createLens(frames[lensFrameIndices.front()], circleRadius);
     for (const int frameIndex : lensFrameIndices) {
       const SourceFrame& frame = frames[frameIndex];
       View& view = solution.views[frameIndex];

@@ -1,5 +1,6 @@
 #include <opencv2/imgproc.hpp>
 
+#include "io/image_writer.hpp"
 #include "registration/camera_overlap.hpp"
 #include "tests/registration/registration_test.hpp"
 
@@ -22,6 +23,20 @@ class RotationTest : public RegistrationTest {
     cv::Mat image;
     cv::remap(panorama, image, map, cv::noArray(), cv::INTER_LINEAR);
     addImage(image);
+  }
+
+  // Paints vertical poles, at uneven spacing, around the horizon.
+  void addFrameWithPoles(const FrameOptions& options) {
+    const FrameCamera camera{options.size, buildRotation(options.pose).t(), options.focalPx};
+    cv::Mat image = renderFrame(scene, options, context);
+    for (double poleDeg = -25; poleDeg < 332; poleDeg += 4 + std::fmod(poleDeg + 25, 3.3)) {
+      const auto projectPole = [&](double pitchDeg) {
+        return projectDirection(camera, buildRotation({poleDeg, pitchDeg}) * cv::Vec3d(0, 0, 1));
+      };
+      if (projectPole(-5) && projectPole(20))
+        cv::line(image, *projectPole(-5) * 16, *projectPole(20) * 16, {}, 4, cv::LINE_AA, 4);
+    }
+    addImage(image, options);
   }
 };
 
@@ -47,6 +62,17 @@ TEST_F(RotationTest, KeepsASaneFocalLengthForNearIdenticalFrames) {
   addFrame(aimAt(0), kNoExif);
   addFrame(aimAt(0.2), kNoExif);
   EXPECT_NEAR(alignAll().pixelsPerUnit, aimAt(0).focalPx, 100);
+}
+
+TEST_F(RotationTest, ReadsTheExifFocalLengthOfAWideFrameAsThatOfTheWholeSensor) {
+  // Frames this alike leave the focal length to EXIF.
+  for (const double yawDeg : {0.0, 0.2}) {
+    FrameOptions cropped = aimAt(yawDeg);
+    cropped.size = {480, 270};
+    writeImage(addFrame(cropped).path, renderFrame(scene, cropped, context),
+               {.exif = buildFrameExif(aimAt(yawDeg))}, context);
+  }
+  EXPECT_NEAR(alignAll().pixelsPerUnit, aimAt(0).focalPx, 10);
 }
 
 TEST_F(RotationTest, AlignsTheSameFileTwiceWithItself) {
@@ -126,25 +152,21 @@ TEST_F(RotationTest, LevelsARingAboutATiltedAxis) {
   EXPECT_LT(measureTiltDeg(alignAll()), 0.1);
 }
 
+TEST_F(RotationTest, LevelsARingAboutATiltedAxisByItsVerticalLines) {
+  for (int index = 0; index < 9; ++index) {
+    const double yawRad = convertToRadians(40 * index);
+    addFrameWithPoles(aimAt(40 * index, 5 * std::cos(yawRad), 5 * std::sin(yawRad)));
+  }
+  EXPECT_LT(measureTiltDeg(alignAll()), 1);
+}
+
 TEST_F(RotationTest, LevelsAnArcThatLooksUpward) {
   for (const double yawDeg : {0, 35, 70, 105}) addFrame(aimAt(yawDeg, 20));
   EXPECT_LT(measureTiltDeg(alignAll()), 1);
 }
 
 TEST_F(RotationTest, LevelsRolledFramesByTheirVerticalLines) {
-  for (const double yawDeg : {0, 35}) {
-    const FrameOptions options = aimAt(yawDeg, 8, 4);
-    const FrameCamera camera{options.size, buildRotation(options.pose).t(), options.focalPx};
-    cv::Mat image = renderFrame(scene, options, context);
-    for (double poleDeg = -25; poleDeg < 65; poleDeg += 4 + std::fmod(poleDeg + 25, 3.3)) {
-      const auto projectPole = [&](double pitchDeg) {
-        return projectDirection(camera, buildRotation({poleDeg, pitchDeg}) * cv::Vec3d(0, 0, 1));
-      };
-      if (projectPole(-5) && projectPole(20))
-        cv::line(image, *projectPole(-5) * 16, *projectPole(20) * 16, {}, 4, cv::LINE_AA, 4);
-    }
-    addImage(image, options);
-  }
+  for (const double yawDeg : {0, 35}) addFrameWithPoles(aimAt(yawDeg, 8, 4));
   EXPECT_LT(measureTiltDeg(alignAll()), 1);
 }
 
