@@ -29,6 +29,10 @@ struct AlignedFrame {
   std::optional<double> exposureEv;
 };
 
+// A translation that stays within this distance of its centre, in units of the projection plane (31°), cannot
+// be told from a rotation, so every projection holds it.
+constexpr double kMaxNarrowMosaicExtent = 0.6;
+
 // The frames of one target: a single frame, or a bracket with its middle exposure first.
 struct FrameStack {
   std::vector<AlignedFrame> frames;

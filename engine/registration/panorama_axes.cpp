@@ -16,6 +16,8 @@ constexpr double kFullTurnRad = 2 * std::numbers::pi;
 constexpr double kMaxCenteringPitchRad = convertToRadians(60);
 // A smaller gap is the spacing of sampleFrameDirections.
 constexpr double kMinOpenGapRad = convertToRadians(15);
+// A frame's edges can bulge past its corners.
+constexpr double kCornerExtentMargin = 1.2;
 
 // Returns the rotation from level axes to the world, with y along `gravity`.
 cv::Matx33d buildLevelAxes(const cv::Vec3d& gravity) {
@@ -96,6 +98,25 @@ double measurePixelsPerUnit(const CameraSolution& solution) {
                      (1 - view.pose.position[2]));
   }
   return computeMedian(scales);
+}
+
+void narrowMosaic(Alignment& alignment) {
+  double extent = 0;
+  for (const FrameStack& stack : alignment.stacks) {
+    const FrameCamera& camera = stack.frames.front().camera;
+    const auto [width, height] = cv::Size2d(camera.size);
+    for (const cv::Point2d corner : {cv::Point2d(), {width, 0}, {0, height}, {width, height}}) {
+      const cv::Vec3d direction = unprojectPixel(camera, corner);
+      extent =
+          std::max({extent, std::abs(direction[0] / direction[2]), std::abs(direction[1] / direction[2])});
+    }
+  }
+  const double scale = std::max(1.0, kCornerExtentMargin * extent / kMaxNarrowMosaicExtent);
+  alignment.pixelsPerUnit *= scale;
+  for (FrameStack& stack : alignment.stacks) {
+    for (AlignedFrame& frame : stack.frames)
+      frame.camera.worldToCamera = frame.camera.worldToCamera * cv::Matx33d::diag({scale, scale, 1});
+  }
 }
 
 }  // namespace cyclora

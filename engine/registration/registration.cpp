@@ -129,6 +129,10 @@ RegisteredGroup finishGroup(const SourceFrames& frames, const std::vector<IndexS
            .exposureEv = frame.info.camera.exposureEv});
     }
   });
+  if (solution.motionModel == MotionModel::Translation && !hasCapturePoses(solution) &&
+      !getFirstLens(solution).isFocalLengthKnown) {
+    narrowMosaic(alignment);
+  }
   saveAlignment(modelDirectory, alignment, context);
 
   RegisteredGroup group{.modelDirectory = modelDirectory,

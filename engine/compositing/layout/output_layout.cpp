@@ -36,7 +36,7 @@ cv::Rect2d getDomain(Projection projection, double maxAngleDeg) {
 }
 
 cv::Rect2d getEditedDomain(const Alignment& alignment, Projection projection) {
-  return alignment.motionModel == MotionModel::Translation
+  return alignment.motionModel == MotionModel::Translation && projection == Projection::Planar
              ? buildCenteredRect(kFarPlaneCoordinate, kFarPlaneCoordinate)
              : getDomain(projection, kMaxEditedAngleDeg);
 }
@@ -94,6 +94,11 @@ PanoramaGeometry measureGeometry(const Alignment& alignment, Projection projecti
                       alignment.pixelsPerUnit);
 }
 
+bool isNarrowMosaic(const Alignment& alignment) {
+  const cv::Rect2d bounds = estimateGeometry(alignment, Projection::Planar).bounds;
+  return std::max({-bounds.x, -bounds.y, bounds.br().x, bounds.br().y}) <= kMaxNarrowMosaicExtent;
+}
+
 }  // namespace
 
 cv::Point2d OutputLayout::convertToPlane(cv::Point2d pixel) const {
@@ -116,7 +121,7 @@ PanoramaGeometry estimateGeometry(const Alignment& alignment, Projection project
 std::optional<ProjectionLimit> findProjectionLimit(const Alignment& alignment, Projection projection) {
   const bool isPlanar = projection == Projection::Planar;
   if (alignment.motionModel == MotionModel::Translation) {
-    return isPlanar ? std::nullopt : std::optional(ProjectionLimit::FlatMosaic);
+    return isPlanar || isNarrowMosaic(alignment) ? std::nullopt : std::optional(ProjectionLimit::FlatMosaic);
   }
   if (projection == Projection::Equirectangular) return std::nullopt;
   const cv::Rect2d bounds = estimateGeometry(alignment, projection).bounds;

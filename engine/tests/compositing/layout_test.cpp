@@ -138,6 +138,15 @@ TEST(ProjectionTest, FlatMosaicIsPlanarOnly) {
   EXPECT_EQ(recommendProjection(alignFlatPair()), Projection::Planar);
 }
 
+TEST(ProjectionTest, NarrowMosaicFitsACurvedProjection) {
+  FrameOptions telephoto = aimFrame(0);
+  telephoto.focalPx *= 4;
+  Alignment alignment = alignFrames({telephoto, telephoto});
+  alignment.motionModel = MotionModel::Translation;
+  alignment.stacks[1].frames[0].camera.worldToCamera(0, 2) = -0.2;
+  EXPECT_EQ(findProjectionLimit(alignment, Projection::Equirectangular), std::nullopt);
+}
+
 TEST(ProjectionTest, LayoutInAnUnavailableProjectionIsRefused) {
   EXPECT_EQ(catchErrorCode([] { layOutView(alignFrames(aimRing()), {Projection::Planar}); }),
             ErrorCode::ProjectionUnavailable);

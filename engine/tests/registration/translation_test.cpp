@@ -1,3 +1,4 @@
+#include "compositing/layout/output_layout.hpp"
 #include "tests/registration/registration_test.hpp"
 
 namespace cyclora {
@@ -49,6 +50,17 @@ TEST_F(TranslationTest, SolvesAGridOfViewsAsAMosaic) {
 TEST_F(TranslationTest, SolvesAGridOfViewsWithoutExifAsAMosaic) {
   addGrid(kNoExif);
   EXPECT_EQ(alignAll().motionModel, MotionModel::Translation);
+}
+
+TEST_F(TranslationTest, AllowsACurvedProjectionWithoutAKnownFocalLength) {
+  addGrid(kNoExif);
+  EXPECT_EQ(findProjectionLimit(alignAll(), Projection::Cylindrical), std::nullopt);
+}
+
+TEST_F(TranslationTest, KeepsTheResolutionWithoutAKnownFocalLength) {
+  addGrid(kNoExif);
+  const Alignment alignment = alignAll();
+  EXPECT_NEAR(measureSurfaceHeight(getStackCamera(alignment, 4)) * alignment.pixelsPerUnit, 360, 2);
 }
 
 TEST_F(TranslationTest, DoesNotTaperALongStrip) {
