@@ -5,6 +5,7 @@ import {Provider} from 'react-redux';
 import {createAppIntl} from '../i18n/intl';
 import {useSetting} from '../store/hooks';
 import type {App} from '../store/launchApp';
+import {FlushSliceContext} from './persistence';
 import {ServicesContext, useServices} from './services';
 import {resolveTheme, ThemeContext, THEMES} from './theme';
 
@@ -41,9 +42,11 @@ export const AppProviders: FC<AppProvidersProps> = ({
 }) => (
   <ServicesContext value={app.services}>
     <Provider store={app.store}>
-      <PreferenceProviders isAlwaysDark={isAlwaysDark}>
-        {children}
-      </PreferenceProviders>
+      <FlushSliceContext value={app.flushSlice}>
+        <PreferenceProviders isAlwaysDark={isAlwaysDark}>
+          {children}
+        </PreferenceProviders>
+      </FlushSliceContext>
     </Provider>
   </ServicesContext>
 );

@@ -62,3 +62,14 @@ test('automation by other apps is off until the user allows it', async () => {
 
   expect(screen.getByLabelText('Allow automation apps')).not.toBeChecked();
 });
+
+test('a setting that cannot be stored is reported', async () => {
+  const {services} = await renderScreen('settings');
+  jest
+    .spyOn(services.keyValueStorage, 'setItem')
+    .mockRejectedValue(new Error('write failed'));
+
+  await pressControl('HDR');
+
+  expect(screen.getByText("The file couldn't be saved")).toBeOnTheScreen();
+});

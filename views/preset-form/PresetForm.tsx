@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {Screen} from '../../components/layout/Screen';
 import {TopBar} from '../../components/layout/TopBar';
 import {ConfirmSheet} from '../../components/overlays/ConfirmSheet';
+import {useSaveSlice} from '../../components/overlays/useSaveSlice';
 import {
   BUILT_IN_PRESETS,
   findBuiltInPreset,
@@ -15,7 +16,12 @@ import {useBackHandler, useNavigator} from '../../helpers/navigation';
 import {commonMessages} from '../../i18n/messages';
 import type {ScreenParams} from '../../services/navigation';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {presetDeleted, presetSaved, selectPreset} from '../../store/presets';
+import {
+  presetDeleted,
+  presetSaved,
+  presetsPersistence,
+  selectPreset,
+} from '../../store/presets';
 import {messages} from './messages';
 import {PresetFields} from './PresetFields';
 import {
@@ -31,6 +37,7 @@ export const PresetForm: FC<ScreenParams['presetForm']> = ({presetId = ''}) => {
   const {formatPresetName} = useFormatters();
   const navigator = useNavigator();
   const dispatch = useAppDispatch();
+  const savePresets = useSaveSlice(presetsPersistence.key);
   const preset = useAppSelector(state => selectPreset(state, presetId));
   const builtInPreset = findBuiltInPreset(presetId);
   const [question, setQuestion] = useState<'delete' | 'discard' | null>(null);
@@ -51,14 +58,16 @@ export const PresetForm: FC<ScreenParams['presetForm']> = ({presetId = ''}) => {
         longEdgeText: translate('longEdgeError', PRESET_LIMITS.longEdgePx),
       }),
     }),
-    onSubmit: values => {
+    onSubmit: async values => {
       // An unchanged built-in name is stored untranslated, so that it still follows the language.
       const name =
         preset && values.name === initialValues.name
           ? preset.name
           : values.name;
       dispatch(presetSaved(convertToPreset({...values, name})));
-      navigator.pop();
+      if (await savePresets()) {
+        navigator.pop();
+      }
     },
   });
 
