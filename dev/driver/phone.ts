@@ -8,9 +8,12 @@ import type {PreviewAddress} from './previewServer';
 
 const DEFAULT_TIMEOUT_MS = 60_000;
 
-/** Notices of the browser and the development builds that say nothing about the app. */
+/**
+ * Notices of the browser and the development builds that say nothing about the app. The last is a
+ * progress preview that its finished job removed while the browser was still fetching it.
+ */
 const IGNORED_CONSOLE_MESSAGE =
-  /GPU stall due to ReadPixels|`useNativeDriver` is not supported/;
+  /GPU stall due to ReadPixels|`useNativeDriver` is not supported|404.*\/temporary\/preview-/;
 
 export interface PhoneOptions {
   pixelRatio?: number;
@@ -42,11 +45,12 @@ const collectConsoleProblems = (page: Page): string[] => {
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
   page.on('console', message => {
+    const problem = `${message.text()} (${message.location().url})`;
     if (
       ['error', 'warning'].includes(message.type()) &&
-      !IGNORED_CONSOLE_MESSAGE.test(message.text())
+      !IGNORED_CONSOLE_MESSAGE.test(problem)
     ) {
-      problems.push(`${message.text()} (${message.location().url})`);
+      problems.push(problem);
     }
   });
   return problems;
