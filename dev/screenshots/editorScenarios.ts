@@ -1,14 +1,14 @@
 import type {Point} from '../../domain/geometry';
 import type {AlbumId} from '../browser/library/albums';
 import {dragFinger, getControlPoint, liftFinger} from '../driver/gestures';
+import {importAlbum} from '../driver/importSteps';
 import type {Phone} from '../driver/phone';
 import type {Scenario} from './scenario';
 
 const SIZE_READOUT = /^[\d,]+ × [\d,]+( · \d+° × \d+°)?$/;
 
 const stitchAlbum = async (phone: Phone, albumId: AlbumId): Promise<void> => {
-  await phone.openTab('projects', {name: 'import', params: {source: 'photos'}});
-  await phone.pickAlbum(albumId);
+  await importAlbum(phone, albumId);
   await phone.waitForText(' · about ');
   await phone.tap('Stitch');
   await phone.waitForText('Open in viewer');

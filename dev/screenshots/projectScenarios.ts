@@ -4,19 +4,13 @@ import {createTargets} from '../../domain/capture/targets';
 import type {ProjectDocument} from '../../domain/project';
 import {parseProjectDocument, serializeProjectDocument} from '../../domain/projectFormat';
 import {getProjectPaths, PROJECTS_DIRECTORY} from '../../domain/projectPaths';
-import type {AlbumId} from '../browser/library/albums';
 import {dragFinger, liftFinger} from '../driver/gestures';
+import {importAlbum} from '../driver/importSteps';
 import type {Phone} from '../driver/phone';
 import type {Scenario} from './scenario';
 
 const LONG_NAME = 'The ridge above the glacier, an hour before the storm came in';
 const TARGET_COUNT = 12;
-
-const importAlbum = async (phone: Phone, albumId: AlbumId): Promise<void> => {
-  const source = albumId === 'panVideo' ? 'video' : 'photos';
-  await phone.openTab('projects', {name: 'import', params: {source}});
-  await phone.pickAlbum(albumId);
-};
 
 const scrollTo = (phone: Phone, label: string): Promise<void> =>
   phone.page.getByLabel(label).filter({visible: true}).last().scrollIntoViewIfNeeded();

@@ -6,6 +6,7 @@ import {
 waitForLiveView,
 } from '../driver/captureSteps';
 import {dragFinger, getControlPoint, liftFinger} from '../driver/gestures';
+import {importAlbum} from '../driver/importSteps';
 import type {Phone} from '../driver/phone';
 import type {Scenario} from './scenario';
 
@@ -23,8 +24,7 @@ const stitchNamedProject = async (
   albumId: AlbumId,
   name: string,
 ): Promise<void> => {
-  await phone.openTab('projects', {name: 'import', params: {source: 'photos'}});
-  await phone.pickAlbum(albumId);
+  await importAlbum(phone, albumId);
   await phone.waitForText(' · about ');
   await phone.tap('Project menu');
   await phone.tap('Rename');
