@@ -85,10 +85,11 @@ export const openPhone = async (
   };
 
   const changeSettings: Phone['changeSettings'] = async changes => {
-    await page.evaluate(async action => {
+    // The callback is serialised, so it cannot be async: Babel would rewrite it to call a helper.
+    await page.evaluate(action => {
       const {store, persistor} = window.cyclora.app;
       store.dispatch(action);
-      await persistor.flush();
+      return persistor.flush();
     }, settingsChanged(changes));
   };
 

@@ -7,7 +7,11 @@ set(GENERATED_DIRECTORY ${MODULE_DIRECTORY}/nitrogen/generated/shared/c++)
 
 # Nitro's headers include each other by file name, and as <NitroModules/name>.
 file(GLOB_RECURSE NITRO_HEADERS ${NITRO_DIRECTORY}/*.hpp)
-file(COPY ${NITRO_HEADERS} DESTINATION include/NitroModules)
+file(MAKE_DIRECTORY ${CMAKE_CURRENT_BINARY_DIR}/include/NitroModules)
+foreach(HEADER ${NITRO_HEADERS})
+  cmake_path(GET HEADER FILENAME HEADER_NAME)
+  file(CREATE_LINK ${HEADER} ${CMAKE_CURRENT_BINARY_DIR}/include/NitroModules/${HEADER_NAME} SYMBOLIC)
+endforeach()
 
 file(GLOB NITRO_SOURCES ${NITRO_DIRECTORY}/core/*.cpp ${NITRO_DIRECTORY}/jsi/*.cpp
   ${NITRO_DIRECTORY}/prototype/*.cpp ${NITRO_DIRECTORY}/threading/*.cpp ${NITRO_DIRECTORY}/utils/*.cpp)
