@@ -19,6 +19,8 @@ constexpr float kWhiteValue = 0.975F;
 constexpr float kMidtoneValue = 0.45F;
 // Shadows move this share of the way from the middle exposure to the brightest, on a logarithmic scale.
 constexpr float kShadowLiftShare = 0.7F;
+// Without brackets, they move this share of the way back to the frame that exposure matching darkened most.
+constexpr float kDarkeningUndoneShare = 0.3F;
 constexpr float kMaxShadowLift = 2.5F;
 // Single frames are tone-mapped only if exposure matching pushes their highlights past this multiple of the
 // clipping radiance. Pixel values would hide the excess under a strong shoulder.
@@ -72,8 +74,7 @@ float measureHighlightRadiance(const std::vector<ColorPlanes>& radiances) {
   return *highlight;
 }
 
-// Returns 1 if there is no bracket.
-float chooseShadowLift(const Photometry& photometry) {
+float chooseBracketShadowLift(const Photometry& photometry) {
   float exposureRatioSum = 0;
   for (const std::vector<cv::Vec3f>& gains : photometry.frameGains) {
     float minGain = gains[0][1];
@@ -82,6 +83,12 @@ float chooseShadowLift(const Photometry& photometry) {
   }
   const float exposureRatio = exposureRatioSum / static_cast<float>(photometry.frameGains.size());
   return std::min(std::pow(exposureRatio, kShadowLiftShare), kMaxShadowLift);
+}
+
+float chooseSingleFrameShadowLift(const Photometry& photometry) {
+  float minGain = 1;
+  for (const std::vector<cv::Vec3f>& gains : photometry.frameGains) minGain = std::min(minGain, gains[0][1]);
+  return std::min(std::pow(minGain, -kDarkeningUndoneShare), kMaxShadowLift);
 }
 
 GlobalCurve fitGlobalCurve(float highlight, ResponseCurve response, float minShadowGain) {
@@ -180,7 +187,9 @@ LocalTone computeLocalTone(const Alignment& alignment, const std::vector<FrameGr
   if (!hasBrackets(alignment) && highlight < kMaxUnmappedRadianceRatio * clipRadiance) return tone;
 
   tone.scale = {highlight};
-  const GlobalCurve curve = fitGlobalCurve(highlight, response, chooseShadowLift(photometry));
+  const float shadowLift =
+      hasBrackets(alignment) ? chooseBracketShadowLift(photometry) : chooseSingleFrameShadowLift(photometry);
+  const GlobalCurve curve = fitGlobalCurve(highlight, response, shadowLift);
   std::vector<NodeGrid> nodeGrids(stackCount);
   runInParallel(context, stackCount, [&](int stack) {
     nodeGrids[stack] = buildNodeGrid(grids[stack], radiances[stack], tone.scale, alignment.motionModel);
