@@ -7,12 +7,11 @@ import type {OutputEncoding, Panorama} from '../../domain/stitching';
 import {useTranslate} from '../../helpers/locale';
 import {useBackHandler, useNavigator} from '../../helpers/navigation';
 import {commonMessages, stageMessages} from '../../i18n/messages';
-import {EditorLayout, type EditorSlots} from './EditorLayout';
+import type {EditorSlots} from './EditorLayout';
 import {EditorWorkspace} from './EditorWorkspace';
 import {ExportSheet} from './ExportSheet';
 import {JobFailureSheet} from './JobFailureSheet';
 import {messages} from './messages';
-import {PreviewStatus, SavedPicture} from './PreviewPlaceholder';
 import {UnsavedChangesSheet} from './UnsavedChangesSheet';
 import {useEditDraft} from './useEditDraft';
 import {usePreview} from './usePreview';
@@ -156,20 +155,13 @@ export const PanoramaEditor: FC<{projectId: string; panorama: Panorama}> = ({
 
   return (
     <>
-      {preview ? (
-        <EditorWorkspace
-          {...slots}
-          preview={preview}
-          comparison={comparison}
-          draft={draft}
-        />
-      ) : (
-        <EditorLayout
-          {...slots}
-          stage={<SavedPicture render={render} />}
-          tools={<PreviewStatus task={previewTask} />}
-        />
-      )}
+      <EditorWorkspace
+        {...slots}
+        render={render}
+        previewTask={previewTask}
+        comparison={comparison}
+        draft={draft}
+      />
       <ExportSheet
         isVisible={openSheet === 'export'}
         model={model}

@@ -29,6 +29,7 @@ export const useViewGestures = (
   const flingDistance = useSharedValue(0);
   const zoomExponent = useSharedValue(0);
   const flingDirection = useSharedValue<Point>({x: 0, y: 0});
+  const touchDownPoint = useSharedValue<Point>({x: 0, y: 0});
   const zoomFocus = useSharedValue<Point>({x: 0, y: 0});
 
   useAnimatedReaction(
@@ -59,7 +60,20 @@ export const useViewGestures = (
       .withTestId('viewer-drag')
       .minDistance(1)
       .averageTouches(true)
-      .onBegin(() => cancelAnimation(flingDistance))
+      .onBegin(({x, y}) => {
+        cancelAnimation(flingDistance);
+        touchDownPoint.set({x, y});
+      })
+      // The translation leaves out the movement that activated the gesture.
+      .onStart(({x, y, translationX, translationY, numberOfPointers}) => {
+        if (numberOfPointers === 1) {
+          moveView({
+            from: touchDownPoint.get(),
+            to: {x: x - translationX, y: y - translationY},
+            scale: 1,
+          });
+        }
+      })
       .onChange(({x, y, changeX, changeY}) =>
         moveView({
           from: {x: x - changeX, y: y - changeY},
@@ -114,6 +128,7 @@ export const useViewGestures = (
     isMotionReduced,
     moveView,
     onTap,
+    touchDownPoint,
     zoomExponent,
     zoomFocus,
   ]);
