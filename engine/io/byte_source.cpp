@@ -62,8 +62,12 @@ InputFile::InputFile(const std::filesystem::path& path)
 InputFile::~InputFile() { close(descriptor_); }
 
 void InputFile::copyRange(std::uint64_t offset, std::span<std::uint8_t> output) const {
+  readFileRange(descriptor_, offset, output);
+}
+
+void readFileRange(int descriptor, std::uint64_t offset, std::span<std::uint8_t> output) {
   while (!output.empty()) {
-    const ssize_t byteCount = pread(descriptor_, output.data(), output.size(), static_cast<off_t>(offset));
+    const ssize_t byteCount = pread(descriptor, output.data(), output.size(), static_cast<off_t>(offset));
     if (byteCount < 0 && errno == EINTR) continue;
     if (byteCount <= 0) {
       throw EngineError(ErrorCode::DamagedFile, "read failed at offset " + std::to_string(offset));

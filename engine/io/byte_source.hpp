@@ -38,6 +38,9 @@ class MemorySource final : public ByteSource {
   ByteSpan bytes_;
 };
 
+// Fills `output` from `offset` of an open file, or throws ErrorCode::DamagedFile.
+void readFileRange(int descriptor, std::uint64_t offset, std::span<std::uint8_t> output);
+
 // A regular file, which stays readable if it is deleted while open.
 class InputFile final : public ByteSource {
  public:

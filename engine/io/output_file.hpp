@@ -4,30 +4,23 @@
 #include <filesystem>
 
 #include "io/bytes.hpp"
+#include "io/partial_file.hpp"
 
 namespace cyclora {
 
-// Writes to a file with the extension ".partial" beside `path`. commit() renames it to `path`, and
-// destruction before that removes it. Throws NotEnoughStorage on a full disk, else WriteFailed.
+// A result, which appears at `path` only once it is complete. Throws as PartialFile does.
 class OutputFile {
  public:
-  explicit OutputFile(std::filesystem::path path);
-  ~OutputFile();
-  OutputFile(const OutputFile&) = delete;
-  OutputFile& operator=(const OutputFile&) = delete;
+  explicit OutputFile(std::filesystem::path path) : file_(std::move(path)) {}
 
-  const std::filesystem::path& getTemporaryPath() const { return temporaryPath_; }
+  const std::filesystem::path& getTemporaryPath() const { return file_.getTemporaryPath(); }
   std::uint64_t getSize() const { return size_; }
   void appendBytes(ByteSpan bytes);
   void writeBytes(std::uint64_t offset, ByteSpan bytes);
   void commit();
 
  private:
-  [[noreturn]] void throwSystemError() const;
-
-  std::filesystem::path path_;
-  std::filesystem::path temporaryPath_;
-  int descriptor_ = -1;
+  PartialFile file_;
   std::uint64_t size_ = 0;
 };
 
