@@ -3,19 +3,21 @@ import {
   captureTargets,
   changeCaptureSetup,
   startFirstCapture,
-waitForLiveView,
+  waitForLiveView,
 } from '../driver/captureSteps';
 import type {Scenario} from './scenario';
-
 
 export const CAPTURE_SCENARIOS: Scenario[] = [
   {
     name: 'capture-setup',
-    options: {controls: {scene: 'maskonaive', freeBytes: 41e9}, settings: {megapixels: 48, hdr: true}},
+    options: {
+      controls: {scene: 'maskonaive', freeBytes: 41e9},
+      settings: {megapixels: 48, hdr: true},
+    },
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await phone.waitForText('targets');
-await waitForLiveView(phone);
+      await waitForLiveView(phone);
       await takeScreenshot('capture-setup');
       await phone.tap('5× lens');
       await phone.tap('Arc');
@@ -38,7 +40,9 @@ await waitForLiveView(phone);
   },
   {
     name: 'capture-access',
-    options: {controls: {cameraPermission: 'undetermined', isMotionAvailable: false}},
+    options: {
+      controls: {cameraPermission: 'undetermined', isMotionAvailable: false},
+    },
     run: async (phone, takeScreenshot) => {
       await phone.tap('Capture');
       await takeScreenshot('capture-permission');
@@ -107,7 +111,9 @@ await waitForLiveView(phone);
       await phone.waitForText('The camera delivered');
       await takeScreenshot('capture-reduced-resolution');
       await captureTargets(phone, 2);
-      await phone.page.getByText('The camera delivered').waitFor({state: 'hidden'});
+      await phone.page
+        .getByText('The camera delivered')
+        .waitFor({state: 'hidden'});
       await phone.setControls({driftsInNextPhoto: true});
       await aimPhone(phone, {yawDeg: 72});
       await phone.waitForText('Moved during the shot');

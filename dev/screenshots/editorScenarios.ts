@@ -43,12 +43,19 @@ export const EDITOR_SCENARIOS: Scenario[] = [
 
       await phone.tap('Horizon');
       await phone.tap('Auto-crop');
-      await dragBy(phone, await getControlPoint(phone, 'Horizon'), {x: 30, y: 0});
+      await dragBy(phone, await getControlPoint(phone, 'Horizon'), {
+        x: 30,
+        y: 0,
+      });
       await takeScreenshot('editor-horizon');
       await liftFinger(phone);
       await takeScreenshot('editor-landscape', {isLandscape: true});
       await phone.tap('Crop');
-      await dragBy(phone, await getControlPoint(phone, 'Preview of the panorama'), {x: 0, y: 0});
+      await dragBy(
+        phone,
+        await getControlPoint(phone, 'Preview of the panorama'),
+        {x: 0, y: 0},
+      );
       await takeScreenshot('editor-compare');
       await liftFinger(phone);
       await phone.tap('Back');
@@ -57,7 +64,9 @@ export const EDITOR_SCENARIOS: Scenario[] = [
 
       await phone.tap('Export');
       await takeScreenshot('editor-export');
-      await phone.setControls({engineHold: {type: 'renderPanorama', fraction: 0.4}});
+      await phone.setControls({
+        engineHold: {type: 'renderPanorama', fraction: 0.4},
+      });
       await phone.tap('Save to library');
       await phone.waitForText(/^[3-9]\d\s%$/);
       await takeScreenshot('editor-exporting');
@@ -69,11 +78,17 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await exportToLibrary(phone);
       await phone.waitForText('Not enough storage');
       await takeScreenshot('editor-storage');
-      await phone.setControls({freeBytes: null, engineFailure: {type: 'estimateOutput', code: 'formatLimitExceeded'}});
+      await phone.setControls({
+        freeBytes: null,
+        engineFailure: {type: 'estimateOutput', code: 'formatLimitExceeded'},
+      });
       await phone.tap('Try again');
       await phone.waitForText('Scale to fit');
       await takeScreenshot('editor-format-limit');
-      await phone.setControls({engineFailure: null, photosPermission: 'denied'});
+      await phone.setControls({
+        engineFailure: null,
+        photosPermission: 'denied',
+      });
       await phone.tap('Use TIFF');
       await phone.waitForText('Open Settings');
       await takeScreenshot('editor-denied');
@@ -103,14 +118,22 @@ export const EDITOR_SCENARIOS: Scenario[] = [
       await phone.tap('Back');
       await phone.tap('Back');
 
-      await phone.setControls({engineFailure: {type: 'renderPreview', code: 'notEnoughStorage'}});
+      await phone.setControls({
+        engineFailure: {type: 'renderPreview', code: 'notEnoughStorage'},
+      });
       await phone.tap('Edit and export');
       await phone.waitForText('Try again');
       await takeScreenshot('editor-preview-failed');
-      await phone.setControls({engineFailure: null, engineHold: {type: 'renderPreview', fraction: 0.3}});
+      await phone.setControls({
+        engineFailure: null,
+        engineHold: {type: 'renderPreview', fraction: 0.3},
+      });
       await phone.tap('Try again');
       await takeScreenshot('editor-loading');
-      await phone.openTab('projects', {name: 'editor', params: {projectId: 'deleted', panoramaId: 'deleted'}});
+      await phone.openTab('projects', {
+        name: 'editor',
+        params: {projectId: 'deleted', panoramaId: 'deleted'},
+      });
       await takeScreenshot('editor-missing');
     },
   },

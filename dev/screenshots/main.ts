@@ -21,9 +21,22 @@ const SETTLE_TIME_MS = 600;
 /** A resize reaches a Skia canvas through several frames, which take longer than `SETTLE_TIME_MS` on a slow machine. */
 const SETTLE_FRAME_COUNT = 8;
 
-const SCENARIOS = [...CAPTURE_SCENARIOS, ...PROJECT_SCENARIOS, ...EDITOR_SCENARIOS, ...VIEWER_SCENARIOS, ...SETTINGS_SCENARIOS, ...README_SCENARIOS];
+const SCENARIOS = [
+  ...CAPTURE_SCENARIOS,
+  ...PROJECT_SCENARIOS,
+  ...EDITOR_SCENARIOS,
+  ...VIEWER_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+  ...README_SCENARIOS,
+];
 
-const STANDARD = {width: 390, height: 844, appearance: 'dark', language: 'system', textScale: 1} as const;
+const STANDARD = {
+  width: 390,
+  height: 844,
+  appearance: 'dark',
+  language: 'system',
+  textScale: 1,
+} as const;
 
 const VARIANTS = {
   light: {...STANDARD, appearance: 'light'},
@@ -36,11 +49,25 @@ const VARIANTS = {
 
 type VariantName = keyof typeof VARIANTS;
 
-const applyVariant = async (phone: Phone, variantName: VariantName, isLandscape: boolean): Promise<void> => {
-  const {width, height, appearance, language, textScale} = VARIANTS[variantName];
-  await phone.page.setViewportSize(isLandscape ? {width: height, height: width} : {width, height});
+const applyVariant = async (
+  phone: Phone,
+  variantName: VariantName,
+  isLandscape: boolean,
+): Promise<void> => {
+  const {width, height, appearance, language, textScale} =
+    VARIANTS[variantName];
+  await phone.page.setViewportSize(
+    isLandscape ? {width: height, height: width} : {width, height},
+  );
   await phone.changeSettings({appearance, language});
-  await phone.page.evaluate(scale => document.documentElement.style.setProperty('text-size-adjust', `${100 * scale}%`), textScale);
+  await phone.page.evaluate(
+    scale =>
+      document.documentElement.style.setProperty(
+        'text-size-adjust',
+        `${100 * scale}%`,
+      ),
+    textScale,
+  );
 };
 
 const waitForFrames = ({page}: Phone, frameCount: number): Promise<void> =>
@@ -57,12 +84,23 @@ const runScenario = async (
   scenario: Scenario,
   variantNames: VariantName[],
 ): Promise<string[]> => {
-  const phone = await openPhone(browser, server, {...scenario.options, pixelRatio: Number(process.env.PIXEL_RATIO ?? 2)});
-  const takeScreenshot: TakeScreenshot = async (name, {isLandscape = false} = {}) => {
+  const phone = await openPhone(browser, server, {
+    ...scenario.options,
+    pixelRatio: Number(process.env.PIXEL_RATIO ?? 2),
+  });
+  const takeScreenshot: TakeScreenshot = async (
+    name,
+    {isLandscape = false} = {},
+  ) => {
     for (const variantName of variantNames) {
       await applyVariant(phone, variantName, isLandscape);
-      await Promise.all([phone.page.waitForTimeout(SETTLE_TIME_MS), waitForFrames(phone, SETTLE_FRAME_COUNT)]);
-      await phone.page.screenshot({path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`)});
+      await Promise.all([
+        phone.page.waitForTimeout(SETTLE_TIME_MS),
+        waitForFrames(phone, SETTLE_FRAME_COUNT),
+      ]);
+      await phone.page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, variantName, `${name}.png`),
+      });
     }
     await applyVariant(phone, 'dark', false);
     console.log(name);
@@ -70,22 +108,39 @@ const runScenario = async (
   try {
     await scenario.run(phone, takeScreenshot);
   } catch (error) {
-    await phone.page.screenshot({path: path.join(OUTPUT_DIRECTORY, `failed-${scenario.name}.png`)});
+    await phone.page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `failed-${scenario.name}.png`),
+    });
     phone.consoleProblems.push(String(error));
   }
   await phone.close();
-  return [...new Set(phone.consoleProblems)].map(problem => `${scenario.name}: ${problem}`);
+  return [...new Set(phone.consoleProblems)].map(
+    problem => `${scenario.name}: ${problem}`,
+  );
 };
 
 runMain(async () => {
-  const {values, positionals: prefixes} = parseArgs({options: {variants: {type: 'string'}}, allowPositionals: true});
-  const variantNames = (Object.keys(VARIANTS) as VariantName[]).filter(name => values.variants?.split(',').includes(name) ?? true);
-  const scenarios = SCENARIOS.filter(({name}) => prefixes.length === 0 || prefixes.some(prefix => name.startsWith(prefix)));
+  const {values, positionals: prefixes} = parseArgs({
+    options: {variants: {type: 'string'}},
+    allowPositionals: true,
+  });
+  const variantNames = (Object.keys(VARIANTS) as VariantName[]).filter(
+    name => values.variants?.split(',').includes(name) ?? true,
+  );
+  const scenarios = SCENARIOS.filter(
+    ({name}) =>
+      prefixes.length === 0 || prefixes.some(prefix => name.startsWith(prefix)),
+  );
 
-  const [server, browser] = await Promise.all([startPreviewServer(), launchChromium()]);
+  const [server, browser] = await Promise.all([
+    startPreviewServer(),
+    launchChromium(),
+  ]);
   const problems: string[] = [];
   for (const scenario of scenarios) {
-    problems.push(...(await runScenario(browser, server, scenario, variantNames)));
+    problems.push(
+      ...(await runScenario(browser, server, scenario, variantNames)),
+    );
   }
   await browser.close();
   server.stop();

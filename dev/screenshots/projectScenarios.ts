@@ -2,29 +2,51 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {createTargets} from '../../domain/capture/targets';
 import type {ProjectDocument} from '../../domain/project';
-import {parseProjectDocument, serializeProjectDocument} from '../../domain/projectFormat';
+import {
+  parseProjectDocument,
+  serializeProjectDocument,
+} from '../../domain/projectFormat';
 import {getProjectPaths, PROJECTS_DIRECTORY} from '../../domain/projectPaths';
 import {dragFinger, liftFinger} from '../driver/gestures';
 import {importAlbum} from '../driver/importSteps';
 import type {Phone} from '../driver/phone';
 import type {Scenario} from './scenario';
 
-const LONG_NAME = 'The ridge above the glacier, an hour before the storm came in';
+const LONG_NAME =
+  'The ridge above the glacier, an hour before the storm came in';
 const TARGET_COUNT = 12;
 
 const scrollTo = (phone: Phone, label: string): Promise<void> =>
-  phone.page.getByLabel(label).filter({visible: true}).last().scrollIntoViewIfNeeded();
+  phone.page
+    .getByLabel(label)
+    .filter({visible: true})
+    .last()
+    .scrollIntoViewIfNeeded();
 
 /** Rewrites the only project's `project.json`, and relaunches the app. */
-const rewriteDocument = async (phone: Phone, rewriteText: (text: string) => string): Promise<void> => {
-  const [projectId] = fs.readdirSync(path.join(phone.dataDirectory, PROJECTS_DIRECTORY));
-  const documentPath = path.join(phone.dataDirectory, getProjectPaths(projectId).documentPath);
-  fs.writeFileSync(documentPath, rewriteText(fs.readFileSync(documentPath, 'utf8')));
+const rewriteDocument = async (
+  phone: Phone,
+  rewriteText: (text: string) => string,
+): Promise<void> => {
+  const [projectId] = fs.readdirSync(
+    path.join(phone.dataDirectory, PROJECTS_DIRECTORY),
+  );
+  const documentPath = path.join(
+    phone.dataDirectory,
+    getProjectPaths(projectId).documentPath,
+  );
+  fs.writeFileSync(
+    documentPath,
+    rewriteText(fs.readFileSync(documentPath, 'utf8')),
+  );
   await phone.relaunch();
   await phone.openTab('projects', {name: 'projectDetail', params: {projectId}});
 };
 
-const changeDocument = (phone: Phone, changeDraft: (document: ProjectDocument) => void): Promise<void> =>
+const changeDocument = (
+  phone: Phone,
+  changeDraft: (document: ProjectDocument) => void,
+): Promise<void> =>
   rewriteDocument(phone, text => {
     const document = parseProjectDocument(text);
     changeDraft(document);
@@ -35,11 +57,24 @@ const changeDocument = (phone: Phone, changeDraft: (document: ProjectDocument) =
 const convertToFlawedCapture = (document: ProjectDocument): void => {
   const {project, frames, alignment} = document;
   project.mode = 'spherical';
-  document.targets = createTargets(project.id, Array(TARGET_COUNT).fill({rowIndex: 0, yawDeg: 0, pitchDeg: 0, offsetX: 0, offsetY: 0}));
+  document.targets = createTargets(
+    project.id,
+    Array(TARGET_COUNT).fill({
+      rowIndex: 0,
+      yawDeg: 0,
+      pitchDeg: 0,
+      offsetX: 0,
+      offsetY: 0,
+    }),
+  );
   frames.forEach((frame, index) => {
     const target = document.targets[index];
     target.state = 'captured';
-    Object.assign(frame, {targetId: target.id, source: 'capture', originalName: undefined});
+    Object.assign(frame, {
+      targetId: target.id,
+      source: 'capture',
+      originalName: undefined,
+    });
   });
   for (const group of alignment?.groups ?? []) {
     group.gaps = [{yawDeg: 0, pitchDeg: 0, nearestFrameId: frames[0].id}];
@@ -54,8 +89,17 @@ const exceedFormatLimit = (phone: Phone): Promise<void> =>
     const {startRequest} = stitcher;
     stitcher.startRequest = (type, params, onProgress) => {
       const task = startRequest(type, params, onProgress);
-      const changes = {exceededLimitPx: 65500, fileBytes: 420e6, geometry: {widthPx: 81240, heightPx: 14800}};
-      return type === 'estimateOutput' ? {...task, result: task.result.then(result => ({...result, ...changes}))} : task;
+      const changes = {
+        exceededLimitPx: 65500,
+        fileBytes: 420e6,
+        geometry: {widthPx: 81240, heightPx: 14800},
+      };
+      return type === 'estimateOutput'
+        ? {
+            ...task,
+            result: task.result.then(result => ({...result, ...changes})),
+          }
+        : task;
     };
   });
 
@@ -79,7 +123,9 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await phone.tap('Back');
       await takeScreenshot('detail-stitched');
 
-      await phone.setControls({engineHold: {type: 'renderPanorama', fraction: 0.6}});
+      await phone.setControls({
+        engineHold: {type: 'renderPanorama', fraction: 0.6},
+      });
       await importAlbum(phone, 'arc');
       await phone.waitForText(' · about ');
       await takeScreenshot('detail-ready');
@@ -125,7 +171,10 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await phone.tap('Close picker');
       await takeScreenshot('import-limited');
 
-      await phone.setControls({photosPermission: 'granted', engineFailure: {type: 'inspectImages', code: 'notEnoughStorage'}});
+      await phone.setControls({
+        photosPermission: 'granted',
+        engineFailure: {type: 'inspectImages', code: 'notEnoughStorage'},
+      });
       await importAlbum(phone, 'withDamagedFile');
       await phone.waitForText('Not enough storage');
       await takeScreenshot('import-failed');
@@ -137,10 +186,12 @@ export const PROJECT_SCENARIOS: Scenario[] = [
       await phone.waitForText('is unused');
       await takeScreenshot('detail-unused');
 
-      await phone.setControls({engineHold: {type: 'extractVideoFrames', fraction: 0.4}});
+      await phone.setControls({
+        engineHold: {type: 'extractVideoFrames', fraction: 0.4},
+      });
       await importAlbum(phone, 'panVideo');
       await phone.waitForText('Picking frames');
-await phone.waitForText(/^[3-9]\d\s%$/);
+      await phone.waitForText(/^[3-9]\d\s%$/);
       await takeScreenshot('import-video-progress');
       await phone.setControls({engineHold: null});
       await phone.waitForText('frames kept');
@@ -195,9 +246,14 @@ await phone.waitForText(/^[3-9]\d\s%$/);
       await changeDocument(phone, convertToFlawedCapture);
       await scrollTo(phone, 'Retake');
       await takeScreenshot('detail-retake');
-      await changeDocument(phone, ({project}) => (project.status = 'capturing'));
+      await changeDocument(
+        phone,
+        ({project}) => (project.status = 'capturing'),
+      );
       await takeScreenshot('detail-unfinished');
-      await changeDocument(phone, ({project}) => Object.assign(project, {mode: 'rig', status: 'draft'}));
+      await changeDocument(phone, ({project}) =>
+        Object.assign(project, {mode: 'rig', status: 'draft'}),
+      );
       await takeScreenshot('detail-rig-import');
       await rewriteDocument(phone, text => text.slice(0, 100));
       await takeScreenshot('detail-damaged');

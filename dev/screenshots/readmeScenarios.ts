@@ -3,7 +3,7 @@ import {
   aimPhone,
   captureTargets,
   startFirstCapture,
-waitForLiveView,
+  waitForLiveView,
 } from '../driver/captureSteps';
 import {dragFinger, getControlPoint, liftFinger} from '../driver/gestures';
 import {importAlbum} from '../driver/importSteps';
@@ -45,7 +45,7 @@ export const README_SCENARIOS: Scenario[] = [
       await aimPhone(phone, {yawDeg: 44, pitchDeg: 19});
       await phone.tap('HDR');
       await phone.tap('48\u00a0MP');
-await waitForLiveView(phone);
+      await waitForLiveView(phone);
       await takeScreenshot('readme-1-setup');
       await phone.tap('12\u00a0MP');
       await phone.tap('HDR');

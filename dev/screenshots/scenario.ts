@@ -8,4 +8,7 @@ export interface Scenario {
   run(phone: Phone, takeScreenshot: TakeScreenshot): Promise<void>;
 }
 
-export type TakeScreenshot = (name: string, options?: {isLandscape?: boolean}) => Promise<void>;
+export type TakeScreenshot = (
+  name: string,
+  options?: {isLandscape?: boolean},
+) => Promise<void>;

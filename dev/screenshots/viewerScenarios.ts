@@ -3,7 +3,10 @@ import {dragFinger, liftFinger} from '../driver/gestures';
 import type {Phone} from '../driver/phone';
 import type {Scenario} from './scenario';
 
-const openFromLibrary = async (phone: Phone, albumId: AlbumId): Promise<void> => {
+const openFromLibrary = async (
+  phone: Phone,
+  albumId: AlbumId,
+): Promise<void> => {
   await phone.tap('Open from library');
   await phone.pickAlbum(albumId);
 };
@@ -16,7 +19,9 @@ export const VIEWER_SCENARIOS: Scenario[] = [
     run: async (phone, takeScreenshot) => {
       await phone.tap('Viewer');
       await takeScreenshot('viewer-home-empty');
-      await phone.setControls({engineHold: {type: 'buildTilePyramid', fraction: 0.3}});
+      await phone.setControls({
+        engineHold: {type: 'buildTilePyramid', fraction: 0.3},
+      });
       await openFromLibrary(phone, 'sphere');
       await phone.waitForText('takes a moment');
       await takeScreenshot('viewer-preparing');
@@ -40,7 +45,9 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await phone.tap('Back');
       await takeScreenshot('viewer-home');
 
-      await phone.setControls({engineFailure: {type: 'buildTilePyramid', code: 'damagedFile'}});
+      await phone.setControls({
+        engineFailure: {type: 'buildTilePyramid', code: 'damagedFile'},
+      });
       await openFromLibrary(phone, 'partialPanorama');
       await phone.waitForText('Choose another photo');
       await takeScreenshot('viewer-failed');

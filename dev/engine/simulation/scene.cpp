@@ -128,23 +128,29 @@ SpherePhoto readCubePhoto(const std::filesystem::path& directory, const JobConte
   return {image, halfSize, locateDirection, cv::BORDER_REPLICATE};
 }
 
-// Fine detail is added where the photo has texture of its own, so that sky stays featureless.
+// Fine detail follows the photo's own gradient, so it stays on textures and edges and leaves sky plain.
 cv::Mat measureDetailStrength(const cv::Mat& face) {
-  constexpr int kAnalysisSizePx = 512;
-  constexpr double kNoTextureLevel = 1.5;
-  constexpr double kFullTextureLevel = 3.5;
-  constexpr double kLevelScale = 255 / (kFullTextureLevel - kNoTextureLevel);
-  constexpr double kMaxStrength = 130;
+  // Gradients are in sRGB levels for each 1/512 of the face's side.
+  constexpr double kGradientUnitCount = 512;
+  constexpr double kNoiseGradient = 1;
+  constexpr double kMaxGradient = 7;
+  constexpr double kAmplitudePerGradient = 3600;
+  constexpr double kSobelGain = 8;
   cv::Mat luma;
-  cv::cvtColor(shrinkImage(face, {kAnalysisSizePx, kAnalysisSizePx}), luma, cv::COLOR_RGB2GRAY);
-  cv::Mat laplacian;
-  cv::Laplacian(luma, laplacian, CV_32F);
+  cv::cvtColor(face, luma, cv::COLOR_RGB2GRAY);
+  const double scale = face.cols / kGradientUnitCount / kSobelGain;
+  cv::Mat gradientX;
+  cv::Mat gradientY;
+  cv::Sobel(luma, gradientX, CV_32F, 1, 0, 3, scale);
+  cv::Sobel(luma, gradientY, CV_32F, 0, 1, 3, scale);
+  cv::Mat gradient;
+  cv::magnitude(gradientX, gradientY, gradient);
+  // The sampler multiplies the detail by this brightness, which would make it strongest in clouds.
+  cv::Mat brightness;
+  luma.convertTo(brightness, CV_32F, 1, kDetailPedestal);
   cv::Mat strength;
-  cv::Mat(cv::abs(laplacian)).convertTo(strength, CV_8U, kLevelScale, -kNoTextureLevel * kLevelScale);
-  // The median ignores the step edges between plain areas, such as a roof against the sky.
-  cv::medianBlur(strength, strength, 7);
-  cv::GaussianBlur(strength, strength, {}, 1);
-  cv::resize(strength * (kMaxStrength / 255), strength, face.size());
+  cv::divide(cv::min(gradient, kMaxGradient) - kNoiseGradient, brightness, strength, kAmplitudePerGradient,
+             CV_8U);
   return strength;
 }
 

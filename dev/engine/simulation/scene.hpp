@@ -15,6 +15,8 @@ constexpr double kMuralHalfExtent = 8;
 // plane, which exceeds ±1 so that interpolation never reads a neighbouring face.
 constexpr double kFaceHalfExtent = 1.0625;
 constexpr int kFaceCount = 6;
+// Fine detail is a gain on the sRGB level plus this, so that dark areas get some too.
+constexpr float kDetailPedestal = 70;
 
 // What a simulated camera sees: a sphere at infinity, or a flat mural. Immutable.
 struct Scene {

@@ -115,8 +115,6 @@ float SceneSampler::sampleDetail(const FacePoint& point) const {
 
 void SceneSampler::sampleRays(const cv::Vec3f& origin, const std::vector<cv::Vec3f>& rays,
                               cv::Vec3f* colors) const {
-  // Dark areas get some detail too, which a pure gain would not give them.
-  constexpr float kDetailPedestal = 70;
   for (std::size_t index = 0; index < rays.size(); ++index) {
     const FacePoint point = intersectRay(origin, rays[index]);
     const cv::Vec4f texel = sampleTexture(point);
