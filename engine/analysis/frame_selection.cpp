@@ -14,7 +14,7 @@ constexpr double kMinStep = 0.3;
 constexpr double kMaxStep = 0.5;
 // The ends of a pan get a frame of their own if it adds this much.
 constexpr double kMinEndStep = 0.12;
-// An end frame is optional, so it must have this share of the selection's median sharpness.
+// An end frame is optional, so it must have this share of the other frames' sharpness.
 constexpr double kMinEndSharpnessRatio = 0.2;
 
 class FrameSelector {
@@ -23,7 +23,7 @@ class FrameSelector {
       : candidates_(candidates), distances_(candidates.size(), std::numeric_limits<double>::infinity()) {}
 
   std::vector<int> select() {
-    keepFrame(findSharpestNear(0, kMinEndStep));
+    keepFrame(chooseFirstFrame());
     followPan();
     coverEnds();
     std::sort(keptIndices_.begin(), keptIndices_.end());
@@ -49,6 +49,13 @@ class FrameSelector {
   int findSharpestNear(int target, double radius) const {
     return findSharpest(getCount(), [&](int index) { return measureDistance(index, target) <= radius; })
         .value_or(target);
+  }
+
+  // Pressing the record button shakes the phone, so a badly blurred start is skipped.
+  int chooseFirstFrame() const {
+    const int early = findSharpestNear(0, kMinEndStep);
+    const int late = findSharpestNear(0, kMinStep);
+    return candidates_[early].sharpness >= kMinEndSharpnessRatio * candidates_[late].sharpness ? early : late;
   }
 
   void keepFrame(int frameIndex) {

@@ -68,6 +68,13 @@ TEST(FrameSelectionTest, LeavesOutABlurredEnd) {
   EXPECT_THAT(selectFrames(frames), ElementsAre(0));
 }
 
+TEST(FrameSelectionTest, LeavesOutABlurredStart) {
+  std::vector<CandidateFrame> frames = buildPan({{0, 0}, {1, 0}});
+  for (int index = 0; index < 20; ++index) frames[index].sharpness = 5;
+
+  EXPECT_EQ(selectFrames(frames).front(), 20);
+}
+
 TEST(FrameSelectionTest, CoversAnyPanWithOverlappingDistinctFrames) {
   cv::RNG random(1);
   for (int trial = 0; trial < 200; ++trial) {
