@@ -52,8 +52,8 @@ class TilePyramidWriter : public RowSink {
     }
     const cv::Mat base = levels_.back().buffer;
     levels_.clear();
-    writeJpeg("base.jpg", base);
-    writeJpeg("thumbnail.jpg", shrinkImage(base, fitSize(base.size(), kMaxThumbnailSidePx)));
+    writeJpeg("base.jpg", base, Durability::Synchronized);
+    writeJpeg("thumbnail.jpg", shrinkImage(base, fitSize(base.size(), kMaxThumbnailSidePx)), Durability::Synchronized);
     directory_.commit();
   }
 
@@ -98,15 +98,16 @@ class TilePyramidWriter : public RowSink {
       const int left = tileColumn * kTileSizePx;
       const int right = std::min(rows.cols, left + kTileSizePx);
       const cv::Mat tile = rows.colRange(left, right);
-      writeJpeg(cv::format("%zu/%d_%d.jpg", levelIndex, tileRow, tileColumn), tile);
+      // The viewer shows the base image in place of an unreadable tile.
+      writeJpeg(cv::format("%zu/%d_%d.jpg", levelIndex, tileRow, tileColumn), tile, Durability::Cached);
       cv::Mat halvedTile = halvedRows.colRange(left / 2, (right + 1) / 2);
       reducePixels(tile, 2, halvedTile);
     });
     commitRows(levelIndex + 1, halvedRows.rows);
   }
 
-  void writeJpeg(const std::string& relativePath, const cv::Mat& image) const {
-    writeImage(directory_.getPath() / relativePath, image, {.quality = kTileQuality}, context_);
+  void writeJpeg(const std::string& relativePath, const cv::Mat& image, Durability durability) const {
+    writeImage(directory_.getPath() / relativePath, image, {.quality = kTileQuality, .durability = durability}, context_);
   }
 
   const ColorTransform toSrgb_;

@@ -27,7 +27,7 @@ BlockRowWriter::BlockRowWriter(const std::filesystem::path& path, const WriteOpt
     : options_(options),
       blockRowCount_(blockRowCount),
       context_(std::move(context)),
-      file_(path),
+      file_(path, options.durability),
       minRowCount_(blockRowCount * minBlockCount) {}
 
 void BlockRowWriter::writeRows(const cv::Mat& band) {

@@ -10,6 +10,7 @@
 #include "core/panorama_geometry.hpp"
 #include "core/row_sink.hpp"
 #include "io/image_info.hpp"
+#include "io/output_file.hpp"
 
 namespace cyclora {
 
@@ -29,6 +30,7 @@ struct WriteOptions {
   int orientation = 1;
   // Embedded as GPano.
   std::optional<PanoramaGeometry> geometry;
+  Durability durability = Durability::Synchronized;
 };
 
 // Encodes on all of the context's threads into a temporary file that finish() renames to `path`.

@@ -50,6 +50,15 @@ void PartialFile::readInto(std::uint64_t offset, std::span<std::uint8_t> output)
   readFileRange(descriptor_, offset, output);
 }
 
+void PartialFile::synchronize() const {
+#ifdef __APPLE__
+  // After Apple's fsync, the drive may still store a later rename before the content.
+  if (fcntl(descriptor_, F_BARRIERFSYNC) != 0) throwSystemError();
+#else
+  if (fsync(descriptor_) != 0) throwSystemError();
+#endif
+}
+
 void PartialFile::commit() {
   if (close(std::exchange(descriptor_, -1)) != 0) throwSystemError();
   if (std::rename(temporaryPath_.c_str(), path_.c_str()) != 0) throwSystemError();

@@ -20,6 +20,8 @@ class PartialFile {
   const std::filesystem::path& getTemporaryPath() const { return temporaryPath_; }
   void writeBytes(std::uint64_t offset, ByteSpan bytes) const;
   void readInto(std::uint64_t offset, std::span<std::uint8_t> output) const;
+  // Waits until the content has reached the disk.
+  void synchronize() const;
   // Closes the file and renames it to `path`.
   void commit();
 

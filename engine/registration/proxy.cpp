@@ -66,7 +66,7 @@ Proxy resampleProxy(Proxy proxy, double pixelCount) {
 void saveProxy(const std::filesystem::path& path, const Proxy& proxy) {
   const cv::Mat image = proxy.image.isContinuous() ? proxy.image : proxy.image.clone();
   const ProxyHeader header{proxy.grid, image.cols, image.rows, image.type()};
-  OutputFile file(path);
+  OutputFile file(path, Durability::Cached);
   file.appendBytes({reinterpret_cast<const std::uint8_t*>(&header), sizeof(header)});
   file.appendBytes({image.data, static_cast<std::size_t>(countBytes(image))});
   file.commit();
