@@ -41,11 +41,20 @@ export const keepAwake: KeepAwake = {
   acquireLock: createLockCounter(activateKeepAwake, deactivateKeepAwake),
 };
 
+const acquireBackgroundLock = createLockCounter(
+  () => BackgroundTimer.start(),
+  () => BackgroundTimer.stop(),
+);
+
 export const backgroundTime: BackgroundTime = {
-  acquireLock: createLockCounter(
-    () => BackgroundTimer.start(),
-    () => BackgroundTimer.stop(),
-  ),
+  acquireLock: timeoutMs => {
+    const lock = acquireBackgroundLock();
+    if (timeoutMs !== undefined) {
+      // On Android, React Native's own timers stop in the background.
+      BackgroundTimer.setTimeout(lock.remove, timeoutMs);
+    }
+    return lock;
+  },
 };
 
 /** iOS is "inactive" under a system prompt or the Control Centre, where the app is still on screen. */

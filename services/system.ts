@@ -19,8 +19,11 @@ export interface KeepAwake {
 }
 
 export interface BackgroundTime {
-  /** Keeps JavaScript running in the background, as long as the system allows, until every lock is removed. */
-  acquireLock(): Subscription;
+  /**
+   * Keeps JavaScript running in the background, as long as the system allows, until
+   * every lock is removed. A lock with `timeoutMs` removes itself after that time.
+   */
+  acquireLock(timeoutMs?: number): Subscription;
 }
 
 export interface AppLifecycle {

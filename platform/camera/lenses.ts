@@ -26,6 +26,8 @@ const TYPICAL_MAIN_FOV_DEG = 67;
 /** Lenses whose magnifications differ by less than this ratio are one lens, listed twice. */
 const SAME_LENS_RATIO = 1.15;
 const ASPECT_RATIO_TOLERANCE = 0.01;
+/** iOS lists this 24 MP size, but delivers it only as a deferred photo, which the library lacks. */
+const IOS_DEFERRED_PHOTO_WIDTH_PX = 5712;
 const DEPTH_TYPES: DeviceType[] = [
   'lidar-depth',
   'true-depth',
@@ -70,6 +72,14 @@ const listFullSensorSizes = (sizes: SensorSize[]): PixelSize[] => {
       ASPECT_RATIO_TOLERANCE,
   );
 };
+
+const listDeliveredSizes = (device: CameraDevice): SensorSize[] =>
+  device
+    .getSupportedResolutions('photo')
+    .filter(
+      ({width}) =>
+        !(Platform.OS === 'ios' && width === IOS_DEFERRED_PHOTO_WIDTH_PX),
+    );
 
 /** iOS lists each lens of a virtual device by itself too; on Android the main camera is often virtual. */
 const isPhotoCamera = (device: CameraDevice): boolean =>
@@ -129,9 +139,7 @@ const describeLens = (candidate: LensCandidate, main: LensCandidate): Lens => {
   const isEmbedded = deviceZoom !== 1;
   const halfExtent = getHalfExtent(candidate);
   const zoomFactor = Math.round((10 * getHalfExtent(main)) / halfExtent) / 10;
-  const processedSizes = listFullSensorSizes(
-    device.getSupportedResolutions('photo'),
-  );
+  const processedSizes = listFullSensorSizes(listDeliveredSizes(device));
   return {
     id: isEmbedded ? `${device.id}@${zoomFactor}` : device.id,
     kind: getLensKind(zoomFactor),

@@ -38,28 +38,22 @@ const pauseInBackground = (
   control: TaskControl,
   {appLifecycle, backgroundTime}: Services,
 ): Subscription => {
-  let endGracePeriod = () => {};
+  let graceLock: Subscription | undefined;
   const followLifecycle = (isInForeground: boolean) => {
-    endGracePeriod();
+    graceLock?.remove();
     if (isInForeground) {
       control.resume();
-      return;
+    } else {
+      graceLock = backgroundTime.acquireLock(BACKGROUND_GRACE_MS);
+      control.pause();
     }
-    const lock = backgroundTime.acquireLock();
-    const timer = setTimeout(() => endGracePeriod(), BACKGROUND_GRACE_MS);
-    endGracePeriod = () => {
-      endGracePeriod = () => {};
-      clearTimeout(timer);
-      lock.remove();
-    };
-    control.pause();
   };
   followLifecycle(appLifecycle.isInForeground());
   const subscription = appLifecycle.subscribe(followLifecycle);
   return {
     remove: () => {
       subscription.remove();
-      endGracePeriod();
+      graceLock?.remove();
     },
   };
 };

@@ -1,4 +1,5 @@
 import {switchToAndroid} from './support/mockLibraries';
+import {findResolution} from '../../domain/capture/resolution';
 import {createCameraEngine} from '../../platform/camera/cameraEngine';
 import {buildDevice, camera} from './support/cameraMock';
 
@@ -57,6 +58,20 @@ test('sizes are portrait, without those that crop the sensor', async () => {
     {widthPx: 6048, heightPx: 8064},
     {widthPx: 3024, heightPx: 4032},
   ]);
+});
+
+test('on iOS, 24 MP is downscaled from 48 MP although the camera lists it', async () => {
+  const sizes = [
+    {width: 5712, height: 4284},
+    {width: 8064, height: 6048},
+  ];
+
+  const [lens] = await listLenses(buildDevice({sizes}));
+
+  expect(findResolution(lens, false, 24).photoSize).toEqual({
+    widthPx: 6048,
+    heightPx: 8064,
+  });
 });
 
 test("Android's exposure bias steps are converted to EV", async () => {

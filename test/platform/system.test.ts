@@ -29,6 +29,16 @@ test.each([
   expect(release).toHaveBeenCalledTimes(1);
 });
 
+test("a background lock with a timeout ends on the library's timer", () => {
+  backgroundTime.acquireLock(5000);
+  const [onTimeout, timeoutMs] = BackgroundTimer.setTimeout.mock.calls[0];
+
+  onTimeout();
+
+  expect(timeoutMs).toBe(5000);
+  expect(BackgroundTimer.stop).toHaveBeenCalledTimes(1);
+});
+
 test('a system prompt over the app does not count as the background', () => {
   const listener = jest.fn();
   appLifecycle.subscribe(listener);

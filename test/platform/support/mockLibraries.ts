@@ -24,6 +24,7 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 jest.mock('react-native-background-timer', () => ({
   start: jest.fn(),
   stop: jest.fn(),
+  setTimeout: jest.fn(),
 }));
 jest.mock(
   'react-native-blob-util',
