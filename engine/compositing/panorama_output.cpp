@@ -12,7 +12,7 @@
 namespace cyclora {
 namespace {
 
-// A preview's tiles stay in memory.
+// A preview is shown as one texture.
 constexpr int kMaxPreviewSidePx = 4096;
 // Frames with at most this many pixels in all decode quickly enough for a preview that is finer than the
 // proxies.
@@ -138,7 +138,7 @@ PanoramaGeometry renderPreview(const PreviewRequest& request, const JobContext& 
     writer->writeRows(band);
   };
   renderImage({alignment, model, layout, sourceChoice, request.exposure},
-              {.type = CV_8UC4, .writingCost = getWritingCost(OutputFormat::Png), .writeBand = writeBand},
+              {CV_8UC4, request.outputPath.parent_path(), getWritingCost(OutputFormat::Png), writeBand},
               context);
   writer->finish();
   return layout.geometry;

@@ -13,7 +13,7 @@ namespace {
 constexpr int kTilesPerTask = 16;
 
 cv::Mat averageLayers(const std::vector<TileLayer>& layers, int type) {
-  const cv::Size size(kTileSizePx, kTileSizePx);
+  const cv::Size size = layers[0].color.size();
   cv::Mat1f weightSum = cv::Mat1f::zeros(size);
   ColorPlanes colorSum = {weightSum, weightSum, weightSum};
   for (const TileLayer& layer : layers) {
@@ -56,17 +56,22 @@ void blendTile(const std::vector<TileLayer>& layers, cv::Mat destination) {
 
 }  // namespace
 
-void blendBand(TileStore& store, int firstTileRow, cv::Mat& band, const JobContext& context) {
+void blendBand(TileStore& store, int top, cv::Mat& band, const JobContext& context) {
+  const cv::Rect bandArea(0, top, band.cols, band.rows);
+  const int firstTileRow = top / kTileSizePx;
   const int columnCount = store.getGridSize().width;
-  const int tileCount = columnCount * divideRoundingUp(band.rows, kTileSizePx);
+  const int tileCount = columnCount * (divideRoundingUp(bandArea.br().y, kTileSizePx) - firstTileRow);
   runInParallel(context, divideRoundingUp(tileCount, kTilesPerTask), [&](int task) {
     for (int index = task * kTilesPerTask; index < std::min((task + 1) * kTilesPerTask, tileCount); ++index) {
-      const cv::Point tile(index % columnCount, index / columnCount);
-      const cv::Rect area =
-          cv::Rect(tile * kTileSizePx, cv::Size(kTileSizePx, kTileSizePx)) & cv::Rect({}, band.size());
-      blendTile(store.takeLayers(tile + cv::Point(0, firstTileRow)), band(area));
+      const cv::Point tile(index % columnCount, firstTileRow + index / columnCount);
+      const cv::Rect area = cv::Rect(tile * kTileSizePx, cv::Size(kTileSizePx, kTileSizePx)) & bandArea;
+      const int firstRow = area.y % kTileSizePx;
+      blendTile(store.readLayers(tile, {firstRow, firstRow + area.height}), band(area - bandArea.tl()));
     }
   });
+  for (int tileRow = firstTileRow; tileRow < bandArea.br().y / kTileSizePx; ++tileRow) {
+    store.releaseTileRow(tileRow);
+  }
 }
 
 }  // namespace cyclora

@@ -7,8 +7,8 @@
 
 namespace cyclora {
 
-// Fills `band`, RGB or RGBA of the store's depth, with the weighted mean of the layers from `firstTileRow`
-// down. Pixels without a layer become black and transparent.
-void blendBand(TileStore& store, int firstTileRow, cv::Mat& band, const JobContext& context);
+// Fills `band`, RGB or RGBA of the store's depth, with the weighted mean of the layers from the image's row
+// `top` down, and releases the tile rows that end in it. Pixels without a layer become black and transparent.
+void blendBand(TileStore& store, int top, cv::Mat& band, const JobContext& context);
 
 }  // namespace cyclora

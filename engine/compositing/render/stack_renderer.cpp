@@ -14,24 +14,16 @@ namespace {
 constexpr float kBorderTaperCells = 2;
 constexpr std::size_t kTilesPerReport = 64;
 
-// Returns the tiles that the bounding boxes of the footprint touch.
-std::vector<cv::Point> listCandidateTiles(const Footprint& footprint, const OutputLayout& layout,
-                                          cv::Size gridSize) {
-  const double marginUnits = 2 / layout.getPixelsPerUnit();
-  cv::Mat1b isCandidate = cv::Mat1b::zeros(gridSize);
-  for (const Polygon& polygon : footprint) {
-    const cv::Rect2d bounds = (measureBounds(polygon) - cv::Point2d(marginUnits, marginUnits) +
-                               cv::Size2d(2 * marginUnits, 2 * marginUnits)) &
-                              layout.geometry.bounds;
-    if (bounds.empty()) continue;
-    const cv::Point2d first = layout.convertToPixel(bounds.tl()) / kTileSizePx;
-    const cv::Point2d last = layout.convertToPixel(bounds.br()) / kTileSizePx;
-    const cv::Rect tiles(cv::Point(cvFloor(first.x), cvFloor(first.y)),
-                         cv::Point(cvFloor(last.x) + 1, cvFloor(last.y) + 1));
-    isCandidate(tiles & cv::Rect({}, gridSize)) = 1;
-  }
+// Lists each tile once, although the areas may overlap.
+std::vector<cv::Point> listTiles(const std::vector<cv::Rect>& areas) {
   std::vector<cv::Point> tiles;
-  cv::findNonZero(isCandidate, tiles);
+  for (auto area = areas.begin(); area != areas.end(); ++area) {
+    for (int index = 0; index < area->area(); ++index) {
+      const cv::Point tile = area->tl() + cv::Point(index % area->width, index / area->width);
+      const auto containsTile = [tile](const cv::Rect& earlier) { return earlier.contains(tile); };
+      if (std::none_of(areas.begin(), area, containsTile)) tiles.push_back(tile);
+    }
+  }
   return tiles;
 }
 
@@ -167,11 +159,11 @@ class StackRenderer {
 
 }  // namespace
 
-void renderStack(const RenderPlan& plan, int stackIndex, TileStore& store, const JobContext& context,
+void renderStack(const RenderPlan& plan, int stackIndex, const std::vector<cv::Rect>& tileAreas,
+                 TileStore& store, const JobContext& context,
                  const std::function<void(double share)>& reportShare) {
   StackRenderer renderer(plan, stackIndex, context);
-  const std::vector<PlannedTile> tiles = renderer.planTiles(
-      listCandidateTiles(plan.layout.footprints[stackIndex], plan.layout, store.getGridSize()));
+  const std::vector<PlannedTile> tiles = renderer.planTiles(listTiles(tileAreas));
   if (tiles.empty()) reportShare(1);
   for (std::size_t first = 0; first < tiles.size(); first += kTilesPerReport) {
     context.checkInterruption();

@@ -21,9 +21,10 @@ struct RenderPlan {
   ExposureChoice exposureChoice = ExposureChoice::Fused;
 };
 
-// Decodes the stack's frames once, from top to bottom, and adds a layer to each tile in which it has weight.
-// `reportShare` gets each further share of the stack that is done; the shares add up to 1.
-void renderStack(const RenderPlan& plan, int stackIndex, TileStore& store, const JobContext& context,
+// Decodes the stack's frames once, from top to bottom, and adds a layer to each tile of `tileAreas` in which
+// it has weight. `reportShare` gets each further share of the stack that is done; the shares add up to 1.
+void renderStack(const RenderPlan& plan, int stackIndex, const std::vector<cv::Rect>& tileAreas,
+                 TileStore& store, const JobContext& context,
                  const std::function<void(double share)>& reportShare);
 
 }  // namespace cyclora

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <span>
+#include <utility>
 
 #include "compositing/render/tile_mesh.hpp"
 
@@ -10,52 +11,54 @@ namespace {
 
 std::span<uchar> viewPixels(const cv::Mat& image) { return {image.data, image.total() * image.elemSize()}; }
 
+std::size_t countTileBytes(int type, int rowCount = kTileSizePx) {
+  return std::size_t{kTileSizePx} * rowCount * CV_ELEM_SIZE(type);
+}
+
 }  // namespace
 
-TileStore::TileStore(cv::Size imageSize, int depth,
-                     const std::optional<std::filesystem::path>& spillDirectory)
+TileStore::TileStore(cv::Size imageSize, int depth, const std::filesystem::path& spillDirectory)
     : gridSize_(divideRoundingUp(imageSize.width, kTileSizePx),
                 divideRoundingUp(imageSize.height, kTileSizePx)),
       depth_(depth),
-      entries_(gridSize_.area()) {
-  if (spillDirectory) spillWriter_.emplace(*spillDirectory / "tiles");
-}
+      file_(spillDirectory),
+      tileRows_(gridSize_.height) {}
 
 void TileStore::addLayer(cv::Point tile, int stackIndex, const TileLayer& layer) {
-  const std::lock_guard lock(mutex_);
-  entries_[tile.y * gridSize_.width + tile.x].push_back(
-      {stackIndex, !layer.weights.empty(), spillWriter_ ? spillWriter_->getSize() : memoryLayers_.size()});
-  if (spillWriter_) {
-    spillWriter_->appendBytes(viewPixels(layer.color));
-    spillWriter_->appendBytes(viewPixels(layer.weights));
-  } else {
-    memoryLayers_.push_back(layer);
-  }
+  Entry entry{stackIndex, file_.storeBlock(viewPixels(layer.color))};
+  if (!layer.weights.empty()) entry.weightsOffset = file_.storeBlock(viewPixels(layer.weights));
+
+  const std::lock_guard lock(additionMutex_);
+  tileRows_[tile.y].resize(gridSize_.width);
+  std::vector<Entry>& entries = tileRows_[tile.y][tile.x];
+  // The order in which stacks finish varies, and must not change how sums are rounded.
+  const auto isLater = [&](const Entry& other) { return other.stackIndex > stackIndex; };
+  entries.insert(std::find_if(entries.begin(), entries.end(), isLater), entry);
 }
 
-std::vector<TileLayer> TileStore::takeLayers(cv::Point tile) {
-  if (spillWriter_) {
-    std::call_once(spillReaderOpened_, [this] { spillReader_.emplace(spillWriter_->getTemporaryPath()); });
-  }
-  std::vector<Entry> entries = std::move(entries_[tile.y * gridSize_.width + tile.x]);
-  // The order in which stacks finish varies, and must not change how sums are rounded.
-  std::sort(entries.begin(), entries.end(),
-            [](const Entry& left, const Entry& right) { return left.stackIndex < right.stackIndex; });
+std::vector<TileLayer> TileStore::readLayers(cv::Point tile, cv::Range rows) const {
   std::vector<TileLayer> layers;
-  for (const Entry& entry : entries) {
-    layers.push_back(spillReader_ ? readLayer(entry) : std::move(memoryLayers_[entry.location]));
+  if (tileRows_[tile.y].empty()) return layers;
+  for (const Entry& entry : tileRows_[tile.y][tile.x]) {
+    layers.push_back({readRows(entry.colorOffset, getColorType(), rows),
+                      entry.weightsOffset ? readRows(*entry.weightsOffset, CV_16U, rows) : cv::Mat()});
   }
   return layers;
 }
 
-TileLayer TileStore::readLayer(const Entry& entry) const {
-  TileLayer layer{cv::Mat(kTileSizePx, kTileSizePx, CV_MAKETYPE(depth_, 3))};
-  spillReader_->readInto(entry.location, viewPixels(layer.color));
-  if (entry.hasWeights) {
-    layer.weights.create(layer.color.size());
-    spillReader_->readInto(entry.location + viewPixels(layer.color).size(), viewPixels(layer.weights));
+void TileStore::releaseTileRow(int tileRow) {
+  for (const std::vector<Entry>& entries : std::exchange(tileRows_[tileRow], {})) {
+    for (const Entry& entry : entries) {
+      file_.releaseBlock(entry.colorOffset, countTileBytes(getColorType()));
+      if (entry.weightsOffset) file_.releaseBlock(*entry.weightsOffset, countTileBytes(CV_16U));
+    }
   }
-  return layer;
+}
+
+cv::Mat TileStore::readRows(std::uint64_t offset, int type, cv::Range rows) const {
+  cv::Mat image(rows.size(), kTileSizePx, type);
+  file_.readInto(offset + countTileBytes(type, rows.start), viewPixels(image));
+  return image;
 }
 
 }  // namespace cyclora

@@ -7,12 +7,11 @@
 #include <optional>
 #include <vector>
 
-#include "io/byte_source.hpp"
-#include "io/output_file.hpp"
+#include "compositing/render/spill_file.hpp"
 
 namespace cyclora {
 
-// What one stack contributes to one tile of the output.
+// What one stack contributes to one tile of the output, or to some of the tile's rows.
 struct TileLayer {
   // RGB of the output's depth.
   cv::Mat color;
@@ -20,40 +19,39 @@ struct TileLayer {
   cv::Mat1w weights;
 };
 
-// Keeps the layers of all tiles from when their stack is rendered until their band is encoded. Thread-safe.
+// Keeps the layers of a tile in a temporary file, from when their stack is rendered until their band is
+// blended. Threads may add layers at once, also while others read tile rows that get no more layers.
 class TileStore {
  public:
-  // Holds the layers in a file of `spillDirectory`, or in memory if there is none.
-  TileStore(cv::Size imageSize, int depth, const std::optional<std::filesystem::path>& spillDirectory);
+  TileStore(cv::Size imageSize, int depth, const std::filesystem::path& spillDirectory);
 
   // In tiles.
   cv::Size getGridSize() const { return gridSize_; }
   int getDepth() const { return depth_; }
 
   void addLayer(cv::Point tile, int stackIndex, const TileLayer& layer);
-  // Returns the layers in the order of their stacks, and releases their memory.
-  std::vector<TileLayer> takeLayers(cv::Point tile);
+  // Returns the pixel rows `rows` of the tile's layers, in the order of their stacks.
+  std::vector<TileLayer> readLayers(cv::Point tile, cv::Range rows) const;
+  // Lets later layers use the space of this row's.
+  void releaseTileRow(int tileRow);
 
  private:
   struct Entry {
     int stackIndex;
-    bool hasWeights;
-    // The offset in the file, or the index in `memoryLayers_`.
-    std::uint64_t location;
+    std::uint64_t colorOffset;
+    std::optional<std::uint64_t> weightsOffset;
   };
+  // The entries of each column; empty before the first is added, and after the row's release.
+  using TileRow = std::vector<std::vector<Entry>>;
 
-  TileLayer readLayer(const Entry& entry) const;
+  int getColorType() const { return CV_MAKETYPE(depth_, 3); }
+  cv::Mat readRows(std::uint64_t offset, int type, cv::Range rows) const;
 
   cv::Size gridSize_;
   int depth_;
-  std::mutex mutex_;
-  // For each tile, row by row.
-  std::vector<std::vector<Entry>> entries_;
-  std::vector<TileLayer> memoryLayers_;
-  // Never committed, so that it is removed with the store.
-  std::optional<OutputFile> spillWriter_;
-  std::optional<InputFile> spillReader_;
-  std::once_flag spillReaderOpened_;
+  SpillFile file_;
+  std::mutex additionMutex_;
+  std::vector<TileRow> tileRows_;
 };
 
 }  // namespace cyclora
