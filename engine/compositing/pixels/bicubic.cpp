@@ -23,28 +23,77 @@ constexpr float kKeysSlope = -0.75F;
 constexpr std::size_t kWindowSampleCount = 12;
 constexpr std::size_t kWindowStride = 16;
 
-constexpr auto kTapWeights = [] {
-  std::array<std::array<float, 4>, kPhaseCount> weights{};
+using BatchTag = hn::CappedTag<float, kBicubicBatchSize>;
+
+// 8-bit samples are filtered in 16-bit fixed point, which fits twice as many in a vector.
+struct FixedPointArithmetic {
+  using Sample = std::uint8_t;
+  using Lane = std::int16_t;
+  // Leaves room for the sign and for the filter's overshoot.
+  static constexpr int kFractionBitCount = 6;
+  static constexpr float kFullScale = getFullScale(CV_8U) * (1 << kFractionBitCount);
+
+  static constexpr Lane convertWeight(float weight) {
+    return static_cast<Lane>(weight * INT16_MAX + (weight < 0 ? -0.5F : 0.5F));
+  }
+  template <typename Tag>
+  static HWY_INLINE hn::Vec<Tag> loadSamples(Tag tag, const Sample* samples) {
+    return hn::ShiftLeft<kFractionBitCount>(
+        hn::PromoteTo(tag, hn::LoadU(hn::Rebind<Sample, Tag>(), samples)));
+  }
+  template <typename Vector>
+  static HWY_INLINE Vector multiplyAdd(Vector values, Vector weight, Vector sum) {
+    return hn::Add(hn::MulFixedPoint15(values, weight), sum);
+  }
+  template <typename Vector>
+  static HWY_INLINE hn::Vec<BatchTag> convertToFloat(Vector values) {
+    return hn::ConvertTo(BatchTag(), hn::PromoteTo(hn::RebindToSigned<BatchTag>(), values));
+  }
+};
+
+struct FloatArithmetic {
+  using Sample = std::uint16_t;
+  using Lane = float;
+  static constexpr float kFullScale = getFullScale(CV_16U);
+
+  static constexpr Lane convertWeight(float weight) { return weight; }
+  template <typename Tag>
+  static HWY_INLINE hn::Vec<Tag> loadSamples(Tag tag, const Sample* samples) {
+    return hn::ConvertTo(
+        tag, hn::PromoteTo(hn::RebindToSigned<Tag>(), hn::LoadU(hn::Rebind<Sample, Tag>(), samples)));
+  }
+  template <typename Vector>
+  static HWY_INLINE Vector multiplyAdd(Vector values, Vector weight, Vector sum) {
+    return hn::MulAdd(values, weight, sum);
+  }
+  static HWY_INLINE hn::Vec<BatchTag> convertToFloat(hn::Vec<BatchTag> values) { return values; }
+};
+
+// Each weight fills a block of 16 bytes, from which a vector is loaded faster than from one value.
+template <typename Arithmetic>
+alignas(16) constexpr auto kTapWeights = [] {
+  using Block = std::array<typename Arithmetic::Lane, 16 / sizeof(typename Arithmetic::Lane)>;
+  std::array<std::array<Block, 4>, kPhaseCount> blocks{};
   for (int phase = 0; phase < kPhaseCount; ++phase) {
     const float t = static_cast<float>(phase) / kPhaseCount;
     const float s = 1 - t;
     const float first = kKeysSlope * t * s * s;
     const float last = kKeysSlope * t * t * s;
-    weights[phase] = {first, s * s * (1 + 2 * t) - last, t * t * (1 + 2 * s) - first, last};
+    const std::array weights = {first, s * s * (1 + 2 * t) - last, t * t * (1 + 2 * s) - first, last};
+    for (int tap = 0; tap < 4; ++tap) blocks[phase][tap].fill(Arithmetic::convertWeight(weights[tap]));
   }
-  return weights;
+  return blocks;
 }();
 
-using BatchTag = hn::CappedTag<float, kBicubicBatchSize>;
-
 // Each step runs over a whole batch, so that no load waits for the store before it.
+template <typename Lane>
 struct Batch {
   // In units of 1 / kPhaseCount pixels.
   HWY_ALIGN std::int32_t x[kBicubicBatchSize];
   HWY_ALIGN std::int32_t y[kBicubicBatchSize];
-  HWY_ALIGN float windows[kBicubicBatchSize * kWindowStride];
+  HWY_ALIGN Lane windows[kBicubicBatchSize * kWindowStride];
   // Red, green, blue and an unused value.
-  HWY_ALIGN float pixels[kBicubicBatchSize * 4];
+  HWY_ALIGN Lane pixels[kBicubicBatchSize * 4];
 };
 
 HWY_INLINE void convertToFixedPoint(const float* coordinates, float minimum, float maximum,
@@ -58,72 +107,75 @@ HWY_INLINE void convertToFixedPoint(const float* coordinates, float minimum, flo
   }
 }
 
-template <typename Sample>
-HWY_INLINE void filterVertically(const void* const* rows, int x, int y, float* HWY_RESTRICT window) {
-  const hn::CappedTag<float, kWindowStride> tag;
-  const hn::Rebind<std::int32_t, decltype(tag)> integerTag;
-  const hn::Rebind<Sample, decltype(tag)> sampleTag;
-  const float* weights = kTapWeights[y & (kPhaseCount - 1)].data();
+template <typename Arithmetic, typename Lane>
+HWY_INLINE void filterVertically(const void* const* rows, int x, int y, Lane* HWY_RESTRICT window) {
+  using Sample = typename Arithmetic::Sample;
+  const hn::CappedTag<Lane, kWindowStride> tag;
+  const auto& weights = kTapWeights<Arithmetic>[y & (kPhaseCount - 1)];
   const void* const* tapRows = rows + (y >> kPhaseBitCount) - 1;
   const std::ptrdiff_t firstSample = 3 * ((x >> kPhaseBitCount) - 1);
   for (std::size_t lane = 0; lane < kWindowSampleCount; lane += hn::Lanes(tag)) {
     auto sum = hn::Zero(tag);
     for (int tap = 0; tap < 4; ++tap) {
       const Sample* samples = static_cast<const Sample*>(tapRows[tap]) + firstSample + lane;
-      const auto values = hn::ConvertTo(tag, hn::PromoteTo(integerTag, hn::LoadU(sampleTag, samples)));
-      sum = hn::MulAdd(values, hn::Set(tag, weights[tap]), sum);
+      sum = Arithmetic::multiplyAdd(Arithmetic::loadSamples(tag, samples),
+                                    hn::LoadDup128(tag, weights[tap].data()), sum);
     }
     hn::Store(sum, tag, window + lane);
   }
 }
 
-HWY_INLINE void filterHorizontally(const float* window, int x, float* HWY_RESTRICT pixel) {
-  const hn::CappedTag<float, 4> tag;
-  const float* weights = kTapWeights[x & (kPhaseCount - 1)].data();
+template <typename Arithmetic, typename Lane>
+HWY_INLINE void filterHorizontally(const Lane* window, int x, Lane* HWY_RESTRICT pixel) {
+  const hn::CappedTag<Lane, 4> tag;
+  const auto& weights = kTapWeights<Arithmetic>[x & (kPhaseCount - 1)];
   for (std::size_t lane = 0; lane < 4; lane += hn::Lanes(tag)) {
     auto sum = hn::Zero(tag);
     for (int tap = 0; tap < 4; ++tap) {
-      sum = hn::MulAdd(hn::LoadU(tag, window + 3 * tap + lane), hn::Set(tag, weights[tap]), sum);
+      sum = Arithmetic::multiplyAdd(hn::LoadU(tag, window + 3 * tap + lane),
+                                    hn::Load(tag, weights[tap].data()), sum);
     }
     hn::Store(sum, tag, pixel + lane);
   }
 }
 
-HWY_INLINE void storeValues(hn::Vec<BatchTag> samples, float scale, float* output) {
+template <typename Arithmetic, typename Vector>
+HWY_INLINE void storeValues(Vector samples, float* output) {
   const BatchTag tag;
-  const auto values = hn::Mul(samples, hn::Set(tag, scale));
+  const auto values = hn::Mul(Arithmetic::convertToFloat(samples), hn::Set(tag, 1 / Arithmetic::kFullScale));
   hn::StoreU(hn::Min(hn::Max(values, hn::Zero(tag)), hn::Set(tag, 1)), tag, output);
 }
 
-HWY_INLINE void storePlanes(const float* pixels, float scale, float* red, float* green, float* blue) {
-  const BatchTag tag;
+template <typename Arithmetic, typename Lane>
+HWY_INLINE void storePlanes(const Lane* pixels, float* red, float* green, float* blue) {
+  const hn::Rebind<Lane, BatchTag> tag;
   for (std::size_t index = 0; index < kBicubicBatchSize; index += hn::Lanes(tag)) {
-    hn::Vec<BatchTag> first, second, third, unused;
+    hn::Vec<decltype(tag)> first, second, third, unused;
     hn::LoadInterleaved4(tag, pixels + 4 * index, first, second, third, unused);
-    storeValues(first, scale, red + index);
-    storeValues(second, scale, green + index);
-    storeValues(third, scale, blue + index);
+    storeValues<Arithmetic>(first, red + index);
+    storeValues<Arithmetic>(second, green + index);
+    storeValues<Arithmetic>(third, blue + index);
   }
 }
 
 // Works in narrow strips, which touch few rows of the source however it is turned.
-template <typename Sample>
+template <typename Arithmetic>
 void sampleStrips(const SourceRows source, const cv::Mat1f& x, const cv::Mat1f& y, ColorPlanes& color) {
-  Batch batch{};
-  const float scale = 1 / getFullScale(source.depth);
+  Batch<typename Arithmetic::Lane> batch{};
   for (int column = 0; column < x.cols; column += kBicubicBatchSize) {
     for (int row = 0; row < x.rows; ++row) {
       convertToFixedPoint(x[row] + column, source.area.x, source.area.br().x, batch.x);
       convertToFixedPoint(y[row] + column, source.area.y, source.area.br().y, batch.y);
       for (int index = 0; index < kBicubicBatchSize; ++index) {
-        filterVertically<Sample>(source.rows, batch.x[index], batch.y[index],
-                                 batch.windows + kWindowStride * index);
+        filterVertically<Arithmetic>(source.rows, batch.x[index], batch.y[index],
+                                     batch.windows + kWindowStride * index);
       }
       for (int index = 0; index < kBicubicBatchSize; ++index) {
-        filterHorizontally(batch.windows + kWindowStride * index, batch.x[index], batch.pixels + 4 * index);
+        filterHorizontally<Arithmetic>(batch.windows + kWindowStride * index, batch.x[index],
+                                       batch.pixels + 4 * index);
       }
-      storePlanes(batch.pixels, scale, color[0][row] + column, color[1][row] + column,
-                  color[2][row] + column);
+      storePlanes<Arithmetic>(batch.pixels, color[0][row] + column, color[1][row] + column,
+                              color[2][row] + column);
     }
   }
 }
@@ -131,7 +183,8 @@ void sampleStrips(const SourceRows source, const cv::Mat1f& x, const cv::Mat1f& 
 }  // namespace
 
 void sampleImage(const SourceRows& source, const cv::Mat1f& x, const cv::Mat1f& y, ColorPlanes& color) {
-  const auto sample = source.depth == CV_8U ? sampleStrips<std::uint8_t> : sampleStrips<std::uint16_t>;
+  const auto sample =
+      source.depth == CV_8U ? sampleStrips<FixedPointArithmetic> : sampleStrips<FloatArithmetic>;
   sample(source, x, y, color);
 }
 
