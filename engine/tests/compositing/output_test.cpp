@@ -5,6 +5,7 @@
 
 #include "compositing/layout/coverage.hpp"
 #include "compositing/model/model_builder.hpp"
+#include "compositing/render/image_renderer.hpp"
 #include "tests/compositing/compositing_test.hpp"
 
 namespace cyclora {
@@ -240,6 +241,20 @@ TEST_F(OutputTest, CancelledRenderLeavesNoFile) {
 
   EXPECT_FALSE(fs::exists(request.temporaryDirectory));
   EXPECT_TRUE(fs::is_empty(directory / "output"));
+}
+
+TEST_F(OutputTest, FailureOfTheWriterEndsTheRenderWithItsError) {
+  addFrames(aimSphere());
+  prepareModel();
+  const PanoramaModel model = loadModel(directory, alignment).value();
+  const OutputLayout layout = layOutView(alignment, {});
+  const auto failWriting = [](cv::Mat&) { throw EngineError(ErrorCode::NotEnoughStorage, "disk is full"); };
+
+  EXPECT_EQ(catchErrorCode([&] {
+              renderImage({alignment, model, layout}, {.spillDirectory = directory, .writeBand = failWriting},
+                          context);
+            }),
+            ErrorCode::NotEnoughStorage);
 }
 
 TEST_F(OutputTest, FrameThatWasReplacedByAnotherSizeIsRefused) {
