@@ -9,51 +9,48 @@ namespace {
 // Full rows that stay further than this from the equator surround a pole, and do not close a 360.
 constexpr double kMaxRingDistance = 1;
 
-struct Crossing {
-  int row;
-  int column;
-
-  bool operator<(const Crossing& other) const {
-    return row != other.row ? row < other.row : column < other.column;
-  }
-};
-
 int findNextPixel(double coordinate, int length) {
   return cvCeil(std::clamp(coordinate, 0.0, static_cast<double>(length)));
 }
 
-void rasterizePolygon(const Polygon& polygon, const OutputLayout& layout, Coverage& coverage) {
-  const cv::Size size = layout.geometry.size;
-  std::vector<Crossing> crossings;
-  cv::Point2d start = layout.convertToPixel(polygon.back());
-  for (const cv::Point2d& point : polygon) {
-    const cv::Point2d end = layout.convertToPixel(point);
-    const int endRow = findNextPixel(std::max(start.y, end.y), size.height);
-    for (int row = findNextPixel(std::min(start.y, end.y), size.height); row < endRow; ++row) {
-      const double x = start.x + (end.x - start.x) * (row - start.y) / (end.y - start.y);
-      crossings.push_back({row, findNextPixel(x, size.width)});
-    }
-    start = end;
-  }
-  std::sort(crossings.begin(), crossings.end());
-  for (std::size_t index = 0; index + 1 < crossings.size(); index += 2) {
-    const cv::Range span(crossings[index].column, crossings[index + 1].column);
-    if (!span.empty()) coverage[crossings[index].row].push_back(span);
+// Keeps `spans` sorted and apart.
+void addSpan(cv::Range span, std::vector<cv::Range>& spans) {
+  const auto first =
+      std::find_if(spans.begin(), spans.end(), [&](cv::Range other) { return other.end >= span.start; });
+  const auto last = std::find_if(first, spans.end(), [&](cv::Range other) { return other.start > span.end; });
+  if (first == last) {
+    spans.insert(first, span);
+  } else {
+    *first = {std::min(span.start, first->start), std::max(span.end, std::prev(last)->end)};
+    spans.erase(std::next(first), last);
   }
 }
 
-std::vector<cv::Range> mergeSpans(std::vector<cv::Range> spans) {
-  std::sort(spans.begin(), spans.end(),
-            [](cv::Range left, cv::Range right) { return left.start < right.start; });
-  std::vector<cv::Range> mergedSpans;
-  for (const cv::Range span : spans) {
-    if (!mergedSpans.empty() && span.start <= mergedSpans.back().end) {
-      mergedSpans.back().end = std::max(mergedSpans.back().end, span.end);
-    } else {
-      mergedSpans.push_back(span);
+// `crossings` has an empty list for each row, and is left so; reusing it saves an allocation a row.
+void rasterizePolygon(const Polygon& polygon, const OutputLayout& layout,
+                      std::vector<std::vector<int>>& crossings, Coverage& coverage) {
+  const cv::Size size = layout.geometry.size;
+  cv::Range polygonRows(size.height, 0);
+  cv::Point2d start = layout.convertToPixel(polygon.back());
+  for (const cv::Point2d& point : polygon) {
+    const cv::Point2d end = layout.convertToPixel(point);
+    const cv::Range rows(findNextPixel(std::min(start.y, end.y), size.height),
+                         findNextPixel(std::max(start.y, end.y), size.height));
+    for (int row = rows.start; row < rows.end; ++row) {
+      const double x = start.x + (end.x - start.x) * (row - start.y) / (end.y - start.y);
+      crossings[row].push_back(findNextPixel(x, size.width));
     }
+    polygonRows = {std::min(polygonRows.start, rows.start), std::max(polygonRows.end, rows.end)};
+    start = end;
   }
-  return mergedSpans;
+  for (int row = polygonRows.start; row < polygonRows.end; ++row) {
+    std::vector<int>& columns = crossings[row];
+    std::sort(columns.begin(), columns.end());
+    for (std::size_t index = 0; index + 1 < columns.size(); index += 2) {
+      if (columns[index] < columns[index + 1]) addSpan({columns[index], columns[index + 1]}, coverage[row]);
+    }
+    columns.clear();
+  }
 }
 
 Coverage keepFullRows(Coverage coverage, int width) {
@@ -73,13 +70,13 @@ cv::Rect2d convertToPlaneRect(const cv::Rect& rect, const OutputLayout& layout) 
 
 Coverage computeCoverage(const OutputLayout& layout) {
   Coverage coverage(layout.geometry.size.height);
+  std::vector<std::vector<int>> crossings(coverage.size());
   for (const Footprint& footprint : layout.footprints) {
     for (const Polygon& polygon : footprint) {
       if ((measureBounds(polygon) & layout.geometry.bounds).empty()) continue;
-      rasterizePolygon(polygon, layout, coverage);
+      rasterizePolygon(polygon, layout, crossings, coverage);
     }
   }
-  for (std::vector<cv::Range>& spans : coverage) spans = mergeSpans(std::move(spans));
   return coverage;
 }
 

@@ -17,19 +17,10 @@ constexpr int kMaxSubdivisionDepth = 10;
 class OutlineTracer {
  public:
   OutlineTracer(const FrameCamera& camera, const PlaneMapping& mapping, double tolerance, cv::Point2d start)
-      : camera_(camera), mapping_(mapping), tolerance_(tolerance), points_{projectPixel(start, 0)} {}
+      : camera_(camera), mapping_(mapping), tolerance_(tolerance), points_{projectPixel(start)} {}
 
-  void traceSegment(cv::Point2d start, cv::Point2d end, int depth = 0) {
-    const cv::Point2d startPoint = points_.back();
-    const cv::Point2d middle = (start + end) / 2;
-    const cv::Point2d middlePoint = projectPixel(middle, startPoint.x);
-    const cv::Point2d endPoint = projectPixel(end, middlePoint.x);
-    if (depth < kMaxSubdivisionDepth && cv::norm(middlePoint - (startPoint + endPoint) / 2) > tolerance_) {
-      traceSegment(start, middle, depth + 1);
-      traceSegment(middle, end, depth + 1);
-    } else {
-      points_.insert(points_.end(), {middlePoint, endPoint});
-    }
+  void traceSegment(cv::Point2d start, cv::Point2d end) {
+    subdivideSegment(start, end, projectPixel(end), 0);
   }
 
   // An outline that ends a full turn from its start surrounds a pole, and is closed through it.
@@ -43,17 +34,31 @@ class OutlineTracer {
   }
 
  private:
-  cv::Point2d projectPixel(cv::Point2d pixel, double nearU) const {
+  void subdivideSegment(cv::Point2d start, cv::Point2d end, cv::Point2d projectedEnd, int depth) {
+    const cv::Point2d startPoint = points_.back();
+    const cv::Point2d middle = (start + end) / 2;
+    const cv::Point2d middlePoint = unwrapPoint(projectPixel(middle), startPoint.x);
+    const cv::Point2d endPoint = unwrapPoint(projectedEnd, middlePoint.x);
+    if (depth < kMaxSubdivisionDepth && cv::norm(middlePoint - (startPoint + endPoint) / 2) > tolerance_) {
+      subdivideSegment(start, middle, middlePoint, depth + 1);
+      subdivideSegment(middle, end, endPoint, depth + 1);
+    } else {
+      points_.insert(points_.end(), {middlePoint, endPoint});
+    }
+  }
+
+  cv::Point2d unwrapPoint(cv::Point2d point, double nearU) const {
+    if (mapping_.getProjection() == Projection::Planar) return point;
+    return {point.x - kFullTurn * std::round((point.x - nearU) / kFullTurn), point.y};
+  }
+
+  cv::Point2d projectPixel(cv::Point2d pixel) const {
     if (camera_.imageCircleRadiusPx) {
       const cv::Point2d center = getFrameCenter(camera_.size);
       const double maxRadiusPx = *camera_.imageCircleRadiusPx - kBorderInsetPx;
       pixel = center + (pixel - center) * (maxRadiusPx / std::max(maxRadiusPx, cv::norm(pixel - center)));
     }
-    cv::Point2d point = mapping_.projectOntoPlane(unprojectPixel(camera_, pixel));
-    if (mapping_.getProjection() != Projection::Planar) {
-      point.x = nearU + std::remainder(point.x - nearU, kFullTurn);
-    }
-    return point;
+    return mapping_.projectOntoPlane(unprojectPixel(camera_, pixel));
   }
 
   const FrameCamera& camera_;

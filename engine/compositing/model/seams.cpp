@@ -4,6 +4,7 @@
 #include "compositing/model/seams.hpp"
 
 #include <algorithm>
+#include <future>
 #include <opencv2/imgproc.hpp>
 
 #include "compositing/model/graph_cut.hpp"
@@ -42,8 +43,8 @@ struct SeamProblem {
   // For each stack, its neighbours in lower layers from the bottom up, and those in higher layers.
   std::vector<std::vector<int>> stacksBelow;
   std::vector<std::vector<int>> stacksAbove;
-  // For each stack, 255 where it replaces what lies below.
-  std::vector<cv::Mat1b> masks;
+  // For each stack, 255 where it replaces what lies below. The first thread that needs a mask computes it.
+  std::vector<std::shared_future<cv::Mat1b>> masks;
 };
 
 // What the lower layers show on a stack's grid.
@@ -74,7 +75,7 @@ Backdrop renderBackdrop(const SeamProblem& problem, int stack) {
     cv::Mat1f shownDepths = backdrop.shownDepths(warp.area);
     cv::Mat1f maxDepths = backdrop.maxDepths(warp.area);
     const cv::Mat1b isShown =
-        (warp.borderDistances > 0) & ((warp.apply(problem.masks[other]) > 127) | (shownDepths <= 0));
+        (warp.borderDistances > 0) & ((warp.apply(problem.masks[other].get()) > 127) | (shownDepths <= 0));
     warp.apply(problem.images[other]).copyTo(backdrop.image(warp.area), isShown);
     warp.borderDistances.copyTo(shownDepths, isShown);
     warp.borderDistances.copyTo(maxDepths, warp.borderDistances > maxDepths);
@@ -148,7 +149,7 @@ cv::Mat1b cutStack(const SeamProblem& problem, int stack, bool deghost) {
 }
 
 cv::Mat1f computeWeights(const SeamProblem& problem, int stack) {
-  cv::Mat1b ownership = problem.masks[stack].clone();
+  cv::Mat1b ownership = problem.masks[stack].get().clone();
   cv::Mat1b isDeepInOther = cv::Mat1b::zeros(ownership.size());
   for (const bool isAbove : {false, true}) {
     for (const int other : (isAbove ? problem.stacksAbove : problem.stacksBelow)[stack]) {
@@ -157,7 +158,7 @@ cv::Mat1f computeWeights(const SeamProblem& problem, int stack) {
       isDeepInOther(warp.area) |= warp.borderDistances > kEdgeDepth + 1;
       if (!isAbove) continue;
       cv::Mat1b ownershipInArea = ownership(warp.area);
-      cv::subtract(ownershipInArea, warp.apply(problem.masks[other]), ownershipInArea,
+      cv::subtract(ownershipInArea, warp.apply(problem.masks[other].get()), ownershipInArea,
                    warp.borderDistances > 0);
     }
   }
@@ -177,24 +178,20 @@ std::vector<cv::Mat1f> findSeamWeights(const std::vector<FrameGrid>& grids,
   constexpr double kCuttingShare = 0.8;
   const int stackCount = static_cast<int>(grids.size());
   const std::vector<int> layers = assignLayers(neighbors);
-  SeamProblem problem{grids, images, neighbors, neighbors, std::vector<cv::Mat1b>(stackCount)};
-  std::vector<std::vector<int>> stacksByLayer(*std::max_element(layers.begin(), layers.end()) + 1);
+  SeamProblem problem{grids, images, neighbors, neighbors};
   for (int stack = 0; stack < stackCount; ++stack) {
-    stacksByLayer[layers[stack]].push_back(stack);
+    problem.masks.push_back(std::async(std::launch::deferred, cutStack, std::cref(problem), stack, deghost));
     std::vector<int>& below = problem.stacksBelow[stack];
     std::erase_if(below, [&](int other) { return layers[other] > layers[stack]; });
     std::sort(below.begin(), below.end(), [&](int left, int right) { return layers[left] < layers[right]; });
     std::erase_if(problem.stacksAbove[stack], [&](int other) { return layers[other] < layers[stack]; });
   }
 
-  double finishedCount = 0;
-  for (const std::vector<int>& stacks : stacksByLayer) {
-    runInParallel(context, static_cast<int>(stacks.size()), [&](int index) {
-      problem.masks[stacks[index]] = cutStack(problem, stacks[index], deghost);
-    });
-    finishedCount += static_cast<double>(stacks.size());
-    context.reportProgress(kCuttingShare * finishedCount / stackCount);
-  }
+  // From the bottom up, so that a cut seldom waits for those below it.
+  std::vector<int> order;
+  cv::sortIdx(layers, order, cv::SORT_EVERY_ROW);
+  runInParallel(context.createSubtask(Stage::Seaming, 0, kCuttingShare), stackCount,
+                [&](int position) { problem.masks[order[position]].get(); }, {.reportsProgress = true});
   std::vector<cv::Mat1f> weights(stackCount);
   runInParallel(context, stackCount, [&](int stack) { weights[stack] = computeWeights(problem, stack); });
   return weights;
