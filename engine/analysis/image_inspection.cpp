@@ -32,8 +32,8 @@ ImageInspection inspectImage(const std::filesystem::path& path, const std::files
 
   const cv::Mat thumbnail = shrinkImage(image, fitSize(image.size(), kThumbnailSidePx));
   std::filesystem::create_directories(thumbnailPath.parent_path());
-  writeImage(thumbnailPath, applyOrientation(thumbnail, info.orientation), {.quality = kThumbnailQuality, .durability = Durability::Cached},
-             context);
+  writeImage(thumbnailPath, applyOrientation(thumbnail, info.orientation),
+             {.quality = kThumbnailQuality, .durability = Durability::Cached}, context);
 
   cv::Mat luma;
   cv::cvtColor(image, luma, cv::COLOR_RGB2GRAY);

@@ -53,7 +53,8 @@ class TilePyramidWriter : public RowSink {
     const cv::Mat base = levels_.back().buffer;
     levels_.clear();
     writeJpeg("base.jpg", base, Durability::Synchronized);
-    writeJpeg("thumbnail.jpg", shrinkImage(base, fitSize(base.size(), kMaxThumbnailSidePx)), Durability::Synchronized);
+    writeJpeg("thumbnail.jpg", shrinkImage(base, fitSize(base.size(), kMaxThumbnailSidePx)),
+              Durability::Synchronized);
     directory_.commit();
   }
 
@@ -107,7 +108,8 @@ class TilePyramidWriter : public RowSink {
   }
 
   void writeJpeg(const std::string& relativePath, const cv::Mat& image, Durability durability) const {
-    writeImage(directory_.getPath() / relativePath, image, {.quality = kTileQuality, .durability = durability}, context_);
+    writeImage(directory_.getPath() / relativePath, image,
+               {.quality = kTileQuality, .durability = durability}, context_);
   }
 
   const ColorTransform toSrgb_;
