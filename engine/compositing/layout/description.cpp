@@ -45,6 +45,15 @@ std::vector<int> joinLabelsAtWrap(const cv::Mat1i& labels, int labelCount, bool 
   return regionIndices;
 }
 
+// Returns the column after a run of equal labels that is short enough for its middle to stand for it.
+int findRunEnd(const cv::Mat1i& labels, cv::Point start) {
+  constexpr int kMaxRunLengthPx = 16;
+  int end = start.x + 1;
+  while (end < std::min(labels.cols, start.x + kMaxRunLengthPx) && labels(start.y, end) == labels(start))
+    ++end;
+  return end;
+}
+
 std::vector<EmptyRegion> findEmptyRegions(const OutputLayout& layout) {
   cv::Mat1i labels;
   const int labelCount = cv::connectedComponents(buildEmptyMask(layout), labels);
@@ -57,13 +66,14 @@ std::vector<EmptyRegion> findEmptyRegions(const OutputLayout& layout) {
   for (int row = 0; row < labels.rows; ++row) {
     const double solidAngleSr =
         pixelArea * (isSpherical ? std::cos(layout.convertToPlane({0, 1.0 * row}).y) : 1);
-    for (int column = 0; column < labels.cols; ++column) {
-      if (labels(row, column) == 0) continue;
-      const cv::Point pixel(column, row);
-      EmptyRegion& region = regions[regionIndices[labels(pixel)]];
-      region.directionSum += solidAngleSr * layout.mapping.convertToDirection(layout.convertToPlane(pixel));
-      region.solidAngleSr += solidAngleSr;
-      region.touchesBorder |= !interior.contains(pixel);
+    for (int start = 0, end = 0; start < labels.cols; start = end) {
+      end = findRunEnd(labels, {start, row});
+      if (labels(row, start) == 0) continue;
+      const cv::Point2d middle = layout.convertToPlane({(start + end - 1) / 2.0, 1.0 * row});
+      EmptyRegion& region = regions[regionIndices[labels(row, start)]];
+      region.directionSum += (end - start) * solidAngleSr * layout.mapping.convertToDirection(middle);
+      region.solidAngleSr += (end - start) * solidAngleSr;
+      region.touchesBorder |= !interior.contains({start, row}) || !interior.contains({end - 1, row});
     }
   }
   std::erase_if(regions, [](const EmptyRegion& region) { return region.solidAngleSr == 0; });
