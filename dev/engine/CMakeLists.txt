@@ -10,6 +10,15 @@ set(CMAKE_CXX_EXTENSIONS OFF)
 set(CMAKE_UNITY_BUILD_BATCH_SIZE 0)
 set(ENGINE_DIRECTORY ${CMAKE_CURRENT_SOURCE_DIR}/../../engine)
 
+set(CYCLORA_SANITIZERS "" CACHE STRING "The value of -fsanitize, such as address,undefined or thread")
+if(CYCLORA_SANITIZERS)
+  add_compile_options(-O1 -g1 -fsanitize=${CYCLORA_SANITIZERS} -fno-sanitize-recover=all)
+  add_link_options(-fsanitize=${CYCLORA_SANITIZERS})
+endif()
+set(SANITIZER_ENVIRONMENT
+  LSAN_OPTIONS=suppressions=${CMAKE_CURRENT_SOURCE_DIR}/sanitizers/leak.supp
+  TSAN_OPTIONS=suppressions=${CMAKE_CURRENT_SOURCE_DIR}/sanitizers/thread.supp)
+
 add_subdirectory(${ENGINE_DIRECTORY} engine)
 
 find_package(GTest REQUIRED)
@@ -40,6 +49,7 @@ foreach(AREA analysis api compositing core io registration)
     target_link_libraries(${AREA}_tests PRIVATE cyclora_test_support GTest::gtest_main)
     add_dependencies(engine_tests ${AREA}_tests)
     add_test(NAME ${AREA} COMMAND ${AREA}_tests)
+    set_tests_properties(${AREA} PROPERTIES ENVIRONMENT "${SANITIZER_ENVIRONMENT}")
   endif()
 endforeach()
 target_compile_definitions(api_tests PRIVATE CYCLORA_FIXTURE_DIRECTORY="${ENGINE_DIRECTORY}/../test/fixtures")
