@@ -1,4 +1,4 @@
-import type {PixelSize, Point, Rect} from './geometry';
+import type {PixelSize, Point, Pose, Rect} from './geometry';
 
 export const PROJECTIONS = [
   'planar',
@@ -74,4 +74,6 @@ export interface TilePyramid {
   tileSizePx: number;
   /** Full resolution first, each half the one before; all exceed `baseSize`. */
   levels: PixelSize[];
+  /** The pitch and roll of the camera that took the image, from GPano. Absent means level. */
+  tilt?: Pose;
 }

@@ -4,12 +4,10 @@ import {
   convertToRadians,
   type Point,
   type Quaternion,
-  type Rect,
   type Vector3,
 } from '../geometry';
 import {getViewMatrix, type Matrix3} from '../matrix';
-import type {PanoramaGeometry} from '../panorama';
-import {getAngularBounds, wrapAngle} from '../projection';
+import {wrapAngle} from '../projection';
 import {
   clampToRect,
   getRectCenter,
@@ -24,6 +22,7 @@ import {
   NO_ROTATION,
   rotateVector,
 } from '../rotation';
+import type {SpherePlacement} from './spherePlacement';
 
 export const MIN_FOV_DEG = 30;
 export const MAX_FOV_DEG = 110;
@@ -83,15 +82,19 @@ export const getViewOrientation = (view: SphereView): Quaternion => {
   );
 };
 
-/** `correction` turns the camera about its own axes; see `switchDevice`. */
+/** Maps the image's directions to the viewport. `correction` turns the camera about its own axes; see `switchDevice`. */
 export const getSphereViewMatrix = (
   view: SphereView,
   viewport: Viewport,
   correction: Quaternion,
+  imageOrientation: Quaternion,
 ): Matrix3 => {
   'worklet';
   return getViewMatrix(
-    multiplyQuaternions(getViewOrientation(view), correction),
+    multiplyQuaternions(
+      invertQuaternion(imageOrientation),
+      multiplyQuaternions(getViewOrientation(view), correction),
+    ),
     getFocalLength(view.fovDeg, viewport),
     getViewportCenter(viewport),
   );
@@ -186,13 +189,12 @@ export const panSphereView = (
 /** In drag mode, keeps the middle of the screen on the panorama. */
 export const limitSphereView = (
   view: SphereView,
-  {projection, bounds, wraps}: PanoramaGeometry,
+  {span, wraps}: SpherePlacement,
 ): SphereView => {
   'worklet';
   if (view.device) {
     return view;
   }
-  const span: Rect = getAngularBounds(projection, bounds);
   const yawDeg = wrapAngle(view.yawDeg, getRectCenter(span).x, 360);
   const center = clampToRect({x: yawDeg, y: -view.pitchDeg}, span);
   return {...view, yawDeg: wraps ? yawDeg : center.x, pitchDeg: -center.y};
@@ -200,11 +202,10 @@ export const limitSphereView = (
 
 /** Looks at the middle of the content, zoomed so that a partial panorama fills the screen. */
 export const getInitialSphereView = (
-  {projection, bounds}: PanoramaGeometry,
+  {span}: SpherePlacement,
   viewport: Viewport,
 ): SphereView => {
   'worklet';
-  const span = getAngularBounds(projection, bounds);
   const getFillingFocalLength = (length: number, spanDeg: number): number =>
     length / 2 / Math.tan(convertToRadians(Math.min(spanDeg, 179)) / 2);
   const focalLength = Math.max(

@@ -11,8 +11,11 @@ namespace cyclora {
 TilePyramid buildTilePyramid(const std::filesystem::path& path, const std::filesystem::path& outputDirectory,
                              const JobContext& context) {
   const ImageInfo info = readImageInfo(path, context);
-  const TilePyramid pyramid = planTilePyramid(
-      outputDirectory, inferGeometry(getUprightSize(info), parseGPano(info.xmp), info.camera));
+  const std::optional<GPano> gpano = parseGPano(info.xmp);
+  TilePyramid pyramid =
+      planTilePyramid(outputDirectory, inferGeometry(getUprightSize(info), gpano, info.camera));
+  if (gpano)
+    pyramid.tilt = {.pitchDeg = gpano->posePitchDeg.value_or(0), .rollDeg = gpano->poseRollDeg.value_or(0)};
   const auto reader = openRowReader(path, {}, context);
   const auto writer = createTilePyramidWriter(pyramid, ColorSpace::Srgb, context);
   // Never committed, so it is removed in every case.

@@ -7,6 +7,7 @@
 
 #include "core/job_context.hpp"
 #include "core/panorama_geometry.hpp"
+#include "core/rotation.hpp"
 #include "core/row_sink.hpp"
 #include "io/image_info.hpp"
 
@@ -19,6 +20,7 @@ struct TilePyramid {
   cv::Size baseSize;
   int tileSizePx = 0;
   std::vector<cv::Size> levels;
+  Pose tilt{};
 };
 
 // Returns the layout for an image of `geometry.size`, without writing anything.

@@ -44,7 +44,8 @@ nlohmann::json serializeTilePyramid(const TilePyramid& pyramid, const JobContext
           {"geometry", serializeGeometry(pyramid.geometry)},
           {"baseSize", serializeSize(pyramid.baseSize)},
           {"tileSizePx", pyramid.tileSizePx},
-          {"levels", levels}};
+          {"levels", levels},
+          {"tilt", pyramid.tilt}};
 }
 
 }  // namespace cyclora

@@ -115,6 +115,7 @@ test('acceptance check 7: a stitched partial arc covers only its span in the vie
       buildView({fovDeg: 30, ...view}),
       viewport,
       NO_ROTATION,
+      NO_ROTATION,
     );
     const baseImage = readImageFile(resolvePath(getBasePath(tilePyramid)));
     const levels = await drawElement(

@@ -14,7 +14,7 @@ const MIDDLE_ROW = [50 * VIEWPORT.width, 51 * VIEWPORT.width];
 const getPatternLevel = (x, y) =>
   128 + 30 * Math.sin(2.1 * x) + 30 * Math.sin(1.3 * y);
 const getViewMatrix = view =>
-  getSphereViewMatrix(buildView(view), VIEWPORT, NO_ROTATION);
+  getSphereViewMatrix(buildView(view), VIEWPORT, NO_ROTATION, NO_ROTATION);
 
 const drawPanorama = (pyramid, baseImage, tiles, view) =>
   drawElement(

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {invertMatrix, transformVector} from '../../domain/matrix';
+import {
+  invertMatrix,
+  transformPoint,
+  transformVector,
+} from '../../domain/matrix';
 import {
   convertPoseToQuaternion,
   convertQuaternionToPose,
@@ -11,6 +15,7 @@ import {
   getInterfaceRollDeg,
   getScreenOrientation,
 } from '../../domain/viewer/screenOrientation';
+import {getSpherePlacement} from '../../domain/viewer/spherePlacement';
 import {
   getCorrection,
   getInitialSphereView,
@@ -22,7 +27,13 @@ import {
   switchDevice,
 } from '../../domain/viewer/sphereView';
 import {anyNumberBetween} from '../support/arbitraries';
-import {ARC_BOUNDS, buildGeometry, buildView, PHONE_VIEWPORT} from './builders';
+import {
+  ARC_BOUNDS,
+  buildGeometry,
+  buildView,
+  PHONE_VIEWPORT,
+  SPHERE_BOUNDS,
+} from './builders';
 
 const CENTER = {x: 215, y: 466};
 const anyPoint = fc.record({
@@ -36,12 +47,17 @@ const anyPose = fc.record({
 });
 const buildDevice = pose =>
   convertPoseToQuaternion({yawDeg: 0, pitchDeg: 0, rollDeg: 0, ...pose});
+const buildPlacement = (bounds, tilt) =>
+  getSpherePlacement({
+    geometry: buildGeometry({bounds}),
+    tilt: {yawDeg: 0, pitchDeg: 0, rollDeg: 0, ...tilt},
+  });
 const getPose = view => convertQuaternionToPose(getViewOrientation(view));
 
 /** Returns how far from `step.to` the direction touched at `step.from` ends up. */
 const measureSlip = (view, step) => {
   const getMatrix = state =>
-    getSphereViewMatrix(state, PHONE_VIEWPORT, NO_ROTATION);
+    getSphereViewMatrix(state, PHONE_VIEWPORT, NO_ROTATION, NO_ROTATION);
   const touched = transformVector(invertMatrix(getMatrix(view)), {
     ...step.from,
     z: 1,
@@ -115,7 +131,7 @@ test.each([
 test('the view of a partial panorama cannot leave its span', () => {
   const view = limitSphereView(
     buildView({yawDeg: 100, pitchDeg: 60}),
-    buildGeometry({bounds: ARC_BOUNDS}),
+    buildPlacement(ARC_BOUNDS),
   );
 
   expect(view).toMatchObject({
@@ -126,7 +142,8 @@ test('the view of a partial panorama cannot leave its span', () => {
 
 test('the view of a full sphere turns through the wrap', () => {
   expect(
-    limitSphereView(buildView({yawDeg: 190}), buildGeometry()).yawDeg,
+    limitSphereView(buildView({yawDeg: 190}), buildPlacement(SPHERE_BOUNDS))
+      .yawDeg,
   ).toBeCloseTo(-170);
 });
 
@@ -134,11 +151,55 @@ test('a partial panorama opens on its content, filling the screen', () => {
   const bounds = {left: 1, top: -0.9, width: 2, height: 0.8};
 
   expect(
-    getInitialSphereView(buildGeometry({bounds}), PHONE_VIEWPORT),
+    getInitialSphereView(buildPlacement(bounds), PHONE_VIEWPORT),
   ).toMatchObject({
     yawDeg: expect.closeTo(114.6, 1),
     pitchDeg: expect.closeTo(28.6, 1),
     fovDeg: expect.closeTo(45.8, 1),
+  });
+});
+
+describe('an image from a tilted camera', () => {
+  /** Returns where a level view shows a direction of the image. */
+  const projectDirection = (tilt, direction) =>
+    transformPoint(
+      getSphereViewMatrix(
+        buildView(),
+        PHONE_VIEWPORT,
+        NO_ROTATION,
+        buildPlacement(SPHERE_BOUNDS, tilt).orientation,
+      ),
+      direction,
+    );
+
+  test('has its middle above the horizon if the camera pointed up', () => {
+    expect(projectDirection({pitchDeg: 45}, {x: 0, y: 0})).toEqual({
+      x: expect.closeTo(CENTER.x),
+      y: expect.closeTo(0),
+    });
+  });
+
+  test('has its right side lower if the camera rolled clockwise', () => {
+    expect(projectDirection({rollDeg: 90}, {x: 1, y: 0})).toEqual({
+      x: expect.closeTo(CENTER.x),
+      y: expect.closeTo(PHONE_VIEWPORT.height),
+    });
+  });
+
+  test('opens on its content if it is partial', () => {
+    const placement = buildPlacement(ARC_BOUNDS, {pitchDeg: 40});
+
+    expect(
+      getInitialSphereView(placement, PHONE_VIEWPORT).pitchDeg,
+    ).toBeCloseTo(40);
+  });
+
+  test('opens on the horizon if it is a full sphere', () => {
+    const placement = buildPlacement(SPHERE_BOUNDS, {pitchDeg: 40});
+
+    expect(
+      getInitialSphereView(placement, PHONE_VIEWPORT).pitchDeg,
+    ).toBeCloseTo(0);
   });
 });
 

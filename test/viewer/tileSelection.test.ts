@@ -23,7 +23,12 @@ const anyView = fc.record({
 });
 
 const getViewMatrix = view =>
-  getSphereViewMatrix(buildView(view), PHONE_VIEWPORT, NO_ROTATION);
+  getSphereViewMatrix(
+    buildView(view),
+    PHONE_VIEWPORT,
+    NO_ROTATION,
+    NO_ROTATION,
+  );
 const selectForView = (pyramid, view) =>
   selectTiles(pyramid, {
     viewMatrix: getViewMatrix(view),

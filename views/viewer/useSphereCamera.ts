@@ -7,9 +7,10 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import type {Quaternion} from '../../domain/geometry';
-import type {PanoramaGeometry} from '../../domain/panorama';
+import type {TilePyramid} from '../../domain/panorama';
 import type {Viewport} from '../../domain/rect';
 import {multiplyQuaternions, NO_ROTATION} from '../../domain/rotation';
+import {getSpherePlacement} from '../../domain/viewer/spherePlacement';
 import {
   getCorrection,
   getFocalLength,
@@ -41,11 +42,12 @@ export interface SphereCamera extends Camera {
 }
 
 export const useSphereCamera = (
-  geometry: PanoramaGeometry,
+  pyramid: TilePyramid,
   viewport: Viewport,
 ): SphereCamera => {
+  const placement = useMemo(() => getSpherePlacement(pyramid), [pyramid]);
   const [initialView] = useState(() =>
-    getInitialSphereView(geometry, viewport),
+    getInitialSphereView(placement, viewport),
   );
   const view = useSharedValue(initialView);
   const glideStart = useSharedValue(NO_ROTATION);
@@ -55,13 +57,14 @@ export const useSphereCamera = (
       view.get(),
       viewport,
       scaleRotation(glideStart.get(), glideRemainder.get()),
+      placement.orientation,
     ),
   );
 
   return useMemo(() => {
     const setView = (nextView: SphereView): void => {
       'worklet';
-      view.set(limitSphereView(nextView, geometry));
+      view.set(limitSphereView(nextView, placement));
     };
     const glideToView = (nextView: SphereView): void => {
       'worklet';
@@ -109,10 +112,10 @@ export const useSphereCamera = (
       },
     };
   }, [
-    geometry,
     glideRemainder,
     glideStart,
     initialView,
+    placement,
     view,
     viewMatrix,
     viewport,
