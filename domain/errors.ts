@@ -9,7 +9,6 @@ export type ErrorCode =
   | 'unsupportedFormat'
   | 'imageTooLarge'
   | 'tooManyFrames'
-  | 'unsupportedLens'
   | 'projectionUnavailable'
   | 'formatLimitExceeded'
   | 'writeFailed'

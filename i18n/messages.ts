@@ -69,7 +69,6 @@ export const errorMessages = defineMessages<ErrorCode>('error', {
   unsupportedFormat: "This file format isn't supported",
   imageTooLarge: 'The image is too large',
   tooManyFrames: 'Too many frames',
-  unsupportedLens: "Photos from this lens can't be stitched",
   projectionUnavailable: "This projection can't hold the panorama",
   formatLimitExceeded: 'The panorama is too large for this format',
   writeFailed: "The file couldn't be saved",

@@ -8,12 +8,9 @@ import type {PreviewAddress} from './previewServer';
 
 const DEFAULT_TIMEOUT_MS = 60_000;
 
-/**
- * Notices of the browser and the development builds that say nothing about the app. The last is a
- * progress preview that its finished job removed while the browser was still fetching it.
- */
+/** Notices of the browser and the development builds that say nothing about the app. */
 const IGNORED_CONSOLE_MESSAGE =
-  /GPU stall due to ReadPixels|`useNativeDriver` is not supported|404.*\/temporary\/preview-/;
+  /GPU stall due to ReadPixels|`useNativeDriver` is not supported/;
 
 export interface PhoneOptions {
   pixelRatio?: number;

@@ -16,7 +16,6 @@ enum class ErrorCode {
   UnsupportedFormat,
   ImageTooLarge,
   TooManyFrames,
-  UnsupportedLens,
   ProjectionUnavailable,
   FormatLimitExceeded,
   WriteFailed,

@@ -35,8 +35,8 @@ export type PreviewModel = PanoramaModel & Pick<Panorama, 'modelOptions'>;
 export type PreviewExposure = RequestParams<'renderPreview'>['exposure'];
 
 /** A small image of the unedited panorama, from which the editor draws every edit. */
-export interface Preview {
-  path: string;
+export interface Preview<Image> {
+  image: Image;
   geometry: PanoramaGeometry;
   /** The unedited panorama at full resolution. */
   source: PanoramaGeometry;
@@ -78,39 +78,41 @@ const renderPreviewFile = async (
   }
 };
 
-/** Cancelling the task also removes the file of a finished preview. */
+/** The preview's file is removed once `readImage` has settled, and never before. */
 export const renderPreview =
-  (
+  <Image>(
     model: PreviewModel,
     exposure: PreviewExposure,
+    readImage: (path: string) => Promise<Image>,
     onProgress: ProgressListener,
-  ): AppThunk<CancellableTask<Preview>> =>
+  ): AppThunk<CancellableTask<Preview<Image>>> =>
   (dispatch, _getState, {files, stitcher}) => {
-    const path = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
+    const outputPath = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
     const control = createTaskControl(stitcher);
-    const rendering = renderPreviewFile(
-      {
-        files,
-        stitcher: control.stitcher,
-        onProgress: throttleProgress(onProgress),
-      },
-      model,
-      {outputPath: path, exposure},
-    );
-    return {
-      result: Promise.all([
-        rendering,
-        dispatch(estimateExport(model, NO_EDIT, FULL_SIZE_TIFF)),
-      ]).then(([geometry, estimate]) => ({
-        path,
-        geometry,
-        source: estimate.geometry,
-      })),
-      cancel: () => {
-        control.cancel();
-        rendering.then(() => files.remove(path)).catch(() => {});
-      },
+    const context = {
+      files,
+      stitcher: control.stitcher,
+      onProgress: throttleProgress(onProgress),
     };
+    const renderAndRead = async (): Promise<Preview<Image>> => {
+      try {
+        const geometry = await renderPreviewFile(context, model, {
+          outputPath,
+          exposure,
+        });
+        const estimate = await dispatch(
+          estimateExport(model, NO_EDIT, FULL_SIZE_TIFF),
+        );
+        return {
+          geometry,
+          source: estimate.geometry,
+          image: await readImage(outputPath),
+        };
+      } finally {
+        await files.remove(outputPath);
+      }
+    };
+    return {result: renderAndRead(), cancel: control.cancel};
   };
 
 /** Finds the largest rectangle of the edited panorama that has no empty pixel. */

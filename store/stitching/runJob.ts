@@ -5,9 +5,11 @@ import {
   type StitchJob,
 } from '../../domain/stitching';
 import {completeJob, getGroupFrames, startJob} from '../../domain/stitchJobs';
-import {TEMPORARY_DIRECTORY} from '../../services/files';
 import type {PipelineContext} from '../../services/stitching/context';
-import {planGroupRender} from '../../services/stitching/pipeline';
+import {
+  planGroupRender,
+  type RenderPlan,
+} from '../../services/stitching/pipeline';
 import {createRender} from '../../services/stitching/projectRenders';
 import {selectDefaultPreset, selectPreset} from '../presets';
 import {createId, loadProject, updateProject} from '../projects/documents';
@@ -15,6 +17,15 @@ import type {AppThunk} from '../types';
 import {progressChanged} from './slice';
 
 const PREVIEW_LONG_EDGE_PX = 1024;
+
+/**
+ * The preview stays beside the model, since the screen may still be reading it when the job ends.
+ * Images are cached by path, so each outline has a name of its own.
+ */
+const getPreviewPath = ({
+  view: {modelDirectory, projection, edit},
+}: RenderPlan): string =>
+  `${modelDirectory}/preview-${projection}${edit.crop ? '-cropped' : ''}.png`;
 
 /** Renders the job's group, and shows a preview of it meanwhile. */
 const renderGroup =
@@ -34,7 +45,7 @@ const renderGroup =
       job,
       getEncoding(preset),
     );
-    const previewPath = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
+    const previewPath = getPreviewPath(plan);
     try {
       return await createRender(context, plan, job, {
         project,
@@ -55,7 +66,6 @@ const renderGroup =
       });
     } finally {
       dispatch(progressChanged({projectId, previewPath: null}));
-      await context.files.remove(previewPath);
     }
   };
 

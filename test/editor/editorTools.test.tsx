@@ -132,15 +132,17 @@ describe('the preview', () => {
           }),
         ),
     });
-    const {params} = listRequests(services, 'renderPreview').find(
-      request => request.params.exposure === 'middle',
-    );
+    const getShownPreview = () =>
+      screen.UNSAFE_getByType(EditedPicture).props.preview;
+    const fusedPreview = getShownPreview();
 
     fireEvent(screen.getByLabelText('HDR · Hold to compare'), 'pressIn');
 
-    expect(screen.UNSAFE_getByType(EditedPicture).props.preview.path).toBe(
-      params.outputPath,
-    );
+    expect(listRequests(services, 'renderPreview')).toMatchObject([
+      {params: {exposure: 'fused'}},
+      {params: {exposure: 'middle'}},
+    ]);
+    expect(getShownPreview()).not.toBe(fusedPreview);
   });
 
   test('of a deleted project is replaced by a message', async () => {

@@ -213,7 +213,12 @@ test.each(['equirectangular', 'cylindrical', 'planar'])(
       crop: {left: -0.6, top: -0.3, width: 1.1, height: 0.55},
     };
     const preview = await store.dispatch(
-      renderPreview({modelDirectory, projection}, 'fused', () => {}),
+      renderPreview(
+        {modelDirectory, projection},
+        'fused',
+        async previewPath => readImageFile(resolvePath(previewPath)),
+        () => {},
+      ),
     ).result;
 
     const {path: exportPath, geometry} = await store.dispatch(
@@ -230,7 +235,7 @@ test.each(['equirectangular', 'cylindrical', 'planar'])(
     const scale = geometry.widthPx / geometry.bounds.width;
     const shown = await drawElement(
       <EditedPicture
-        preview={{...preview, image: readImageFile(resolvePath(preview.path))}}
+        preview={preview}
         edit={makeMutable(edit)}
         viewMatrix={makeMutable(
           getScaleMatrix(scale, {

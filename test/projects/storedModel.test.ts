@@ -86,9 +86,10 @@ test("the editor's preview rebuilds an unreadable model", async () => {
     renderPreview(
       {modelDirectory, modelOptions, projection},
       'fused',
+      async path => readLevels(path),
       () => {},
     ),
   ).result;
 
-  expect(Math.max(...readLevels(preview.path))).toBeGreaterThan(0);
+  expect(Math.max(...preview.image)).toBeGreaterThan(0);
 });

@@ -8,9 +8,7 @@ import type {PanoramaEdit} from '../../domain/panorama';
 import type {Preview} from '../../store/editor/previews';
 import {EDIT_SHADER, getEditUniforms, getImageUniforms} from './editShader';
 
-export interface LoadedPreview extends Preview {
-  image: SkImage;
-}
+export type LoadedPreview = Preview<SkImage>;
 
 interface EditedPictureProps {
   preview: LoadedPreview;

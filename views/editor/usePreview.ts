@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
-import {useSkiaImage} from '../../components/skia/useSkiaImage';
+import {loadSkiaImage, releaseSkiaImage} from '../../components/skia/images';
+import {useServices} from '../../helpers/services';
 import {useTask, type TaskState} from '../../helpers/useTask';
 import type {ProgressListener} from '../../services/stitching/context';
 import {
@@ -16,22 +17,27 @@ export const usePreview = (
   exposure: PreviewExposure,
 ): TaskState<LoadedPreview> => {
   const dispatch = useAppDispatch();
+  const {files} = useServices();
   const startRender = useMemo(
     () =>
       model &&
-      ((onProgress: ProgressListener) =>
-        dispatch(renderPreview(model, exposure, onProgress))),
-    [dispatch, exposure, model],
+      ((onProgress: ProgressListener) => {
+        const readImage = (path: string) => loadSkiaImage(files, path);
+        const {result, cancel} = dispatch(
+          renderPreview(model, exposure, readImage, onProgress),
+        );
+        return {
+          result,
+          cancel: () => {
+            cancel();
+            result.then(
+              ({image}) => releaseSkiaImage(image),
+              () => {},
+            );
+          },
+        };
+      }),
+    [dispatch, exposure, files, model],
   );
-  const task = useTask(startRender);
-  const {image, hasFailed} = useSkiaImage(task.result?.path ?? null);
-  const result = useMemo(
-    () => task.result && image && {...task.result, image},
-    [image, task.result],
-  );
-  return {
-    ...task,
-    result,
-    errorCode: hasFailed ? 'damagedFile' : task.errorCode,
-  };
+  return useTask(startRender);
 };

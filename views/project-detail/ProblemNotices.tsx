@@ -83,7 +83,6 @@ const useAdvice = (
     case 'projectionUnavailable':
       return translate('projectionAdvice');
     case 'tooManyFrames':
-    case 'unsupportedLens':
       return translate('frameAdvice');
     default:
       return translate(isFileErrorCode(code) ? 'fileAdvice' : 'retryAdvice');
