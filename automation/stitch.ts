@@ -1,5 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
-import type {ErrorCode} from '../domain/errors';
+import {AppError, type ErrorCode} from '../domain/errors';
 import type {Projection} from '../domain/panorama';
 import {
   DEFAULT_STITCH_OPTIONS,
@@ -43,6 +43,8 @@ export interface StitchRequest {
   files: InputFile[];
   /** A path or a `file://` URI; created if it is missing. */
   outputDirectory: string;
+  /** Holds the files until all are complete, and is removed. Needed if `outputDirectory` may be on another volume than the app's data. */
+  stagingDirectory?: string;
   /** Defaults to the projection that fits each panorama. */
   projection?: Projection;
   /** Defaults to the `defaultPresetId` setting. */
@@ -108,15 +110,18 @@ interface RunDirectories {
 /** Removes the directories of the run however it ends, with any partial file of an engine that was killed. */
 const runInDirectories = async <Result>(
   app: App,
-  outputUri: string,
+  request: StitchRequest,
   work: (directories: RunDirectories) => Promise<Result>,
 ): Promise<Result> => {
   const {files} = app.services;
-  const name = `automation-${nanoid()}`;
-  const outputDirectory = convertToPath(app, outputUri).replace(/\/$/, '');
-  const stagingDirectory = `${outputDirectory}/.${name}`;
-  const workDirectory = `${TEMPORARY_DIRECTORY}/${name}`;
+  const outputDirectory = convertToPath(app, request.outputDirectory).replace(
+    /\/$/,
+    '',
+  );
+  const workDirectory = `${TEMPORARY_DIRECTORY}/automation-${nanoid()}`;
+  const {stagingDirectory = `${workDirectory}/output`} = request;
   // This refuses an output directory that cannot be written before any work is done.
+  await files.makeDirectory(outputDirectory);
   await files.makeDirectory(stagingDirectory);
   try {
     return await work({outputDirectory, stagingDirectory, workDirectory});
@@ -211,15 +216,19 @@ export const startStitch = (
   const runWithLock = async (): Promise<StitchResult> => {
     const lock = backgroundTime.acquireLock();
     try {
-      const result = await runInDirectories(
-        app,
-        request.outputDirectory,
-        directories => runStitch(app, context, request, directories),
+      const result = await runInDirectories(app, request, directories =>
+        runStitch(app, context, request, directories),
       );
       context.onProgress({stage: 'saving', fraction: 1});
       return result;
     } catch (error) {
-      throw convertToAutomationError(app, error);
+      // A signal that cancels the command line may also end its engine process.
+      throw convertToAutomationError(
+        app,
+        control.isCancelled()
+          ? new AppError('cancelled', String(error))
+          : error,
+      );
     } finally {
       lock.remove();
     }

@@ -3,12 +3,13 @@ import {lightFormat} from 'date-fns/lightFormat';
 import type {PixelSize} from '../domain/geometry';
 import type {BitDepth, Projection} from '../domain/panorama';
 import {FILE_EXTENSIONS, type ExportFormat} from '../domain/presets';
-import type {
-  FrameGroup,
-  OutputEncoding,
-  StitchOptions,
+import {
+  getRequiredBytes,
+  type FrameGroup,
+  type OutputEncoding,
+  type StitchOptions,
 } from '../domain/stitching';
-import type {Files} from '../services/files';
+import {checkFreeSpace, type Files} from '../services/files';
 import {
   splitProgress,
   type PipelineContext,
@@ -79,21 +80,39 @@ const publishPanoramas = async (
   }
 };
 
-/** Writes one file for each group, or none. Every group is checked before the first is rendered. */
+/** Throws if any of the renders cannot succeed. */
+const planGroups = async (
+  context: PipelineContext,
+  groups: FrameGroup[],
+  {options, encoding, stagingDirectory}: OutputSettings,
+): Promise<RenderPlan[]> => {
+  const plans = await Promise.all(
+    groups.map(group => planGroupRender(context, group, options, encoding)),
+  );
+  for (const plan of plans) {
+    await checkRenderPlan(context, plan);
+  }
+  const fileBytes = plans.reduce(
+    (sum, {estimate}) => sum + estimate.fileBytes,
+    0,
+  );
+  await checkFreeSpace(
+    context.files,
+    getRequiredBytes({fileBytes, temporaryBytes: 0}),
+    stagingDirectory,
+  );
+  return plans;
+};
+
+/** Writes one file for each group, or none. */
 export const renderGroups = async (
   context: PipelineContext,
   groups: FrameGroup[],
   frames: SourcedFrame[],
   settings: OutputSettings,
 ): Promise<StitchedPanorama[]> => {
-  const {options, encoding, stagingDirectory} = settings;
-  const plans: RenderPlan[] = [];
-  for (const group of groups) {
-    const plan = await planGroupRender(context, group, options, encoding);
-    await checkRenderPlan(context, plan);
-    plans.push(plan);
-  }
-
+  const {options, stagingDirectory} = settings;
+  const plans = await planGroups(context, groups, settings);
   const groupContexts = splitProgress(
     context,
     groups.map(({frameIds}) => frameIds.length),

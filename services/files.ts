@@ -1,3 +1,5 @@
+import {AppError} from '../domain/errors';
+
 /** Holds work in progress only; the app empties it at launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
@@ -24,5 +26,23 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** Returns the size of a file, or of all files below a directory; 0 if missing. */
   getSizeBytes(path: string): Promise<number>;
-  getFreeBytes(): Promise<number>;
+  /** For the volume of an existing directory; by default that of the data directory. */
+  getFreeBytes(directory?: string): Promise<number>;
 }
+
+/** Throws `notEnoughStorage` unless the volume of `directory` has `requiredBytes` free. */
+export const checkFreeSpace = async (
+  files: Files,
+  requiredBytes: number,
+  directory?: string,
+): Promise<void> => {
+  const freeBytes = await files.getFreeBytes(directory);
+  if (freeBytes < requiredBytes) {
+    throw new AppError(
+      'notEnoughStorage',
+      `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes} in ${
+        directory ?? 'the data directory'
+      }`,
+    );
+  }
+};

@@ -36,6 +36,7 @@ const buildBundle = () => {
     platform: 'node',
     mainFields: ['module', 'main'],
     define: {'process.env.NODE_ENV': '"production"'},
+    minifyWhitespace: true,
     metafile: true,
     write: false,
   });

@@ -44,7 +44,6 @@ const measureSizeBytes = async (entryPath: string): Promise<number> => {
   return sizes.reduce((total, size) => total + size, 0);
 };
 
-/** `dataDirectory` must exist. */
 export const createNodeFiles = (dataDirectory: string): Files => {
   const resolvePath = (filePath: string): string =>
     path.resolve(dataDirectory, filePath);
@@ -71,8 +70,8 @@ export const createNodeFiles = (dataDirectory: string): Files => {
     remove: filePath =>
       fs.rm(resolvePath(filePath), {recursive: true, force: true}),
     getSizeBytes: filePath => measureSizeBytes(resolvePath(filePath)),
-    getFreeBytes: async () => {
-      const {bavail, bsize} = await fs.statfs(dataDirectory);
+    getFreeBytes: async (directory = '') => {
+      const {bavail, bsize} = await fs.statfs(resolvePath(directory));
       return bavail * bsize;
     },
   };

@@ -16,7 +16,7 @@ import type {
   RenderedPanorama,
 } from '../engine/compositingRequests';
 import type {RequestParams} from '../engine/protocol';
-import {TEMPORARY_DIRECTORY} from '../files';
+import {checkFreeSpace, TEMPORARY_DIRECTORY} from '../files';
 import {
   runRequest,
   splitProgress,
@@ -157,14 +157,7 @@ export const checkRenderPlan = async (
       `${geometry.widthPx} × ${geometry.heightPx} px exceeds the ${exceededLimitPx} px limit of ${encoding.format}`,
     );
   }
-  const requiredBytes = getRequiredBytes(estimate);
-  const freeBytes = await files.getFreeBytes();
-  if (freeBytes < requiredBytes) {
-    throw new AppError(
-      'notEnoughStorage',
-      `requiredBytes ${requiredBytes} exceeds freeBytes ${freeBytes}`,
-    );
-  }
+  await checkFreeSpace(files, getRequiredBytes(estimate));
 };
 
 export interface RenderOutput {

@@ -144,6 +144,14 @@ test.each([
     'Not enough storage',
   ],
   [
+    'too little space on the volume of the output',
+    () =>
+      (services.files.getFreeBytes = async directory =>
+        directory?.startsWith('/out') ? 1 : Infinity),
+    {stagingDirectory: '/out/.staging'},
+    'Not enough storage',
+  ],
+  [
     'the format limit',
     () => arrangeFormatLimit(services),
     {},
@@ -210,6 +218,16 @@ test.each(['registerFrames', 'buildModel', 'renderPanorama'])(
     expect([...services.files.contents.keys()]).toEqual([]);
   },
 );
+
+test('Stitch reports a cancellation that also ends the engine as cancelled', async () => {
+  const task = startTestStitch();
+  services.stitcher.handlers.buildModel = async () => {
+    task.cancel();
+    throw new Error('engine process ended with SIGTERM');
+  };
+
+  await expect(task.result).rejects.toMatchObject({code: 'cancelled'});
+});
 
 test('Stitch removes the partial files of an engine that was killed', async () => {
   services.stitcher.handlers.renderPanorama = async params => {
