@@ -11,6 +11,13 @@ const OUTER_DOTS_AND_SPACES = /^[.\s]+|[.\s]+$/g;
 export const getFileName = (path: string): string =>
   path.slice(path.lastIndexOf('/') + 1);
 
+export const getParentPath = (path: string): string =>
+  path.slice(0, path.lastIndexOf('/'));
+
+/** For stored paths, which must be checked before anything is removed. */
+export const isInsideDirectory = (path: string, directory: string): boolean =>
+  path.startsWith(`${directory}/`) && !path.split('/').includes('..');
+
 /** Returns the extension without its dot; empty if there is none. */
 export const getExtension = (path: string): string =>
   path.match(/\.(\w+)$/)?.[1] ?? '';

@@ -9,7 +9,7 @@ import {
   type ProjectSummary,
 } from './project';
 import {deriveStatus} from './projectDocument';
-import {JOB_STATES} from './stitching';
+import {JOB_STATES, type Panorama} from './stitching';
 
 /** Raised with each change of the stored form; see docs/stored-data.md. */
 const PROJECT_FORMAT_VERSION = 1;
@@ -117,6 +117,16 @@ export const parseProjectDocument = (text: string): ProjectDocument => {
       ? error
       : new AppError('damagedFile', `project.json is invalid: ${error}`);
   }
+};
+
+export const serializePanoramaRecord = (panorama: Panorama): string =>
+  JSON.stringify({version: PROJECT_FORMAT_VERSION, panorama});
+
+/** Throws if `text` is invalid. */
+export const parsePanoramaRecord = (text: string): Panorama => {
+  const {panorama} = JSON.parse(text);
+  panoramaSchema.required().validateSync(panorama, {strict: true});
+  return panorama;
 };
 
 /** Runs for every project at launch, where a schema would be too slow. */

@@ -36,7 +36,8 @@ export const isPanoramaOutdated = (
 ): boolean =>
   !getCurrentAlignment(document)?.groups.some(group => {
     const paths = getGroupFrames(document, group).map(({path}) => path);
-    return paths.join() === panorama.framePaths.join();
+    // A rebuilt project lists its frames in another order.
+    return paths.sort().join() === [...panorama.framePaths].sort().join();
   });
 
 /** Stores the alignment, and with it each frame's group and its index in a detected bracket. */

@@ -103,7 +103,7 @@ export interface StitchJob extends StitchOptions {
 
 /** One rendering of a model: the full-size file and its viewer tiles. */
 export interface Render {
-  /** Holds `path` and the tile pyramid, and nothing else. */
+  /** Holds `path` and the tile pyramid, and is removed with the render. */
   directory: string;
   path: string;
   edit: PanoramaEdit;

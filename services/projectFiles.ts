@@ -1,10 +1,14 @@
 import {AppError} from '../domain/errors';
+import {isInsideDirectory} from '../domain/fileNames';
 import type {ProjectDocument} from '../domain/project';
 import {
+  parsePanoramaRecord,
   parseProjectDocument,
+  serializePanoramaRecord,
   serializeProjectDocument,
 } from '../domain/projectFormat';
 import {getProjectPaths, listReferencedPaths} from '../domain/projectPaths';
+import type {Panorama} from '../domain/stitching';
 import {TEMPORARY_DIRECTORY, type Files} from './files';
 
 /** Holds an entry for each project that was written since the launch, whose index entry may be stale. */
@@ -12,6 +16,9 @@ export const INDEX_JOURNAL_DIRECTORY = 'index-journal';
 
 /** See `engine/io/output_file.hpp`. */
 const PARTIAL_FILE_SUFFIX = '.partial';
+
+/** A copy of a panorama's entry in `project.json`, kept in its render's directory for a rebuild of the project. */
+const PANORAMA_RECORD_NAME = 'panorama.json';
 
 /** Makes the next launch examine the project. Comes before any write into its directory. */
 export const journalProject = (
@@ -38,6 +45,39 @@ export const readProjectDocument = async (
   return document;
 };
 
+const writeMissingPanoramaRecords = async (
+  files: Files,
+  {panoramas}: ProjectDocument,
+): Promise<void> => {
+  for (const panorama of panoramas) {
+    const path = `${panorama.render.directory}/${PANORAMA_RECORD_NAME}`;
+    if (!(await files.exists(path))) {
+      await files.writeText(path, serializePanoramaRecord(panorama));
+    }
+  }
+};
+
+/** Returns the panoramas whose records can be read. */
+export const readPanoramaRecords = async (
+  files: Files,
+  projectId: string,
+): Promise<Panorama[]> => {
+  const {rendersDirectory} = getProjectPaths(projectId);
+  const names = await files.listDirectory(rendersDirectory);
+  const outcomes = await Promise.allSettled(
+    names.map(async name =>
+      parsePanoramaRecord(
+        await files.readText(
+          `${rendersDirectory}/${name}/${PANORAMA_RECORD_NAME}`,
+        ),
+      ),
+    ),
+  );
+  return outcomes.flatMap(outcome =>
+    outcome.status === 'fulfilled' ? [outcome.value] : [],
+  );
+};
+
 export const writeProjectDocument = async (
   files: Files,
   document: ProjectDocument,
@@ -48,6 +88,8 @@ export const writeProjectDocument = async (
     getProjectPaths(id).documentPath,
     serializeProjectDocument(document),
   );
+  // The document is stored; the next write adds a record that fails here.
+  await writeMissingPanoramaRecords(files, document).catch(() => {});
 };
 
 export const createProjectDirectories = async (
@@ -82,10 +124,7 @@ export const removeReleasedFiles = async (
   const {directory} = getProjectPaths(current.project.id);
   const keptPaths = listReferencedPaths(current);
   const releasedPaths = [...listReferencedPaths(previous)].filter(
-    path =>
-      !keptPaths.has(path) &&
-      path.startsWith(`${directory}/`) &&
-      !path.includes('..'),
+    path => !keptPaths.has(path) && isInsideDirectory(path, directory),
   );
   await Promise.all(releasedPaths.map(path => files.remove(path)));
 };

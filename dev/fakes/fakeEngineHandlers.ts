@@ -1,3 +1,4 @@
+import {getParentPath} from '../../domain/fileNames';
 import {convertToDegrees} from '../../domain/geometry';
 import type {PanoramaGeometry, TilePyramid} from '../../domain/panorama';
 import type {ModelView} from '../../services/engine/compositingRequests';
@@ -44,7 +45,7 @@ export const createFakeEngineHandlers = (files: Files): EngineHandlers => {
     path: string,
     content = encodeFakeImage(),
   ): Promise<void> => {
-    await files.makeDirectory(path.slice(0, path.lastIndexOf('/')));
+    await files.makeDirectory(getParentPath(path));
     await files.writeText(path, content);
   };
 
@@ -157,7 +158,7 @@ export const createFakeEngineHandlers = (files: Files): EngineHandlers => {
       return {
         geometry,
         bitDepth: params.encoding.format === 'tiff16' ? 16 : 8,
-        fileBytes: FILE_BYTES,
+        fileBytes: await files.getSizeBytes(params.outputPath),
         tilePyramid: params.tileDirectory
           ? await writeTilePyramid(params.tileDirectory, geometry)
           : null,

@@ -4,9 +4,9 @@ import {
   listCapturedTargets,
 } from '../../domain/capture/targets';
 import type {Pose} from '../../domain/geometry';
-import type {ProjectDocument} from '../../domain/project';
+import type {Frame, ProjectDocument} from '../../domain/project';
 import {listIncludedFrames} from '../../domain/projectDocument';
-import type {InputFrame} from '../engine/registrationRequests';
+import type {RequestParams} from '../engine/protocol';
 
 /** A separate camera takes one photo at each target, or a bracket of three. */
 const PHOTO_COUNTS_PER_TARGET = [1, 3];
@@ -33,10 +33,16 @@ const pairRigPoses = ({
   );
 };
 
-/** Returns the included frames with all that the capture knew of them. */
-export const listInputFrames = (
+type RegistrationInput = Omit<
+  RequestParams<'registerFrames'>,
+  'outputDirectory'
+>;
+
+/** Adds all that the capture knew of each frame. */
+const buildRegistrationInput = (
   document: ProjectDocument,
-): {frames: InputFrame[]; arePosesTentative: boolean} => {
+  frames: Pick<Frame, 'id' | 'path' | 'targetId' | 'pose'>[],
+): RegistrationInput => {
   const {captureSettings} = document;
   const targetsById = new Map(
     document.targets.map(target => [target.id, target]),
@@ -44,7 +50,7 @@ export const listInputFrames = (
   const rigPoses = pairRigPoses(document);
   return {
     arePosesTentative: rigPoses.size > 0,
-    frames: listIncludedFrames(document).map(({id, path, targetId, pose}) => {
+    frames: frames.map(({id, path, targetId, pose}) => {
       const target = targetId === null ? undefined : targetsById.get(targetId);
       return {
         id,
@@ -58,4 +64,25 @@ export const listInputFrames = (
       };
     }),
   };
+};
+
+/** Lists the included frames. */
+export const listInputFrames = (document: ProjectDocument): RegistrationInput =>
+  buildRegistrationInput(document, listIncludedFrames(document));
+
+/** Lists the frames of an earlier stitch. Nothing is known any more of one that has been retaken since. */
+export const listInputFramesByPath = (
+  document: ProjectDocument,
+  paths: string[],
+): RegistrationInput => {
+  const framesByPath = new Map(
+    document.frames.map(frame => [frame.path, frame]),
+  );
+  return buildRegistrationInput(
+    document,
+    paths.map(
+      path =>
+        framesByPath.get(path) ?? {id: path, path, targetId: null, pose: null},
+    ),
+  );
 };

@@ -1,15 +1,24 @@
 import {areEditsEqual} from '../../domain/editor/edit';
-import {AppError} from '../../domain/errors';
 import {buildFileName, getExtension, getFileName} from '../../domain/fileNames';
 import {FILE_EXTENSIONS, isLossyFormat} from '../../domain/presets';
-import type {Render} from '../../domain/stitching';
-import {TEMPORARY_DIRECTORY, type Files} from '../../services/files';
-import {planRender, type RenderPlan} from '../../services/stitching/pipeline';
-import type {CancellableTask} from '../../services/stitching/taskControl';
+import type {Panorama, Render} from '../../domain/stitching';
+import {
+  checkFreeSpace,
+  TEMPORARY_DIRECTORY,
+  type Files,
+} from '../../services/files';
+import type {Services} from '../../services/services';
+import type {RenderPlan} from '../../services/stitching/pipeline';
+import {
+  startSequence,
+  type CancellableTask,
+  type Sequence,
+} from '../../services/stitching/taskControl';
 import {requirePhotoAccess} from '../photoAccess';
 import {createId, loadProject, updateProject} from '../projects/documents';
 import {
   loadPanorama,
+  planPanoramaRender,
   renderPanoramaFile,
   type PanoramaRenderRequest,
 } from '../stitching/panoramaRenders';
@@ -17,31 +26,6 @@ import type {AppThunk} from '../types';
 
 /** The receiving app may read a shared file after the sheet has closed, so it stays until the next share or launch. */
 const SHARE_DIRECTORY = `${TEMPORARY_DIRECTORY}/share`;
-
-interface Cancellation {
-  isCancelled: boolean;
-  /** The render that a cancellation has to stop. */
-  task: CancellableTask<unknown> | null;
-}
-
-const startCancellable = (
-  work: (cancellation: Cancellation) => Promise<void>,
-): CancellableTask<void> => {
-  const cancellation: Cancellation = {isCancelled: false, task: null};
-  return {
-    result: work(cancellation),
-    cancel: () => {
-      cancellation.isCancelled = true;
-      cancellation.task?.cancel();
-    },
-  };
-};
-
-const throwIfCancelled = ({isCancelled}: Cancellation): void => {
-  if (isCancelled) {
-    throw new AppError('cancelled', 'The export was cancelled');
-  }
-};
 
 const isSameOutput = (
   render: Render,
@@ -76,49 +60,55 @@ const provideNamedFile = async (
   }
 };
 
+/** True if the panorama's own file is whole and equals what `request` would render. */
+const isAlreadyRendered = async (
+  {files, stitcher}: Services,
+  panorama: Panorama,
+  request: PanoramaRenderRequest,
+): Promise<boolean> => {
+  try {
+    const plan = await planPanoramaRender({stitcher}, panorama, request);
+    const {render} = panorama;
+    return (
+      isSameOutput(render, plan) &&
+      (await files.getSizeBytes(render.path)) === render.fileBytes
+    );
+  } catch {
+    // A render repairs an unreadable alignment, and reports any other cause.
+    return false;
+  }
+};
+
 /** Returns the path of the project's own file if it equals the request, else of a new file in `directory`. */
 const provideFile =
   (
     request: PanoramaRenderRequest,
     directory: string,
-    cancellation: Cancellation,
+    sequence: Sequence,
   ): AppThunk<Promise<string>> =>
-  async (dispatch, _getState, {files, stitcher}) => {
-    const {projectId, panoramaId, edit, encoding, scalesToFit} = request;
-    const {modelDirectory, projection, render} = await dispatch(
-      loadPanorama(projectId, panoramaId),
-    );
-    const plan = await planRender(
-      {stitcher},
-      {modelDirectory, projection, edit},
-      encoding,
-      scalesToFit,
-    );
-    const isRendered =
-      isSameOutput(render, plan) && (await files.exists(render.path));
+  async (dispatch, _getState, services) => {
+    const {projectId, panoramaId, encoding} = request;
+    const panorama = await dispatch(loadPanorama(projectId, panoramaId));
     const {name} = (await dispatch(loadProject(projectId))).project;
-    throwIfCancelled(cancellation);
-    if (isRendered) {
-      return provideNamedFile(files, render.path, name, directory);
+    if (await isAlreadyRendered(services, panorama, request)) {
+      sequence.throwIfCancelled();
+      return provideNamedFile(
+        services.files,
+        panorama.render.path,
+        name,
+        directory,
+      );
     }
     const extension = FILE_EXTENSIONS[encoding.format];
     const path = `${directory}/${buildFileName(name, extension)}`;
-    cancellation.task = dispatch(renderPanoramaFile(request, path));
-    await cancellation.task.result;
+    await sequence.runTask(() => dispatch(renderPanoramaFile(request, path)));
     return path;
   };
 
 const saveToLibrary =
   (path: string): AppThunk<Promise<string>> =>
   async (_dispatch, _getState, {files, photoLibrary}) => {
-    const fileBytes = await files.getSizeBytes(path);
-    const freeBytes = await files.getFreeBytes();
-    if (freeBytes < fileBytes) {
-      throw new AppError(
-        'notEnoughStorage',
-        `The library's copy of ${fileBytes} bytes exceeds freeBytes ${freeBytes}`,
-      );
-    }
+    await checkFreeSpace(files, await files.getSizeBytes(path));
     return photoLibrary.saveImage(path);
   };
 
@@ -137,14 +127,12 @@ const recordAssetId = (
 export const exportToLibrary =
   (request: PanoramaRenderRequest): AppThunk<CancellableTask<void>> =>
   (dispatch, _getState, {files}) =>
-    startCancellable(async cancellation => {
+    startSequence(async sequence => {
       await dispatch(requirePhotoAccess());
       const directory = `${TEMPORARY_DIRECTORY}/export-${createId()}`;
       try {
-        const path = await dispatch(
-          provideFile(request, directory, cancellation),
-        );
-        throwIfCancelled(cancellation);
+        const path = await dispatch(provideFile(request, directory, sequence));
+        sequence.throwIfCancelled();
         const assetId = await dispatch(saveToLibrary(path));
         // The photo is in the library, so a failure to note that is no failed export.
         await dispatch(recordAssetId(request, assetId)).catch(console.warn);
@@ -157,12 +145,12 @@ export const exportToLibrary =
 export const exportToShareSheet =
   (request: PanoramaRenderRequest): AppThunk<CancellableTask<void>> =>
   (dispatch, _getState, {files, sharing}) =>
-    startCancellable(async cancellation => {
+    startSequence(async sequence => {
       await files.remove(SHARE_DIRECTORY);
       const path = await dispatch(
-        provideFile(request, SHARE_DIRECTORY, cancellation),
+        provideFile(request, SHARE_DIRECTORY, sequence),
       );
-      throwIfCancelled(cancellation);
+      sequence.throwIfCancelled();
       await sharing.shareFile(path);
     });
 

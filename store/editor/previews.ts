@@ -1,4 +1,4 @@
-import {getErrorCode} from '../../domain/errors';
+import {getErrorCode, isFileErrorCode} from '../../domain/errors';
 import {
   NO_EDIT,
   type PanoramaEdit,
@@ -10,29 +10,41 @@ import {
   type OutputEncoding,
   type Panorama,
 } from '../../domain/stitching';
-import type {OutputEstimate} from '../../services/engine/compositingRequests';
-import type {RequestParams} from '../../services/engine/protocol';
+import type {
+  ModelView,
+  OutputEstimate,
+} from '../../services/engine/compositingRequests';
+import type {
+  RequestParams,
+  RequestResult,
+} from '../../services/engine/protocol';
 import {TEMPORARY_DIRECTORY} from '../../services/files';
 import {
   runRequest,
   splitProgress,
   throttleProgress,
-  type PipelineContext,
   type ProgressListener,
 } from '../../services/stitching/context';
 import {
-  createTaskControl,
+  startSequence,
   type CancellableTask,
+  type Sequence,
 } from '../../services/stitching/taskControl';
 import {createId} from '../projects/documents';
+import {enqueueModelTask} from '../stitching/panoramaRenders';
 import type {AppThunk} from '../types';
 
 const PREVIEW_LONG_EDGE_PX = 3072;
 
 export type PanoramaModel = Pick<Panorama, 'modelDirectory' | 'projection'>;
 
-export type PreviewModel = PanoramaModel & Pick<Panorama, 'modelOptions'>;
-export type PreviewExposure = RequestParams<'renderPreview'>['exposure'];
+export interface PreviewModel extends PanoramaModel {
+  projectId: string;
+  panoramaId: string;
+}
+
+type PreviewParams = RequestParams<'renderPreview'>;
+export type PreviewExposure = PreviewParams['exposure'];
 
 /** A small image of the unedited panorama, from which the editor draws every edit. */
 export interface Preview<Image> {
@@ -42,6 +54,11 @@ export interface Preview<Image> {
   source: PanoramaGeometry;
 }
 
+const buildView = (
+  {modelDirectory, projection}: PanoramaModel,
+  edit: PanoramaEdit,
+): ModelView => ({modelDirectory, projection, edit});
+
 export const estimateExport =
   (
     model: PanoramaModel,
@@ -49,34 +66,55 @@ export const estimateExport =
     encoding: OutputEncoding,
   ): AppThunk<Promise<OutputEstimate>> =>
   (_dispatch, _getState, {stitcher}) =>
-    stitcher.startRequest('estimateOutput', {...model, edit, encoding}).result;
+    stitcher.startRequest('estimateOutput', {
+      ...buildView(model, edit),
+      encoding,
+    }).result;
 
-/** Renders the preview; a model that is missing, damaged or of another format version is first built again from the frames. */
-const renderPreviewFile = async (
-  context: PipelineContext,
-  {modelOptions, ...model}: PreviewModel,
-  output: {outputPath: string; exposure: PreviewExposure},
-): Promise<PanoramaGeometry> => {
-  const params = {
-    ...model,
-    ...output,
-    edit: NO_EDIT,
-    maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
-  };
-  try {
-    return (await runRequest(context, 'renderPreview', params)).geometry;
-  } catch (error) {
-    if (getErrorCode(error) !== 'fileNotFound') {
-      throw error;
+/** Builds the model again from the frames. It waits in the queue, since that takes every core. */
+const rebuildAndRender = (
+  {projectId, panoramaId}: PreviewModel,
+  params: PreviewParams,
+  onProgress: ProgressListener,
+): AppThunk<CancellableTask<RequestResult<'renderPreview'>>> =>
+  enqueueModelTask(
+    {projectId, panoramaId, onProgress},
+    async (context, {modelDirectory, modelOptions}) => {
+      const [buildContext, renderContext] = splitProgress(context, [1, 1]);
+      await runRequest(buildContext, 'buildModel', {
+        modelDirectory,
+        ...modelOptions,
+      });
+      return runRequest(renderContext, 'renderPreview', params);
+    },
+  );
+
+/** Renders from the saved model at once, unless that cannot be read. */
+const renderOrRebuild =
+  (
+    {runTask}: Sequence,
+    model: PreviewModel,
+    params: PreviewParams,
+    onProgress: ProgressListener,
+  ): AppThunk<Promise<RequestResult<'renderPreview'>>> =>
+  async (dispatch, _getState, {stitcher}) => {
+    try {
+      return await runTask(() =>
+        stitcher.startRequest(
+          'renderPreview',
+          params,
+          throttleProgress(onProgress),
+        ),
+      );
+    } catch (error) {
+      if (!isFileErrorCode(getErrorCode(error))) {
+        throw error;
+      }
+      return runTask(() =>
+        dispatch(rebuildAndRender(model, params, onProgress)),
+      );
     }
-    const [buildContext, renderContext] = splitProgress(context, [1, 1]);
-    await runRequest(buildContext, 'buildModel', {
-      modelDirectory: model.modelDirectory,
-      ...modelOptions,
-    });
-    return (await runRequest(renderContext, 'renderPreview', params)).geometry;
-  }
-};
+  };
 
 /** The preview's file is removed once `readImage` has settled, and never before. */
 export const renderPreview =
@@ -86,20 +124,19 @@ export const renderPreview =
     readImage: (path: string) => Promise<Image>,
     onProgress: ProgressListener,
   ): AppThunk<CancellableTask<Preview<Image>>> =>
-  (dispatch, _getState, {files, stitcher}) => {
+  (dispatch, _getState, {files}) => {
     const outputPath = `${TEMPORARY_DIRECTORY}/preview-${createId()}.png`;
-    const control = createTaskControl(stitcher);
-    const context = {
-      files,
-      stitcher: control.stitcher,
-      onProgress: throttleProgress(onProgress),
+    const params = {
+      ...buildView(model, NO_EDIT),
+      exposure,
+      outputPath,
+      maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
     };
-    const renderAndRead = async (): Promise<Preview<Image>> => {
+    return startSequence(async sequence => {
       try {
-        const geometry = await renderPreviewFile(context, model, {
-          outputPath,
-          exposure,
-        });
+        const {geometry} = await dispatch(
+          renderOrRebuild(sequence, model, params, onProgress),
+        );
         const estimate = await dispatch(
           estimateExport(model, NO_EDIT, FULL_SIZE_TIFF),
         );
@@ -111,8 +148,7 @@ export const renderPreview =
       } finally {
         await files.remove(outputPath);
       }
-    };
-    return {result: renderAndRead(), cancel: control.cancel};
+    });
   };
 
 /** Finds the largest rectangle of the edited panorama that has no empty pixel. */
@@ -122,6 +158,6 @@ export const findAutoCrop =
     edit: PanoramaEdit,
   ): AppThunk<CancellableTask<PlaneRect>> =>
   (_dispatch, _getState, {stitcher}) => {
-    const task = stitcher.startRequest('findAutoCrop', {...model, edit});
+    const task = stitcher.startRequest('findAutoCrop', buildView(model, edit));
     return {result: task.result.then(({crop}) => crop), cancel: task.cancel};
   };

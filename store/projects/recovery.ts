@@ -10,6 +10,7 @@ import {projectNameMessages} from '../../i18n/messages';
 import {stageFrames} from '../../services/frameImport';
 import {
   INDEX_JOURNAL_DIRECTORY,
+  readPanoramaRecords,
   readProjectDocument,
   removeInterruptedFiles,
   removeProjectDirectory,
@@ -84,7 +85,7 @@ export const recoverProjects =
     dispatch(indexRebuilt(summaries.filter(summary => summary !== null)));
   };
 
-/** Replaces an unreadable document with one that lists the frame files. Poses and results are not restored. */
+/** Replaces an unreadable document with one that lists the frame files and the panoramas. Poses are not restored. */
 export const rebuildProject =
   (projectId: string): AppThunk<Promise<void>> =>
   async (dispatch, _getState, {files, stitcher}) => {
@@ -119,12 +120,15 @@ export const rebuildProject =
       }),
     );
     const {name} = dispatch(summarizeDamagedProject(projectId));
+    const panoramas = await readPanoramaRecords(files, projectId);
+    const status = panoramas.length > 0 ? 'stitched' : 'ready';
     await dispatch(
-      saveProject(
-        createProjectDocument(
-          {id: projectId, name, mode: 'imported', status: 'ready'},
+      saveProject({
+        ...createProjectDocument(
+          {id: projectId, name, mode: 'imported', status},
           {frames},
         ),
-      ),
+        panoramas,
+      }),
     );
   };

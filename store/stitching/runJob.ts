@@ -5,6 +5,7 @@ import {
   type StitchJob,
 } from '../../domain/stitching';
 import {completeJob, getGroupFrames, startJob} from '../../domain/stitchJobs';
+import {runWithAlignmentRepair} from '../../services/stitching/alignmentRepair';
 import type {PipelineContext} from '../../services/stitching/context';
 import {
   planGroupRender,
@@ -81,7 +82,16 @@ export const runJob =
     const document = await dispatch(
       updateProject(projectId, draft => startJob(draft, job)),
     );
-    const render = await dispatch(renderGroup(context, job, group));
+    const model = {
+      modelDirectory: group.modelDirectory,
+      framePaths: getGroupFrames(document, group).map(({path}) => path),
+    };
+    const render = await runWithAlignmentRepair(
+      context,
+      document,
+      model,
+      renderContext => dispatch(renderGroup(renderContext, job, group)),
+    );
     await dispatch(
       updateProject(projectId, draft =>
         completeJob(draft, group, {
@@ -89,9 +99,8 @@ export const runJob =
           jobId,
           projection: render.geometry.projection,
           presetId,
-          modelDirectory: group.modelDirectory,
+          ...model,
           modelOptions: {deghost, exposureMatch},
-          framePaths: getGroupFrames(document, group).map(({path}) => path),
           isHdr: group.brackets.length > 0,
           render,
           isEdited: false,

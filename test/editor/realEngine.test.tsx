@@ -214,7 +214,7 @@ test.each(['equirectangular', 'cylindrical', 'planar'])(
     };
     const preview = await store.dispatch(
       renderPreview(
-        {modelDirectory, projection},
+        {projectId, panoramaId, modelDirectory, projection},
         'fused',
         async previewPath => readImageFile(resolvePath(previewPath)),
         () => {},

@@ -79,6 +79,16 @@ describe('an export', () => {
     expect(listRequests(project.services, 'renderPanorama')).toHaveLength(1);
   });
 
+  test('is rendered again if the existing file is truncated', async () => {
+    const project = await stitchTestPanorama();
+    const {path} = project.getPanorama().render;
+    await project.services.files.writeText(path, '');
+
+    await startTask(project, exportToLibrary).result;
+
+    expect(project.services.photoLibrary.savedPaths).not.toContain(path);
+  });
+
   test.each([
     ['the existing file', {}, 'Quay 1-2.jpg'],
     ['a new render', {encoding: FULL_SIZE_TIFF}, 'Quay 1-2.tif'],

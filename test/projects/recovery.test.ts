@@ -124,6 +124,33 @@ test('a damaged project is rebuilt from its frame files', async () => {
   expect(frames.map(({path}) => path).sort()).toEqual(framePaths.sort());
 });
 
+test('a rebuilt project keeps its panorama', async () => {
+  const project = await importTestProject();
+  await project.stitch();
+  await damageDocument(project);
+  const {store} = await launchTestApp(project.services);
+
+  await store.dispatch(rebuildProject(project.projectId));
+
+  const {panoramas} = await store.dispatch(loadProject(project.projectId));
+  expect(panoramas).toEqual(project.getDocument().panoramas);
+});
+
+test('a rebuild succeeds if the record of a panorama is damaged too', async () => {
+  const project = await importTestProject();
+  await project.stitch();
+  const {directory} = project.getDocument().panoramas[0].render;
+  await project.services.files.writeText(`${directory}/panorama.json`, '{}');
+  await damageDocument(project);
+  const {store} = await launchTestApp(project.services);
+
+  await store.dispatch(rebuildProject(project.projectId));
+
+  expect(await relaunchAndList(project.services)).toMatchObject([
+    {status: 'ready'},
+  ]);
+});
+
 test('a frame that a rebuild cannot read outlives the next launch', async () => {
   const project = await importTestProject();
   const {files} = project.services;

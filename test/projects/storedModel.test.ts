@@ -13,6 +13,7 @@ const FIXTURE_DIRECTORY = path.join(
   __dirname,
   '../fixtures/stitched-project-v1',
 );
+const EXPORT_PATH = 'temporary/export.jpg';
 /** Of 255; leaves room for later changes to resampling and blending. */
 const MAX_MEAN_DIFFERENCE = 4;
 
@@ -25,38 +26,41 @@ const launchOnFixture = async () => {
   const [panorama] = panoramas;
   const readLevels = filePath =>
     readChannel(readImageFile(path.join(dataDirectory, filePath)));
-  const damageModel = () =>
-    services.files.writeText(`${panorama.modelDirectory}/model.bin`, 'damaged');
-  return {store, projectId, panorama, readLevels, damageModel};
+  return {store, files: services.files, projectId, panorama, readLevels};
 };
 
-/** Renders the saved edit again, and compares the result with the saved file. */
-const measureMeanDifference = async ({
-  store,
-  projectId,
-  panorama,
-  readLevels,
-}) => {
-  const {edit, encoding, path: savedPath} = panorama.render;
-  const outputPath = 'temporary/export.jpg';
-  await store.dispatch(
+const exportSavedEdit = ({store, projectId, panorama}) =>
+  store.dispatch(
     renderPanoramaFile(
       {
         projectId,
         panoramaId: panorama.id,
-        edit,
-        encoding,
+        edit: panorama.render.edit,
+        encoding: panorama.render.encoding,
         scalesToFit: false,
         onProgress: () => {},
       },
-      outputPath,
+      EXPORT_PATH,
     ),
   ).result;
+
+/** Renders the saved edit again, and compares the result with the saved file. */
+const measureMeanDifference = async project => {
+  await exportSavedEdit(project);
   const differences = listDifferences(
-    readLevels(savedPath),
-    readLevels(outputPath),
+    project.readLevels(project.panorama.render.path),
+    project.readLevels(EXPORT_PATH),
   );
   return differences.reduce((sum, value) => sum + value) / differences.length;
+};
+
+const launchDamaged = async fileNames => {
+  const project = await launchOnFixture();
+  const {files, panorama} = project;
+  for (const name of fileNames) {
+    await files.writeText(`${panorama.modelDirectory}/${name}`, 'damaged');
+  }
+  return project;
 };
 
 test('an edited panorama of version 1 renders as it did', async () => {
@@ -68,28 +72,46 @@ test('an edited panorama of version 1 renders as it did', async () => {
 });
 
 test('an export rebuilds an unreadable model and keeps the edit', async () => {
-  const project = await launchOnFixture();
-
-  await project.damageModel();
+  const project = await launchDamaged(['model.bin']);
 
   expect(await measureMeanDifference(project)).toBeLessThan(
     MAX_MEAN_DIFFERENCE,
   );
 });
 
-test("the editor's preview rebuilds an unreadable model", async () => {
-  const {store, panorama, readLevels, damageModel} = await launchOnFixture();
-  const {modelDirectory, modelOptions, projection} = panorama;
-  await damageModel();
+// A later engine aligns slightly differently, so the pixels are not compared.
+test.each([[['alignment.cbor']], [['model.bin', '0.proxy']]])(
+  'an export aligns the frames again and keeps the crop if %j is damaged',
+  async fileNames => {
+    const project = await launchDamaged(fileNames);
 
-  const preview = await store.dispatch(
-    renderPreview(
-      {modelDirectory, modelOptions, projection},
-      'fused',
-      async path => readLevels(path),
-      () => {},
-    ),
-  ).result;
+    const {geometry} = await exportSavedEdit(project);
 
-  expect(Math.max(...preview.image)).toBeGreaterThan(0);
-});
+    const {crop} = project.panorama.render.edit;
+    expect(geometry.bounds).toMatchObject({
+      left: expect.closeTo(crop.left, 1),
+      width: expect.closeTo(crop.width, 1),
+    });
+  },
+);
+
+test.each(['model.bin', 'alignment.cbor', '0.proxy'])(
+  "the editor's preview is rendered although %s is damaged",
+  async fileName => {
+    const {store, projectId, panorama, readLevels} = await launchDamaged([
+      fileName,
+    ]);
+    const {id: panoramaId, modelDirectory, projection} = panorama;
+
+    const preview = await store.dispatch(
+      renderPreview(
+        {projectId, panoramaId, modelDirectory, projection},
+        'fused',
+        async filePath => readLevels(filePath),
+        () => {},
+      ),
+    ).result;
+
+    expect(Math.max(...preview.image)).toBeGreaterThan(0);
+  },
+);

@@ -48,13 +48,7 @@ export const PanoramaEditor: FC<{projectId: string; panorama: Panorama}> = ({
   projectId,
   panorama,
 }) => {
-  const {
-    id: panoramaId,
-    modelDirectory,
-    modelOptions,
-    projection,
-    render,
-  } = panorama;
+  const {id: panoramaId, modelDirectory, projection, render} = panorama;
   const navigator = useNavigator();
   const translate = useTranslate(messages);
   const translateCommon = useTranslate(commonMessages);
@@ -63,8 +57,8 @@ export const PanoramaEditor: FC<{projectId: string; panorama: Panorama}> = ({
   >(null);
 
   const model = useMemo(
-    () => ({modelDirectory, modelOptions, projection}),
-    [modelDirectory, modelOptions, projection],
+    () => ({projectId, panoramaId, modelDirectory, projection}),
+    [projectId, panoramaId, modelDirectory, projection],
   );
   const previewTask = usePreview(model, 'fused');
   const preview = previewTask.result;
