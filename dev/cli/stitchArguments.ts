@@ -16,6 +16,18 @@ const OPTIONS = {
   'poses-file': {type: 'string'},
 } as const;
 
+/** Reads the pair `--NAME` and `--no-NAME`; undefined if neither is given. */
+const parseSwitch = (
+  name: string,
+  isOn?: boolean,
+  isOff?: boolean,
+): boolean | undefined => {
+  if (isOn && isOff) {
+    throw new Error(`--${name} and --no-${name} exclude each other`);
+  }
+  return isOff ? false : isOn;
+};
+
 const parseRequest = (
   args: string[],
   resolvePath: (uri: string) => string,
@@ -32,17 +44,22 @@ const parseRequest = (
   const filePaths = positionals.map(resolvePath);
   const posesPath = values['poses-file'];
   return {
-    files: posesPath
-      ? attachPoses(filePaths, resolvePath(posesPath))
-      : filePaths.map(uri => ({uri})),
+    files:
+      posesPath === undefined
+        ? filePaths.map(uri => ({uri}))
+        : attachPoses(filePaths, resolvePath(posesPath)),
     outputDirectory: resolvePath(outputDirectory),
     projection: string()
       .label('--projection')
       .oneOf(PROJECTIONS)
       .validateSync(values.projection),
     presetId: values['preset-id'],
-    deghost: values['no-deghost'] ? false : values.deghost,
-    autoCrop: values['no-auto-crop'] ? false : values['auto-crop'],
+    deghost: parseSwitch('deghost', values.deghost, values['no-deghost']),
+    autoCrop: parseSwitch(
+      'auto-crop',
+      values['auto-crop'],
+      values['no-auto-crop'],
+    ),
   };
 };
 

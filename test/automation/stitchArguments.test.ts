@@ -51,6 +51,8 @@ test.each([
   ['--output-directory out --projection flat a.jpg', '--projection'],
   ['--output-directory out --fast a.jpg', '--fast'],
   ['--output-directory out --poses-file missing.json a.jpg', 'missing.json'],
+  ['--output-directory out --deghost --no-deghost', '--no-deghost'],
+  ['--output-directory out --poses-file= a.jpg', '--poses-file'],
 ])('"%s" is refused with a message that names %s', (text, expectedName) => {
   expect(() => parseArguments(text)).toThrow(
     expect.objectContaining({
