@@ -5,7 +5,7 @@ import {SPACING} from '../helpers/theme';
 import {ProgressBar} from './ProgressBar';
 import {Text} from './Text';
 
-interface TaskProgressProps {
+export interface TaskProgressProps {
   title: string;
   /** 0–1. */
   fraction: number;

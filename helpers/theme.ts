@@ -106,6 +106,7 @@ export const TYPOGRAPHY = {
     letterSpacing: -0.1,
   },
   secondary: {fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18},
+  caption: {fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16},
   chip: {fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16},
   label: {
     fontFamily: FONTS.semibold,

@@ -4,6 +4,7 @@ import {isToday} from 'date-fns/isToday';
 import {isYesterday} from 'date-fns/isYesterday';
 import type {IntlShape} from 'react-intl';
 import type {PixelSize} from '../domain/geometry';
+import type {BitDepth} from '../domain/panorama';
 import {
   findBuiltInPreset,
   FORMAT_NAMES,
@@ -20,6 +21,7 @@ import {
 
 export interface Formatters {
   formatNumber(value: number, fractionDigits?: number): string;
+  formatBitDepth(bitDepth: BitDepth): string;
   formatBytes(byteCount: number): string;
   formatMegapixels(megapixels: number): string;
   /** `percentage` is 0–100. */
@@ -50,6 +52,7 @@ export const createFormatters = (intl: IntlShape): Formatters => {
 
   return {
     formatNumber,
+    formatBitDepth: bitDepth => formatQuantity(unitMessages.bits, bitDepth),
     formatBytes: byteCount => {
       if (byteCount >= 1e9) {
         return formatQuantity(unitMessages.gigabytes, byteCount / 1e9);

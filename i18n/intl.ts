@@ -14,7 +14,7 @@ const CATALOGUES: Record<Language, Record<string, string>> = {
 
 const formatterCache = createIntlCache();
 
-export const getLanguage = (locale: string): Language =>
+const getLanguage = (locale: string): Language =>
   LANGUAGES.find(language => language === locale.split('-')[0]) ?? 'en';
 
 /** Keeps the device's region for dates and numbers when its language is the app's. */

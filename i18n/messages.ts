@@ -30,6 +30,7 @@ export const captureModeMessages = defineMessages('captureMode', {
 });
 
 export const unitMessages = defineMessages('unit', {
+  bits: '{value}-bit',
   kilobytes: '{value}\u00a0KB',
   megabytes: '{value}\u00a0MB',
   gigabytes: '{value}\u00a0GB',

@@ -24,6 +24,12 @@ export const useViewport = (): MeasuredViewport => {
   return {viewport, onLayout};
 };
 
+const MAX_SHORT_WINDOW_HEIGHT = 660;
+
+/** True on the smallest phones and in landscape, where a screen gives up what it can spare. */
+export const useIsShortWindow = (): boolean =>
+  useWindowDimensions().height < MAX_SHORT_WINDOW_HEIGHT;
+
 export const useIsLandscape = (): boolean => {
   const {width, height} = useWindowDimensions();
   return width > height;

@@ -92,6 +92,12 @@ export const chooseResolution = (
 export const RESOLUTION_LIMITS = ['format', 'lens', 'device'] as const;
 export type ResolutionLimit = (typeof RESOLUTION_LIMITS)[number];
 
+export const findLensWithResolution = (
+  lenses: Lens[],
+  megapixels: Megapixels,
+): Lens | undefined =>
+  lenses.find(lens => findResolution(lens, false, megapixels));
+
 /** Explains why `findResolution` returned null. */
 export const findResolutionLimit = (
   lenses: Lens[],
@@ -101,9 +107,7 @@ export const findResolutionLimit = (
   if (findResolution(lens, false, megapixels)) {
     return 'format';
   }
-  return lenses.some(other => findResolution(other, false, megapixels))
-    ? 'lens'
-    : 'device';
+  return findLensWithResolution(lenses, megapixels) ? 'lens' : 'device';
 };
 
 export const isSmallerThan = (size: PixelSize, other: PixelSize): boolean =>

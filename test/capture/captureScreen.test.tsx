@@ -91,7 +91,7 @@ describe('shooting', () => {
   test('first-use guidance holds back the first shot', async () => {
     const {holdAt, camera} = await renderCapture({isIntroduced: false});
     await holdAt(buildPose());
-    expect(screen.getByText('Turn around the phone')).toBeOnTheScreen();
+    expect(screen.getByText('Step around the phone')).toBeOnTheScreen();
     expect(camera.photoCount).toBe(0);
 
     await pressTopmostControl('Got it');

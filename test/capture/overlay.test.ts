@@ -4,8 +4,10 @@ import {ORIGIN} from '../../domain/capture/viewpoint';
 import {transformPoint} from '../../domain/matrix';
 import {convertPoseToQuaternion} from '../../domain/rotation';
 import {layOutCoverageMap} from '../../views/capture/coverageMapLayout';
+import {drawDots} from '../../views/capture/overlay/drawing';
 import {FrameTextures} from '../../views/capture/overlay/frameTextures';
 import {computeLayout} from '../../views/capture/overlay/layout';
+import {PAINTS} from '../../views/capture/overlay/paints';
 import {
   buildDots,
   findEdgeArrow,
@@ -54,6 +56,21 @@ test('a dot moves against the turn of the phone', () => {
   expect(point).toEqual(
     closeToPoint(195 - LAYOUT.focalLength * Math.tan(Math.PI / 18), 422),
   );
+});
+
+test('a pending dot inside the ring is bright, although another one is suggested', () => {
+  const canvas = {drawCircle: jest.fn()};
+
+  drawDots(
+    canvas,
+    {dots: DOTS, brightDot: DOTS[5], dotScale: 1},
+    buildCamera(buildPose()),
+  );
+
+  const [x, y] = canvas.drawCircle.mock.calls.find(
+    call => call[3] === PAINTS.brightDot,
+  );
+  expect({x, y}).toEqual(closeToPoint(195, 422));
 });
 
 test('a planar dot stays on the surface while the phone slides', () => {

@@ -102,7 +102,7 @@ describe('resolution', () => {
 
     expect(screen.getByLabelText('48 MP')).toBeDisabled();
     expect(
-      screen.getByText('24 MP, 48 MP: only with another lens.'),
+      screen.getByText('24 MP, 48 MP: switch to the 1× lens.'),
     ).toBeOnTheScreen();
   });
 
@@ -148,6 +148,26 @@ describe('storage', () => {
 });
 
 describe('Start', () => {
+  test('creates one project for a double tap', async () => {
+    const {services} = await renderSetup();
+
+    await pressTopmostControl('Start');
+    await pressTopmostControl('Start');
+
+    expect(await services.files.listDirectory('projects')).toHaveLength(1);
+  });
+
+  test('works again after a return from the capture screen', async () => {
+    const {navigator} = await renderSetup();
+    await pressTopmostControl('Start');
+    await act(async () => navigator.setVisible(false));
+    await act(async () => navigator.setVisible(true));
+
+    await pressTopmostControl('Start');
+
+    expect(navigator.push).toHaveBeenCalledTimes(2);
+  });
+
   test('creates a capture with the chosen options', async () => {
     const app = await renderSetup();
     for (const label of ['24 MP', 'HDR', '360° band']) {

@@ -129,7 +129,12 @@ describe('Export', () => {
 
     await press('Export');
 
-    expect(screen.getAllByText('8,400 × 3,600 · about 10 MB')).toHaveLength(5);
+    expect(
+      screen.getAllByText('8,400 × 3,600 · 8-bit · about 10 MB'),
+    ).toHaveLength(4);
+    expect(
+      screen.getByText('8,400 × 3,600 · 16-bit · about 10 MB'),
+    ).toBeOnTheScreen();
   });
 
   test('writes the chosen preset to the library and shows a toast', async () => {

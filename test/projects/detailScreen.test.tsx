@@ -11,6 +11,11 @@ import {pressControl, renderScreen} from '../support/renderScreen';
 import {launchTestApp} from '../support/testApp';
 import {renderDetail} from './support/detailScreen';
 
+const arrangeBracket = ({services}) =>
+  arrangeGroups(services, [[0, 1, 2, 3]], ids => ({
+    brackets: [ids.slice(0, 3)],
+  }));
+
 describe('before the stitch', () => {
   test('the result size is shown', async () => {
     await renderDetail();
@@ -77,11 +82,7 @@ describe('before the stitch', () => {
   });
 
   test('an imported bracket is one stack', async () => {
-    await renderDetail(({services}) =>
-      arrangeGroups(services, [[0, 1, 2, 3]], ids => ({
-        brackets: [ids.slice(0, 3)],
-      })),
-    );
+    await renderDetail(arrangeBracket);
 
     expect(
       screen
@@ -89,6 +90,21 @@ describe('before the stitch', () => {
         .map(({props}) => props.accessibilityLabel),
     ).toEqual(['Frame 1, 3 exposures', 'Frame 2']);
   });
+
+  test.each([
+    ['HEIC', /tone-mapped to the 8 bits of HEIC/],
+    ['TIFF 16-bit', /one 16-bit panorama/],
+  ])(
+    'an HDR project says how many bits the preset "%s" keeps',
+    async (presetName, expectedText) => {
+      await renderDetail(arrangeBracket);
+
+      await pressControl('Export preset');
+      await pressControl(presetName);
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   test.each([
     ['Use TIFF', {format: 'tiff16', maxLongEdge: null}],

@@ -145,6 +145,16 @@ describe("a project's panorama", () => {
     expect(services.sharing.sharedPaths).toEqual([panorama.render.path]);
   });
 
+  test('is shared once by a double tap', async () => {
+    const {services} = await openProject();
+
+    fireEvent.press(screen.getByLabelText('Share'));
+    fireEvent.press(screen.getByLabelText('Share'));
+    await advanceTime();
+
+    expect(services.sharing.sharedPaths).toHaveLength(1);
+  });
+
   test('whose files are gone says what to do', async () => {
     await openProject(({services, panorama}) =>
       services.files.remove(panorama.render.directory),

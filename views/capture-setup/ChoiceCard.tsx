@@ -42,6 +42,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: SPACING.s,
+    paddingHorizontal: 2,
     borderRadius: RADII.l,
     borderWidth: 1.5,
     borderColor: colors.surface,

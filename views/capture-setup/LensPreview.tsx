@@ -2,6 +2,7 @@ import {useMemo, useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
+import {useIsShortWindow} from '../../components/layout/useViewport';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import type {Lens} from '../../domain/capture/lens';
@@ -28,6 +29,7 @@ export const LensPreview: FC<LensPreviewProps> = ({lenses, lens, onChange}) => {
   const translateError = useTranslate(errorMessages);
   const {formatFieldOfView} = useFormatters();
   const isActive = useIsScreenActive();
+  const isShortWindow = useIsShortWindow();
   const [status, setStatus] = useState<CameraStatus>('starting');
   const configuration = useMemo(
     () => ({
@@ -41,7 +43,7 @@ export const LensPreview: FC<LensPreviewProps> = ({lenses, lens, onChange}) => {
   );
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isShortWindow && styles.shortCard]}>
       <Preview
         configuration={configuration}
         isActive={isActive}
@@ -101,6 +103,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  shortCard: {minHeight: 88},
   caption: {alignSelf: 'flex-start'},
   lenses: {flexDirection: 'row', justifyContent: 'center', gap: SPACING.s},
   lens: {

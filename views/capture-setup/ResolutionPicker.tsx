@@ -5,6 +5,7 @@ import type {Lens} from '../../domain/capture/lens';
 import {MEGAPIXEL_CHOICES, type Megapixels} from '../../domain/capture/model';
 import type {CapturePlan} from '../../domain/capture/plan';
 import {
+  findLensWithResolution,
   findResolution,
   findResolutionLimit,
   getNominalMegapixels,
@@ -38,16 +39,20 @@ export const ResolutionPicker: FC<ResolutionPickerProps> = ({
     frameSize: findResolution(setup.lens, setup.raw, megapixels)?.frameSize,
   }));
 
+  const missingChoices = choices
+    .filter(({frameSize}) => !frameSize)
+    .map(({megapixels}) => megapixels);
   const reasons = RESOLUTION_LIMITS.flatMap(limit => {
-    const sizes = choices
-      .filter(({frameSize}) => !frameSize)
-      .filter(
-        ({megapixels}) =>
-          findResolutionLimit(lenses, setup.lens, megapixels) === limit,
-      )
-      .map(({megapixels}) => formatMegapixels(megapixels));
-    return sizes.length > 0
-      ? translateLimit(limit, {sizes: sizes.join(', ')})
+    const limited = missingChoices.filter(
+      megapixels =>
+        findResolutionLimit(lenses, setup.lens, megapixels) === limit,
+    );
+    const highest = limited.at(-1);
+    return highest
+      ? translateLimit(limit, {
+          sizes: limited.map(formatMegapixels).join(', '),
+          factor: findLensWithResolution(lenses, highest)?.zoomFactor ?? 1,
+        })
       : [];
   });
 
@@ -79,7 +84,7 @@ export const ResolutionPicker: FC<ResolutionPickerProps> = ({
             <Text variant="emphasis" color={isSelected ? 'accent' : 'text'}>
               {label}
             </Text>
-            <Text variant="secondary" color="secondaryText" isCentered>
+            <Text variant="caption" color="secondaryText" isCentered>
               {hint}
             </Text>
           </ChoiceCard>

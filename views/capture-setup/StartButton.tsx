@@ -1,12 +1,10 @@
-import {useState, type FC} from 'react';
+import {useEffect, useRef, type FC} from 'react';
 import {Button} from '../../components/Button';
 import {Notice} from '../../components/Notice';
-import {useShowToast} from '../../components/overlays/Toast';
 import {MAX_TARGET_COUNT, type CapturePlan} from '../../domain/capture/plan';
-import {getErrorCode} from '../../domain/errors';
+import {useShowErrorToast} from '../../helpers/errorToast';
 import {useTranslate} from '../../helpers/locale';
-import {useNavigator} from '../../helpers/navigation';
-import {errorMessages} from '../../i18n/messages';
+import {useIsScreenVisible, useNavigator} from '../../helpers/navigation';
 import {createCaptureProject} from '../../store/capture/captureProject';
 import {useAppDispatch} from '../../store/hooks';
 import {messages} from './messages';
@@ -20,21 +18,28 @@ interface StartButtonProps {
 export const StartButton: FC<StartButtonProps> = ({plan, isDisabled}) => {
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
   const translate = useTranslate(messages);
-  const translateError = useTranslate(errorMessages);
-  const [isStarting, setIsStarting] = useState(false);
   const isTooLarge = !!plan && plan.targetCount > MAX_TARGET_COUNT;
 
-  const startCapture = async (validPlan: CapturePlan): Promise<void> => {
-    setIsStarting(true);
+  // The button can be tapped until the capture screen covers it, and each start creates a project.
+  const hasStarted = useRef(false);
+  const isVisible = useIsScreenVisible();
+  useEffect(() => {
+    hasStarted.current = false;
+  }, [isVisible]);
+
+  const startCapture = async (): Promise<void> => {
+    if (!plan || hasStarted.current) {
+      return;
+    }
+    hasStarted.current = true;
     try {
-      const projectId = await dispatch(createCaptureProject(validPlan));
+      const projectId = await dispatch(createCaptureProject(plan));
       navigator.push({name: 'capture', params: {projectId}});
     } catch (error) {
-      showToast({text: translateError(getErrorCode(error)), isError: true});
-    } finally {
-      setIsStarting(false);
+      hasStarted.current = false;
+      showErrorToast(error);
     }
   };
 
@@ -48,8 +53,8 @@ export const StartButton: FC<StartButtonProps> = ({plan, isDisabled}) => {
       )}
       <Button
         label={translate('start')}
-        isDisabled={!plan || isDisabled || isTooLarge || isStarting}
-        onPress={() => plan && startCapture(plan)}
+        isDisabled={!plan || isDisabled || isTooLarge}
+        onPress={startCapture}
       />
     </>
   );

@@ -52,7 +52,7 @@ export const resolutionLimitMessages = defineMessages<ResolutionLimit>(
   {
     format:
       '{sizes}: only as a processed photo. Raw keeps the size of the sensor.',
-    lens: '{sizes}: only with another lens.',
+    lens: '{sizes}: switch to the {factor, number, ::.#}× lens.',
     device: "{sizes}: this phone's camera doesn't offer that to apps.",
   },
 );

@@ -1,4 +1,4 @@
-import {useEffect, type FC} from 'react';
+import {useEffect, useEffectEvent, type FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/icons/IconButton';
 import {useShowToast} from '../../components/overlays/Toast';
@@ -35,14 +35,15 @@ const FormatPill: FC<FormatPillProps> = ({document, lens}) => {
   const delivered =
     reducedMegapixels === null ? null : formatMegapixels(reducedMegapixels);
 
-  useEffect(() => {
+  const reportReduction = useEffectEvent(() => {
     if (delivered) {
       showToast({
         text: translate('reducedResolution', {delivered, requested}),
         isError: true,
       });
     }
-  }, [delivered, requested, showToast, translate]);
+  });
+  useEffect(() => reportReduction(), [reducedMegapixels]);
 
   const parts = [
     focalMm === null

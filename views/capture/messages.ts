@@ -106,15 +106,15 @@ export const exitMessages = defineMessages('capture.exit', {
 });
 
 export const introMessages = defineMessages('capture.intro', {
-  sphericalTitle: 'Turn around the phone',
+  sphericalTitle: 'Step around the phone',
   sphericalTip1:
-    'Keep the lens over one spot and step around it, so that near things line up.',
+    'Keep the lens over one spot as you turn, so that near things line up.',
   sphericalTip2: 'Hold the ring on each dot. The photo takes itself.',
   planarTitle: "Slide, don't turn",
   planarTip1: 'Keep the phone parallel to the surface and at one distance.',
   planarTip2:
     'Move slowly, and hold the ring on each dot. The photo takes itself.',
-  rigTitle: 'Turn around the lens',
+  rigTitle: 'Pivot on the lens',
   rigTip1: "Mount the phone on your camera, and pivot about the camera's lens.",
   rigTip2:
     'Fire your camera at each dot. Hold there for a second, or tap the dot, to mark it.',

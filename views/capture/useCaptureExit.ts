@@ -1,15 +1,12 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useShowToast} from '../../components/overlays/Toast';
 import {MIN_TARGET_COUNT} from '../../domain/capture/plan';
-import {getErrorCode} from '../../domain/errors';
-import {useTranslate} from '../../helpers/locale';
+import type {Project} from '../../domain/project';
+import {useShowErrorToast} from '../../helpers/errorToast';
 import {useBackHandler, useNavigator} from '../../helpers/navigation';
-import {errorMessages} from '../../i18n/messages';
 import {finishCapture} from '../../store/capture/captureProject';
 import type {CaptureSession} from '../../store/capture/captureSession';
 import {useAppDispatch} from '../../store/hooks';
 import {deleteProject} from '../../store/projects/management';
-import type {Project} from '../../domain/project';
 
 export type ExitQuestion = 'leave' | 'tooFew';
 
@@ -42,8 +39,7 @@ export const useCaptureExit = ({
 }: ExitOptions): CaptureExit => {
   const dispatch = useAppDispatch();
   const navigator = useNavigator();
-  const showToast = useShowToast();
-  const translateError = useTranslate(errorMessages);
+  const showErrorToast = useShowErrorToast();
   const [question, setQuestion] = useState<ExitQuestion | null>(null);
   const [isLeaving, setIsLeaving] = useState(false);
   const projectId = project.id;
@@ -60,7 +56,7 @@ export const useCaptureExit = ({
       await navigate();
     } catch (error) {
       setIsLeaving(false);
-      showToast({text: translateError(getErrorCode(error)), isError: true});
+      showErrorToast(error);
     }
   };
 

@@ -62,7 +62,8 @@ export const ExportSheet: FC<ExportSheetProps> = ({
   onClose,
 }) => {
   const translate = useTranslate(messages);
-  const {formatBytes, formatPixelSize, formatPresetName} = useFormatters();
+  const {formatBitDepth, formatBytes, formatPixelSize, formatPresetName} =
+    useFormatters();
   const presets = useAppSelector(selectPresets);
   const defaultPreset = useAppSelector(selectDefaultPreset);
   const [presetId, setPresetId] = useState(initialPresetId);
@@ -78,6 +79,7 @@ export const ExportSheet: FC<ExportSheetProps> = ({
     return estimate.exceededLimitPx === null
       ? translate('estimate', {
           pixelSize: formatPixelSize(estimate.geometry),
+          bitDepth: formatBitDepth(estimate.bitDepth),
           fileSize: formatBytes(estimate.fileBytes),
         })
       : translate('tooLargeForPreset');

@@ -50,7 +50,11 @@ const ToolButton: FC<ToolButtonProps> = ({
       aria-busy={isBusy}
       onPress={onPress}
       style={styles.slot}>
-      <View style={[styles.tool, !!unavailableReason && styles.unavailable]}>
+      <View
+        style={[
+          styles.tool,
+          !!unavailableReason && !isSelected && styles.unavailable,
+        ]}>
         <View style={[styles.circle, isSelected && styles.selected]}>
           {isBusy ? (
             <ActivityIndicator color={colors.accent} />

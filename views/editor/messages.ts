@@ -44,7 +44,7 @@ export const messages = defineMessages('editor', {
   middleExposure: 'Single exposure',
 
   exportPreset: 'Export preset',
-  estimate: '{pixelSize} · about {fileSize}',
+  estimate: '{pixelSize} · {bitDepth} · about {fileSize}',
   tooLargeForPreset: 'Too large for this format',
   saveToLibrary: 'Save to library',
   share: 'Share',

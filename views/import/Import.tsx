@@ -1,25 +1,20 @@
 import {useEffect, useEffectEvent, type FC, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/layout/Screen';
 import {StateMessage} from '../../components/layout/StateMessage';
+import {TaskScreen} from '../../components/layout/TaskScreen';
 import {TopBar} from '../../components/layout/TopBar';
 import {Notice} from '../../components/Notice';
-import {TaskProgress} from '../../components/TaskProgress';
-import {WireSphere} from '../../components/WireSphere';
 import type {ErrorCode} from '../../domain/errors';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
 import {usePermissionStatus} from '../../helpers/permissions';
 import {useServices} from '../../helpers/services';
-import {SPACING} from '../../helpers/theme';
 import {commonMessages, errorMessages} from '../../i18n/messages';
 import type {ScreenParams} from '../../services/navigation';
 import {useImport} from '../../store/importing/useImport';
 import {ImportSummary} from './ImportSummary';
 import {messages} from './messages';
-
-const MARK_SIZE = 160;
 
 const FAILURE_ADVICE: Partial<Record<ErrorCode, keyof typeof messages>> = {
   notEnoughStorage: 'storageAdvice',
@@ -98,22 +93,14 @@ export const Import: FC<ScreenParams['import']> = ({source, projectId}) => {
     );
   }
   if (state.phase === 'importing') {
-    return renderScreen(
-      <View style={styles.progress}>
-        <View style={styles.mark}>
-          <WireSphere size={MARK_SIZE} />
-        </View>
-        <TaskProgress
-          title={translate(`${source}Progress`)}
-          fraction={state.fraction}
-          hint={translate(`${source}ProgressHint`, {count: state.fileCount})}
-        />
-      </View>,
-      <Button
-        label={translateCommon('cancel')}
-        variant="secondary"
-        onPress={cancelImport}
-      />,
+    return (
+      <TaskScreen
+        screenTitle={translate(`${source}Title`)}
+        title={translate(`${source}Progress`)}
+        fraction={state.fraction}
+        hint={translate(`${source}ProgressHint`, {count: state.fileCount})}
+        onCancel={cancelImport}
+      />
     );
   }
   if (state.phase === 'failed') {
@@ -159,8 +146,3 @@ export const Import: FC<ScreenParams['import']> = ({source, projectId}) => {
     chooseButton,
   );
 };
-
-const styles = StyleSheet.create({
-  progress: {flexGrow: 1, justifyContent: 'center', gap: SPACING.xxl},
-  mark: {alignItems: 'center'},
-});

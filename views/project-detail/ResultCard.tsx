@@ -4,6 +4,7 @@ import {Button} from '../../components/Button';
 import {PanoramaThumbnail} from '../../components/PanoramaThumbnail';
 import {Touchable} from '../../components/Touchable';
 import {Text} from '../../components/Text';
+import {FORMAT_NAMES} from '../../domain/presets';
 import type {Project} from '../../domain/project';
 import {getPyramidThumbnailPath} from '../../domain/projectPaths';
 import type {Panorama} from '../../domain/stitching';
@@ -27,9 +28,11 @@ export const ResultCard: FC<ResultCardProps> = ({
 }) => {
   const translate = useTranslate(messages);
   const translateProject = useTranslate(projectMessages);
-  const {formatBytes, formatFieldOfView, formatPixelSize} = useFormatters();
+  const {formatBitDepth, formatBytes, formatFieldOfView, formatPixelSize} =
+    useFormatters();
   const navigator = useNavigator();
-  const {geometry, tilePyramid, fileBytes} = panorama.render;
+  const {geometry, tilePyramid, encoding, bitDepth, fileBytes} =
+    panorama.render;
   const ids = {projectId: project.id, panoramaId: panorama.id};
   const openViewer = () =>
     navigator.push({
@@ -39,6 +42,12 @@ export const ResultCard: FC<ResultCardProps> = ({
   const labels = [
     ...(project.mode === 'planar' ? [] : [formatFieldOfView(geometry)]),
     ...(panorama.isHdr ? [translateProject('hdr')] : []),
+  ];
+  const facts = [
+    formatPixelSize(geometry),
+    FORMAT_NAMES[encoding.format],
+    formatBitDepth(bitDepth),
+    formatBytes(fileBytes),
   ];
   return (
     <View style={styles.card}>
@@ -55,7 +64,7 @@ export const ResultCard: FC<ResultCardProps> = ({
         color="secondaryText"
         isTabular
         style={styles.facts}>
-        {`${formatPixelSize(geometry)} · ${formatBytes(fileBytes)}`}
+        {facts.join(' · ')}
       </Text>
       <View style={styles.buttons}>
         <Button

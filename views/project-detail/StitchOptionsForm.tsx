@@ -9,6 +9,7 @@ import {usePresetOptions} from '../../components/forms/usePresetOptions';
 import {SectionLabel} from '../../components/layout/SectionLabel';
 import {Text} from '../../components/Text';
 import {PROJECTIONS, type Projection} from '../../domain/panorama';
+import {FORMAT_NAMES, isLossyFormat} from '../../domain/presets';
 import {useTranslate} from '../../helpers/locale';
 import {SPACING} from '../../helpers/theme';
 import {projectionLimitMessages, projectionMessages} from '../../i18n/messages';
@@ -20,7 +21,7 @@ const SWITCH_KEYS = ['deghost', 'exposureMatch', 'autoCrop'] as const;
 type ProjectionChoice = Projection | 'automatic';
 
 export const StitchOptionsForm: FC<{form: StitchForm}> = ({
-  form: {options, groups = [], changeOptions},
+  form: {options, preset, groups = [], changeOptions},
 }) => {
   const translate = useTranslate(messages);
   const translateProjection = useTranslate(projectionMessages);
@@ -46,6 +47,11 @@ export const StitchOptionsForm: FC<{form: StitchForm}> = ({
   const changeProjection = (choice: ProjectionChoice): void =>
     changeOptions({projection: choice === 'automatic' ? null : choice});
   const hasSeveralGroups = groups.length > 1;
+  const isHdr = groups.some(({brackets}) => brackets.length > 0);
+  const hdrNote = translate(
+    isLossyFormat(preset.format) ? 'hdrToneMapped' : 'hdrKept',
+    {format: FORMAT_NAMES[preset.format]},
+  );
 
   return (
     <>
@@ -72,7 +78,7 @@ export const StitchOptionsForm: FC<{form: StitchForm}> = ({
           )}
         </View>
       )}
-      <FormSection>
+      <FormSection footnote={isHdr ? hdrNote : undefined}>
         {hasSeveralGroups && (
           <SelectRow
             label={translate('projection')}

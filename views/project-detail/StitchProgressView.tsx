@@ -1,9 +1,10 @@
 import {useState, type FC, type ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Icon} from '../../components/icons/Icon';
 import {Screen} from '../../components/layout/Screen';
 import {SectionLabel} from '../../components/layout/SectionLabel';
+import {useIsShortWindow} from '../../components/layout/useViewport';
 import {ConfirmSheet} from '../../components/overlays/ConfirmSheet';
 import {TaskProgress} from '../../components/TaskProgress';
 import {Text} from '../../components/Text';
@@ -33,8 +34,6 @@ const LISTED_STAGES: EngineStage[] = [
   'saving',
 ];
 const SECONDS_STEP = 5;
-/** A shorter window shows the current stage alone. */
-const MIN_HEIGHT_FOR_STAGE_LIST = 660;
 
 const useTimeHint = (progress: StitchProgress | undefined): string => {
   const translate = useTranslate(messages);
@@ -83,7 +82,7 @@ export const StitchProgressView: FC<{
   const dispatch = useAppDispatch();
   const showErrorToast = useShowErrorToast();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
-  const {height} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const {project, jobs} = document;
   const progress = useAppSelector(state =>
     selectStitchProgress(state, project.id),
@@ -134,7 +133,7 @@ export const StitchProgressView: FC<{
           fraction={progress?.fraction ?? 0}
           hint={useTimeHint(progress)}
         />
-        {height >= MIN_HEIGHT_FOR_STAGE_LIST && (
+        {!isShortWindow && (
           <View aria-hidden style={styles.stages}>
             {stages.map((stage, index) => (
               <StageRow

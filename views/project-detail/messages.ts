@@ -80,6 +80,9 @@ export const messages = defineMessages('projectDetail', {
   exposureMatch: 'Exposure matching',
   autoCrop: 'Auto-crop',
   preset: 'Export preset',
+  hdrKept: 'The exposures are fused into one 16-bit panorama.',
+  hdrToneMapped:
+    'The exposures are fused, then tone-mapped to the 8 bits of {format}. TIFF and PNG keep all 16.',
   estimate: '{size} · about {bytes}',
   scaledEstimate: 'Scaled to {size} · about {bytes}',
   groupsEstimate: '{count} panoramas · about {bytes}',

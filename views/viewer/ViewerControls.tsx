@@ -16,6 +16,7 @@ import {
   RADII,
   SPACING,
 } from '../../helpers/theme';
+import {useExclusiveAction} from '../../helpers/useExclusiveAction';
 import {commonMessages} from '../../i18n/messages';
 import {shareNamedFile} from '../../store/editor/exports';
 import {useAppDispatch} from '../../store/hooks';
@@ -36,6 +37,11 @@ const TitleRow: FC<{panorama: ViewedPanorama}> = ({panorama}) => {
     geometry.projection === 'planar'
       ? formatters.formatPixelSize(geometry)
       : formatters.formatFieldOfView(geometry);
+  const sharePanorama = useExclusiveAction(() =>
+    dispatch(shareNamedFile(panorama.path, panorama.name)).catch(() =>
+      showToast({text: translate('shareFailed'), isError: true}),
+    ),
+  );
 
   return (
     <>
@@ -68,11 +74,7 @@ const TitleRow: FC<{panorama: ViewedPanorama}> = ({panorama}) => {
         icon="share-alt"
         variant="overlay"
         accessibilityLabel={translate('share')}
-        onPress={() =>
-          dispatch(shareNamedFile(panorama.path, panorama.name)).catch(() =>
-            showToast({text: translate('shareFailed'), isError: true}),
-          )
-        }
+        onPress={sharePanorama}
       />
     </>
   );

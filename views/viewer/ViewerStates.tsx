@@ -1,14 +1,12 @@
 import type {FC} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Screen} from '../../components/layout/Screen';
 import {StateMessage} from '../../components/layout/StateMessage';
+import {TaskScreen} from '../../components/layout/TaskScreen';
 import {TopBar} from '../../components/layout/TopBar';
-import {TaskProgress} from '../../components/TaskProgress';
 import type {ErrorCode} from '../../domain/errors';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
-import {SPACING} from '../../helpers/theme';
 import {commonMessages, errorMessages} from '../../i18n/messages';
 import {messages} from './messages';
 import {useLibraryPicker} from './useLibraryPicker';
@@ -20,22 +18,14 @@ export const PreparingState: FC<{name: string; fraction: number}> = ({
 }) => {
   const navigator = useNavigator();
   const translate = useTranslate(messages);
-  const translateCommon = useTranslate(commonMessages);
   return (
-    <Screen header={<TopBar title={name} />}>
-      <View style={styles.preparing}>
-        <TaskProgress
-          title={translate('preparing')}
-          hint={translate('preparingDetail')}
-          fraction={fraction}
-        />
-        <Button
-          label={translateCommon('cancel')}
-          variant="secondary"
-          onPress={navigator.pop}
-        />
-      </View>
-    </Screen>
+    <TaskScreen
+      screenTitle={name}
+      title={translate('preparing')}
+      hint={translate('preparingDetail')}
+      fraction={fraction}
+      onCancel={navigator.pop}
+    />
   );
 };
 
@@ -97,14 +87,3 @@ export const LibraryFileFailure: FC<LibraryFileFailureProps> = ({
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  preparing: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: SPACING.xl,
-    width: '100%',
-    maxWidth: 440,
-    alignSelf: 'center',
-  },
-});

@@ -1,10 +1,6 @@
-import {useRef} from 'react';
-import {useShowToast} from '../../components/overlays/Toast';
-import {getErrorCode} from '../../domain/errors';
-import {useTranslate} from '../../helpers/locale';
 import {usePermissionStatus} from '../../helpers/permissions';
 import {useServices} from '../../helpers/services';
-import {errorMessages} from '../../i18n/messages';
+import {useExclusiveAction} from '../../helpers/useExclusiveAction';
 import type {ViewerSource} from '../../services/navigation';
 
 interface LibraryPicker {
@@ -17,27 +13,12 @@ export const useLibraryPicker = (
 ): LibraryPicker => {
   const {photoLibrary} = useServices();
   const {status, request} = usePermissionStatus('photos');
-  const showToast = useShowToast();
-  const translateError = useTranslate(errorMessages);
-  const isPicking = useRef(false);
-
-  const pickPanorama = async (): Promise<void> => {
-    if (isPicking.current) {
-      return;
+  const pickPanorama = useExclusiveAction(async () => {
+    const isAllowed = (await request()) !== 'denied';
+    const file = isAllowed ? await photoLibrary.pickPhoto() : null;
+    if (file) {
+      onPick({kind: 'library', ...file});
     }
-    isPicking.current = true;
-    try {
-      const isAllowed = (await request()) !== 'denied';
-      const file = isAllowed ? await photoLibrary.pickPhoto() : null;
-      if (file) {
-        onPick({kind: 'library', ...file});
-      }
-    } catch (error) {
-      showToast({text: translateError(getErrorCode(error)), isError: true});
-    } finally {
-      isPicking.current = false;
-    }
-  };
-
+  });
   return {isDenied: status === 'denied', pickPanorama};
 };

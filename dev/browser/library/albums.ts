@@ -56,7 +56,7 @@ const buildMosaic = (): Shot[] =>
     })),
   );
 
-export const renderShots = (
+const renderShots = (
   {simulator}: Simulation,
   directory: string,
   shots: Shot[],

@@ -111,17 +111,19 @@ const drawDot = (
   canvas.drawCircle(x, y, radius, paint);
 };
 
+const getCenterDistance = ({x, y}: Point, {layout}: SceneCamera): number => {
+  'worklet';
+  return Math.hypot(x - layout.center.x, y - layout.center.y);
+};
+
 const getDotRadius = (
   point: Point,
   restingRadius: number,
   dotScale: number,
-  {layout}: SceneCamera,
+  camera: SceneCamera,
 ): number => {
   'worklet';
-  const distance = Math.hypot(
-    point.x - layout.center.x,
-    point.y - layout.center.y,
-  );
+  const distance = getCenterDistance(point, camera);
   const nearness = clampNumber(
     1 - distance / (DOT_GROWTH_DISTANCE * dotScale),
     0,
@@ -144,18 +146,24 @@ const drawArrow = (canvas: SkCanvas, {point, angleRad}: EdgeArrow): void => {
   canvas.restore();
 };
 
-/** An arrow at the edge stands in for the bright dot while that is out of view. */
+/** A pending dot inside the ring takes the bright dot's role. An arrow at the edge stands in for a bright dot out of view. */
 export const drawDots = (
   canvas: SkCanvas,
-  {dots, brightDot, dotScale}: Markers,
+  {dots, brightDot: suggestedDot, dotScale}: Markers,
   camera: SceneCamera,
 ): void => {
   'worklet';
-  const arrow = brightDot && findEdgeArrow(brightDot.center, camera);
   const {top, height} = camera.layout.guideArea;
   const dotsClearOfControls = listVisible(dots, camera, DOT_RADII.aimed).filter(
     ({point}) => point.y > top && point.y < top + height,
   );
+  const aimed = dotsClearOfControls.find(
+    ({item, point}) =>
+      !item.isCaptured &&
+      getCenterDistance(point, camera) < RING_RADIUS * dotScale,
+  );
+  const brightDot = aimed?.item ?? suggestedDot;
+  const arrow = brightDot && findEdgeArrow(brightDot.center, camera);
   for (const {item, point} of dotsClearOfControls) {
     if (item.targetId === brightDot?.targetId) {
       if (!arrow) {
