@@ -5,13 +5,8 @@ set(NITRO_DIRECTORY ${ROOT_DIRECTORY}/node_modules/react-native-nitro-modules/cp
 set(JSI_DIRECTORY ${ROOT_DIRECTORY}/node_modules/react-native/ReactCommon/jsi)
 set(GENERATED_DIRECTORY ${MODULE_DIRECTORY}/nitrogen/generated/shared/c++)
 
-# Nitro's headers include each other by file name, and as <NitroModules/name>.
-file(GLOB_RECURSE NITRO_HEADERS ${NITRO_DIRECTORY}/*.hpp)
-file(MAKE_DIRECTORY ${CMAKE_CURRENT_BINARY_DIR}/include/NitroModules)
-foreach(HEADER ${NITRO_HEADERS})
-  cmake_path(GET HEADER FILENAME HEADER_NAME)
-  file(CREATE_LINK ${HEADER} ${CMAKE_CURRENT_BINARY_DIR}/include/NitroModules/${HEADER_NAME} SYMBOLIC)
-endforeach()
+set(INCLUDE_DIRECTORY ${CMAKE_CURRENT_BINARY_DIR}/include)
+include(link_nitro_headers.cmake)
 
 file(GLOB NITRO_SOURCES ${NITRO_DIRECTORY}/core/*.cpp ${NITRO_DIRECTORY}/jsi/*.cpp
   ${NITRO_DIRECTORY}/prototype/*.cpp ${NITRO_DIRECTORY}/threading/*.cpp ${NITRO_DIRECTORY}/utils/*.cpp)
@@ -21,8 +16,8 @@ add_library(nitro STATIC EXCLUDE_FROM_ALL
 set_target_properties(nitro PROPERTIES UNITY_BUILD ON UNITY_BUILD_BATCH_SIZE 0 EXPORT_COMPILE_COMMANDS OFF)
 target_compile_features(nitro PUBLIC cxx_std_20)
 target_compile_options(nitro PRIVATE -O0 -w)
-target_include_directories(nitro SYSTEM PUBLIC ${CMAKE_CURRENT_BINARY_DIR}/include
-  ${CMAKE_CURRENT_BINARY_DIR}/include/NitroModules ${JSI_DIRECTORY} ${GENERATED_DIRECTORY})
+target_include_directories(nitro SYSTEM PUBLIC
+  ${INCLUDE_DIRECTORY} ${INCLUDE_DIRECTORY}/NitroModules ${JSI_DIRECTORY} ${GENERATED_DIRECTORY})
 
 file(GLOB BINDING_SOURCES CONFIGURE_DEPENDS
   ${MODULE_DIRECTORY}/cpp/*/*.cpp ${MODULE_DIRECTORY}/ios/*.cpp ${MODULE_DIRECTORY}/tests/*.cpp)

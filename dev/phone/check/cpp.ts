@@ -14,6 +14,7 @@ const COMPILER = process.env.CYCLORA_CLANG ?? 'clang++';
 /** For systems on which libc++ cannot be installed next to Ceres; see docs/phone-builds.md. */
 const LIBCXX_INCLUDE_DIRECTORY = process.env.CYCLORA_LIBCXX_INCLUDE_DIRECTORY;
 const GENERATED_DIRECTORY = `${MODULE_DIRECTORY}/nitrogen/generated/shared/c++`;
+const APPLE_INTEGERS_PATH = path.resolve('dev/phone/check/apple_integers.hpp');
 const PKG_CONFIG_NAMES = [
   'opencv4',
   'eigen3',
@@ -25,23 +26,12 @@ const PKG_CONFIG_NAMES = [
   'libhwy',
 ];
 
-/** Nitro's headers include each other by file name, and as `<NitroModules/name>`. */
-const linkNitroHeaders = (outputDirectory: string): string => {
-  const directory = path.join(outputDirectory, 'NitroModules');
-  fs.mkdirSync(directory);
-  for (const header of listFiles(
-    ['node_modules/react-native-nitro-modules/cpp'],
-    /\.hpp$/,
-  )) {
-    fs.symlinkSync(
-      path.resolve(header),
-      path.join(directory, path.basename(header)),
-    );
-  }
-  return directory;
-};
-
 const listFlags = async (outputDirectory: string): Promise<string[]> => {
+  await runTool('cmake', [
+    `-DINCLUDE_DIRECTORY=${outputDirectory}`,
+    '-P',
+    'dev/phone/binding/link_nitro_headers.cmake',
+  ]);
   const libraryFlags = await runTool('pkg-config', [
     '--cflags-only-I',
     ...PKG_CONFIG_NAMES,
@@ -52,7 +42,7 @@ const listFlags = async (outputDirectory: string): Promise<string[]> => {
       .split(/\s+/)
       .map(flag => flag.slice('-I'.length)),
     outputDirectory,
-    linkNitroHeaders(outputDirectory),
+    path.join(outputDirectory, 'NitroModules'),
     'node_modules/react-native/ReactCommon/jsi',
     GENERATED_DIRECTORY,
   ];
@@ -83,13 +73,30 @@ const writeUnitySource = (
   return unityPath;
 };
 
+/** On iOS the binding compiles in a pod, which has the engine's headers but not those of its libraries. */
+const checkBindingIncludes = async (flags: string[]): Promise<void> => {
+  const dependencies = await runTool(COMPILER, [
+    ...flags,
+    '-M',
+    ...listFiles([`${MODULE_DIRECTORY}/cpp/binding`], /\.cpp$/),
+  ]);
+  assertNoProblems(
+    'The binding includes headers that its pod lacks',
+    dependencies.match(/\S*(opencv2\/core|nlohmann\/json\w*)\.hpp/g) ?? [],
+  );
+};
+
 /** Parses the binding and the engine with the compiler and the standard library that both phones use. */
 export const checkCpp = async (): Promise<void> => {
   const outputDirectory = makeOutputDirectory('cpp');
   const flags = await listFlags(outputDirectory);
+  await checkBindingIncludes(flags);
   // Parsing this header is most of the time of most files.
   const headerPath = path.join(outputDirectory, 'opencv.hpp');
-  fs.writeFileSync(headerPath, '#include <opencv2/core.hpp>\n');
+  fs.writeFileSync(
+    headerPath,
+    `#include "${APPLE_INTEGERS_PATH}"\n#include <opencv2/core.hpp>\n`,
+  );
   await runTool(COMPILER, [
     ...flags,
     '-fpch-instantiate-templates',
@@ -114,7 +121,7 @@ export const checkCpp = async (): Promise<void> => {
     for (let source = pendingPaths.pop(); source; source = pendingPaths.pop()) {
       const headerFlags = source.startsWith('engine/')
         ? ['-include-pch', `${headerPath}.pch`]
-        : [];
+        : ['-include', APPLE_INTEGERS_PATH];
       await runTool(COMPILER, [
         ...flags,
         ...headerFlags,
