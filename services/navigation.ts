@@ -30,6 +30,9 @@ export interface ScreenParams {
   /** Without `presetId`, creates a preset. */
   presetForm: {presetId?: string};
   about: NoParams;
+  licences: NoParams;
+  /** `name` is that of a `LicenceNotice`. */
+  licenceText: {name: string};
 }
 
 export type ScreenName = keyof ScreenParams;

@@ -7,6 +7,8 @@ import type {
   TabName,
 } from '../services/navigation';
 import {About} from './about/About';
+import {Licences} from './about/Licences';
+import {LicenceText} from './about/LicenceText';
 import {CaptureSetup} from './capture-setup/CaptureSetup';
 import {Capture} from './capture/Capture';
 import {Editor} from './editor/Editor';
@@ -49,6 +51,8 @@ export const SCREENS: {[Name in ScreenName]: ScreenDefinition<Name>} = {
   presetList: {component: PresetList},
   presetForm: {component: PresetForm},
   about: {component: About},
+  licences: {component: Licences},
+  licenceText: {component: LicenceText},
 };
 
 export interface TabDefinition {

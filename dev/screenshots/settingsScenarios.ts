@@ -15,9 +15,22 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await phone.tap('Close');
       await phone.tap('About Cyclora');
       await takeScreenshot('settings-about');
+      await phone.tap('Open-source licences');
+      await takeScreenshot('settings-licences');
+      await phone.tap('Back');
       await phone.tap('Back');
       await phone.page.getByLabel('About Cyclora').scrollIntoViewIfNeeded();
       await takeScreenshot('settings-end');
+    },
+  },
+  {
+    name: 'settings-licence-text',
+    run: async (phone, takeScreenshot) => {
+      await phone.openTab('settings', {
+        name: 'licenceText',
+        params: {name: 'LibRaw'},
+      });
+      await takeScreenshot('settings-licence-text');
     },
   },
   {

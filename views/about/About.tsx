@@ -1,20 +1,21 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {FormSection} from '../../components/forms/FormSection';
-import {Row} from '../../components/forms/Row';
+import {LinkRow} from '../../components/forms/LinkRow';
 import {Screen} from '../../components/layout/Screen';
 import {TopBar} from '../../components/layout/TopBar';
 import {Text} from '../../components/Text';
 import {WireSphere} from '../../components/WireSphere';
 import {useTranslate} from '../../helpers/locale';
+import {useNavigator} from '../../helpers/navigation';
 import {useServices} from '../../helpers/services';
 import {SPACING} from '../../helpers/theme';
 import {displayName} from '../../app.json';
-import {LIBRARIES_BY_LICENCE} from './libraries';
 import {messages} from './messages';
 
 export const About: FC = () => {
   const translate = useTranslate(messages);
+  const navigator = useNavigator();
   const {device} = useServices();
   return (
     <Screen header={<TopBar title={translate('title')} />}>
@@ -28,12 +29,11 @@ export const About: FC = () => {
       <FormSection label={translate('privacy')}>
         <Text style={styles.statement}>{translate('privacyStatement')}</Text>
       </FormSection>
-      <FormSection
-        label={translate('licences')}
-        footnote={translate('jpegCredit')}>
-        {Object.entries(LIBRARIES_BY_LICENCE).map(([licence, names]) => (
-          <Row key={licence} label={licence} hint={names.join(', ')} />
-        ))}
+      <FormSection footnote={translate('credits')}>
+        <LinkRow
+          label={translate('licences')}
+          onPress={() => navigator.push({name: 'licences', params: {}})}
+        />
       </FormSection>
     </Screen>
   );

@@ -7,6 +7,8 @@ export const messages = defineMessages('about', {
   privacyStatement:
     'Capture, stitching and viewing all happen on this phone. Cyclora has no account, collects no data and never goes online. A panorama leaves the app only when you export or share it, and it then carries the location of its photos, if they have one.',
   licences: 'Open-source licences',
-  jpegCredit:
-    'This software is based in part on the work of the Independent JPEG Group.',
+  licence: 'Licence',
+  sourceCode: 'Source code',
+  credits:
+    'This software is based in part on the work of the Independent JPEG Group and of the FreeType Team.',
 });
