@@ -29,6 +29,15 @@ const remove = async (path: string): Promise<void> => {
   }
 };
 
+/** The library's `mv` does not flush, so a power loss could leave a listed frame empty. */
+const move = (sourcePath: string, destinationPath: string): Promise<void> =>
+  runWrite(() =>
+    atomicFiles.replaceFile(
+      resolvePath(sourcePath),
+      resolvePath(destinationPath),
+    ),
+  );
+
 const readText = async (path: string): Promise<string> => {
   if (!(await exists(path))) {
     throw new AppError('fileNotFound', `no file at ${path}`);
@@ -40,10 +49,8 @@ const writeText = async (path: string, text: string): Promise<void> => {
   // The library creates the parent directory; a partial file there is removed at the next launch.
   const partialPath = resolvePath(`${TEMPORARY_DIRECTORY}/${nanoid()}.partial`);
   try {
-    await runWrite(async () => {
-      await fs.writeFile(partialPath, text, 'utf8');
-      await atomicFiles.replaceFile(partialPath, resolvePath(path));
-    });
+    await runWrite(() => fs.writeFile(partialPath, text, 'utf8'));
+    await move(partialPath, path);
   } catch (error) {
     await remove(partialPath);
     throw error;
@@ -75,11 +82,7 @@ export const files: Files = {
   writeText,
   makeDirectory,
   listDirectory,
-  move: async (sourcePath, destinationPath) => {
-    await runWrite(() =>
-      fs.mv(resolvePath(sourcePath), resolvePath(destinationPath)),
-    );
-  },
+  move,
   copy: async (sourcePath, destinationPath) => {
     await runWrite(() =>
       fs.cp(resolvePath(sourcePath), resolvePath(destinationPath)),

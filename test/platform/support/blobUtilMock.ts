@@ -48,10 +48,6 @@ export const blobUtilMock = {
       refuseExistingPath(directory);
       fs.mkdirSync(directory, {recursive: true});
     },
-    mv: async (source, destination) => {
-      refuseExistingPath(destination);
-      fs.renameSync(source, destination);
-    },
     readFile: async (filePath, encoding) => fs.readFileSync(filePath, encoding),
     stat: async filePath => {
       const stats = fs.statSync(filePath);
