@@ -33,5 +33,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  // Each worker compiles React Native for itself when the cache is empty, and the default on two cores is one worker.
+  maxWorkers: 2,
   testTimeout: 180000,
 };
