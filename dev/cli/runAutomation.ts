@@ -15,6 +15,9 @@ const runAction = async ([action, ...args]: string[]): Promise<unknown> => {
   });
 };
 
+// A reader that closes the progress stream, such as `head`, must not crash the stitch.
+process.stderr.on('error', () => {});
+
 runAction(process.argv.slice(2)).then(
   result => console.log(JSON.stringify(result)),
   (error: Error & Partial<AutomationError>) => {

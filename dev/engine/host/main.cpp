@@ -82,6 +82,8 @@ int main(int argumentCount, char** arguments) {
   // files.
   std::signal(SIGPIPE, SIG_IGN);
   std::signal(SIGINT, SIG_IGN);
+  // A write past the file size limit then fails like any other.
+  std::signal(SIGXFSZ, SIG_IGN);
   std::cin.tie(nullptr);
 
   cyclora::EngineEnvironment environment;
