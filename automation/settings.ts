@@ -34,6 +34,10 @@ const requireSettingKey = (app: App, key: string): SettingKey => {
   return key;
 };
 
+/** Returns null unless `text` is `true` or `false`, in any case. */
+export const parseBoolean = (text: string): boolean | null =>
+  /^(true|false)$/i.test(text) ? text.toLowerCase() === 'true' : null;
+
 /** Automation apps pass text; returns it unchanged unless it spells a value of the setting's type. */
 const parseValue = (key: SettingKey, value: unknown): unknown => {
   if (typeof value !== 'string') {
@@ -42,9 +46,7 @@ const parseValue = (key: SettingKey, value: unknown): unknown => {
   const text = value.trim();
   switch (typeof DEFAULT_SETTINGS[key]) {
     case 'boolean':
-      return /^(true|false)$/i.test(text)
-        ? text.toLowerCase() === 'true'
-        : text;
+      return parseBoolean(text) ?? text;
     case 'number':
       return DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : text;
     default:

@@ -19,7 +19,7 @@ const SAMPLE_PROJECTS: SampleProject[] = [
 ];
 
 /** Imports an album of the simulated library as the app would, and resolves with the project's id. */
-export const addSampleProject = async (
+const addSampleProject = async (
   {app: {store}, library}: Preview,
   {name, albumId, isStitched}: SampleProject,
 ): Promise<string> => {

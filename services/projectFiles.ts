@@ -1,5 +1,4 @@
 import {AppError} from '../domain/errors';
-import {isInsideDirectory} from '../domain/fileNames';
 import type {ProjectDocument} from '../domain/project';
 import {
   parsePanoramaRecord,
@@ -7,15 +6,12 @@ import {
   serializePanoramaRecord,
   serializeProjectDocument,
 } from '../domain/projectFormat';
-import {getProjectPaths, listReferencedPaths} from '../domain/projectPaths';
+import {getProjectPaths} from '../domain/projectPaths';
 import type {Panorama} from '../domain/stitching';
 import {TEMPORARY_DIRECTORY, type Files} from './files';
 
 /** Holds an entry for each project that was written since the launch, whose index entry may be stale. */
 export const INDEX_JOURNAL_DIRECTORY = 'index-journal';
-
-/** See `engine/io/output_file.hpp`. */
-const PARTIAL_FILE_SUFFIX = '.partial';
 
 /** A copy of a panorama's entry in `project.json`, kept in its render's directory for a rebuild of the project. */
 const PANORAMA_RECORD_NAME = 'panorama.json';
@@ -113,82 +109,4 @@ export const removeProjectDirectory = async (
     await files.move(directory, removedDirectory);
     await files.remove(removedDirectory);
   }
-};
-
-/** Removes the project's files that `previous` refers to and `current` does not. */
-export const removeReleasedFiles = async (
-  files: Files,
-  previous: ProjectDocument,
-  current: ProjectDocument,
-): Promise<void> => {
-  const {directory} = getProjectPaths(current.project.id);
-  const keptPaths = listReferencedPaths(current);
-  const releasedPaths = [...listReferencedPaths(previous)].filter(
-    path => !keptPaths.has(path) && isInsideDirectory(path, directory),
-  );
-  await Promise.all(releasedPaths.map(path => files.remove(path)));
-};
-
-const removeUnreferencedEntries = async (
-  files: Files,
-  document: ProjectDocument,
-  directories: string[],
-): Promise<void> => {
-  const keptPaths = listReferencedPaths(document);
-  for (const directory of directories) {
-    for (const name of await files.listDirectory(directory)) {
-      if (!keptPaths.has(`${directory}/${name}`)) {
-        await files.remove(`${directory}/${name}`);
-      }
-    }
-  }
-};
-
-/** Removes the alignments and renders that a failed or cancelled job left. */
-export const removeOrphanedOutputs = (
-  files: Files,
-  document: ProjectDocument,
-): Promise<void> => {
-  const {alignmentsDirectory, rendersDirectory} = getProjectPaths(
-    document.project.id,
-  );
-  return removeUnreferencedEntries(files, document, [
-    alignmentsDirectory,
-    rendersDirectory,
-  ]);
-};
-
-/** The engine replaces a model by way of a partial file in its directory. */
-const removePartialModels = async (
-  files: Files,
-  {alignment, panoramas}: ProjectDocument,
-): Promise<void> => {
-  const directories = new Set(
-    [...(alignment?.groups ?? []), ...panoramas].map(
-      ({modelDirectory}) => modelDirectory,
-    ),
-  );
-  for (const directory of directories) {
-    for (const name of await files.listDirectory(directory)) {
-      if (name.endsWith(PARTIAL_FILE_SUFFIX)) {
-        await files.remove(`${directory}/${name}`);
-      }
-    }
-  }
-};
-
-/** Removes all that a killed process left. Only for the launch: later, a frame may be about to be stored. */
-export const removeInterruptedFiles = async (
-  files: Files,
-  document: ProjectDocument,
-): Promise<void> => {
-  const {framesDirectory, thumbnailsDirectory} = getProjectPaths(
-    document.project.id,
-  );
-  await removeUnreferencedEntries(files, document, [
-    framesDirectory,
-    thumbnailsDirectory,
-  ]);
-  await removeOrphanedOutputs(files, document);
-  await removePartialModels(files, document);
 };

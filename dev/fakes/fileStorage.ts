@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type {Files} from '../../services/files';
 import type {KeyValueStorage} from '../../services/system';
 
@@ -8,13 +9,7 @@ const getItemPath = (key: string): string =>
 
 /** Key-value storage with one file a key. Writes apply in the order of their calls. */
 export const createFileStorage = (files: Files): KeyValueStorage => {
-  let lastWrite: Promise<unknown> = Promise.resolve();
-  const enqueueWrite = (write: () => Promise<void>): Promise<void> => {
-    const completion = lastWrite.then(write);
-    lastWrite = completion.catch(() => {});
-    return completion;
-  };
-
+  const enqueueWrite = pLimit(1);
   return {
     getItem: async key =>
       (await files.exists(getItemPath(key)))

@@ -1,4 +1,5 @@
 import {createRequestError} from '../../automation/errors';
+import {parseBoolean} from '../../automation/settings';
 import type {StitchRequest} from '../../automation/stitch';
 import {PROJECTIONS, type Projection} from '../../domain/panorama';
 import type {App} from '../../store/launchApp';
@@ -38,10 +39,11 @@ const parseFlag = (
   if (!text) {
     return undefined;
   }
-  if (!/^(true|false)$/i.test(text)) {
+  const flag = parseBoolean(text);
+  if (flag === null) {
     throw createRequestError(app, 'expectedBoolean', {key});
   }
-  return text.toLowerCase() === 'true';
+  return flag;
 };
 
 /** An absent or empty parameter leaves the action's default. */

@@ -20,12 +20,12 @@ import {
   createTaskControl,
   type CancellableTask,
 } from '../../services/stitching/taskControl';
+import {keepAwakeDuring} from '../keepAwake';
 import {requirePhotoAccess} from '../photoAccess';
 import {createId, createProject, removeProject} from '../projects/documents';
 import {addStagedFrames} from '../projects/frameFiles';
 import {getDefaultProjectName} from '../projects/naming';
 import {changeFrames} from '../stitching/stitches';
-import {keepAwakeDuring} from '../stitching/taskQueue';
 import type {AppThunk} from '../types';
 
 export type ImportSource = 'photos' | 'video';

@@ -2,11 +2,11 @@ import {createNextState, nanoid} from '@reduxjs/toolkit';
 import pLimit, {type Limit} from 'p-limit';
 import type {ProjectDocument} from '../../domain/project';
 import {deriveStatus} from '../../domain/projectDocument';
+import {removeReleasedFiles} from '../../services/projectCleanup';
 import {
   createProjectDirectories,
   readProjectDocument,
   removeProjectDirectory,
-  removeReleasedFiles,
   writeProjectDocument,
 } from '../../services/projectFiles';
 import {defineStoreLocal} from '../storeLocal';

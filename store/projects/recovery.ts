@@ -7,24 +7,21 @@ import {
 } from '../../domain/projectDocument';
 import {getProjectPaths, PROJECTS_DIRECTORY} from '../../domain/projectPaths';
 import {projectNameMessages} from '../../i18n/messages';
-import {stageFrames} from '../../services/frameImport';
+import {removeInterruptedFiles} from '../../services/projectCleanup';
 import {
   INDEX_JOURNAL_DIRECTORY,
-  readPanoramaRecords,
   readProjectDocument,
-  removeInterruptedFiles,
   removeProjectDirectory,
 } from '../../services/projectFiles';
 import {getIntl} from '../intl';
 import type {AppThunk} from '../types';
-import {createId, saveProject} from './documents';
 import {selectProjectSummary} from './selectors';
 import {indexRebuilt} from './slices';
 
 const CONCURRENT_READ_COUNT = 8;
 
 /** Keeps a project with an unreadable document in the list, where the user can rebuild or delete it. */
-const summarizeDamagedProject =
+export const summarizeDamagedProject =
   (id: string): AppThunk<ProjectSummary> =>
   (dispatch, getState) => {
     const name = dispatch(getIntl()).formatMessage(
@@ -83,52 +80,4 @@ export const recoverProjects =
       }),
     );
     dispatch(indexRebuilt(summaries.filter(summary => summary !== null)));
-  };
-
-/** Replaces an unreadable document with one that lists the frame files and the panoramas. Poses are not restored. */
-export const rebuildProject =
-  (projectId: string): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, {files, stitcher}) => {
-    const {framesDirectory, unreadableFramesDirectory, thumbnailsDirectory} =
-      getProjectPaths(projectId);
-    const frameFiles = (await files.listDirectory(framesDirectory)).map(
-      name => ({name, path: `${framesDirectory}/${name}`}),
-    );
-    const {stagedFrames, skippedFiles} = await stageFrames(
-      {files, stitcher, onProgress: () => {}},
-      frameFiles,
-      {
-        projectId,
-        source: 'library',
-        stagingDirectory: thumbnailsDirectory,
-        createFrameId: createId,
-      },
-    );
-    // The next launch would remove them as unreferenced, and they may be the only copies.
-    for (const {name} of skippedFiles) {
-      await files.makeDirectory(unreadableFramesDirectory);
-      await files.move(
-        `${framesDirectory}/${name}`,
-        `${unreadableFramesDirectory}/${name}`,
-      );
-    }
-    const frames = stagedFrames.map(
-      ({frame, stagedPath, stagedThumbnailPath}) => ({
-        ...frame,
-        path: stagedPath,
-        thumbnailPath: stagedThumbnailPath,
-      }),
-    );
-    const {name} = dispatch(summarizeDamagedProject(projectId));
-    const panoramas = await readPanoramaRecords(files, projectId);
-    const status = panoramas.length > 0 ? 'stitched' : 'ready';
-    await dispatch(
-      saveProject({
-        ...createProjectDocument(
-          {id: projectId, name, mode: 'imported', status},
-          {frames},
-        ),
-        panoramas,
-      }),
-    );
   };

@@ -1,24 +1,17 @@
 import pLimit from 'p-limit';
 import {AppError} from '../../domain/errors';
-import {
-  journalProject,
-  removeOrphanedOutputs,
-} from '../../services/projectFiles';
-import type {Services} from '../../services/services';
+import {removeOrphanedOutputs} from '../../services/projectCleanup';
+import {journalProject} from '../../services/projectFiles';
 import type {Stitcher} from '../../services/stitcher';
+import {pauseInBackground} from '../../services/stitching/backgroundPause';
 import {
   createTaskControl,
   type CancellableTask,
-  type TaskControl,
 } from '../../services/stitching/taskControl';
-import type {Subscription} from '../../services/subscription';
+import {keepAwakeDuring} from '../keepAwake';
 import {selectProjectDocument} from '../projects/selectors';
-import {selectSetting} from '../settings';
 import {defineStoreLocal} from '../storeLocal';
 import type {AppThunk} from '../types';
-
-/** Lets the pause reach the engine, and a write in progress finish, before the system suspends the app. */
-const BACKGROUND_GRACE_MS = 5000;
 
 /** `stitch` aligns a project and runs its jobs; `render` renders a finished panorama again. */
 type TaskKind = 'stitch' | 'render';
@@ -33,40 +26,6 @@ const getQueue = defineStoreLocal(() => ({
   runInTurn: pLimit(1),
   tasks: new Set<QueuedTask>(),
 }));
-
-const pauseInBackground = (
-  control: TaskControl,
-  {appLifecycle, backgroundTime}: Services,
-): Subscription => {
-  let graceLock: Subscription | undefined;
-  const followLifecycle = (isInForeground: boolean) => {
-    graceLock?.remove();
-    if (isInForeground) {
-      control.resume();
-    } else {
-      graceLock = backgroundTime.acquireLock(BACKGROUND_GRACE_MS);
-      control.pause();
-    }
-  };
-  followLifecycle(appLifecycle.isInForeground());
-  const subscription = appLifecycle.subscribe(followLifecycle);
-  return {
-    remove: () => {
-      subscription.remove();
-      graceLock?.remove();
-    },
-  };
-};
-
-/** Keeps the screen on, if the setting allows it, until `work` settles. */
-export const keepAwakeDuring =
-  <Result>(work: Promise<Result>): AppThunk<Promise<Result>> =>
-  (_dispatch, getState, {keepAwake}) => {
-    const lock = selectSetting(getState(), 'keepAwake')
-      ? keepAwake.acquireLock()
-      : null;
-    return work.finally(() => lock?.remove());
-  };
 
 /**
  * Runs `work` after the tasks queued before it, paused while the app is in the

@@ -11,8 +11,8 @@ import {
   type ProgressListener,
 } from '../../services/stitching/context';
 import type {CancellableTask} from '../../services/stitching/taskControl';
+import {keepAwakeDuring} from '../keepAwake';
 import {createId} from '../projects/documents';
-import {keepAwakeDuring} from '../stitching/taskQueue';
 import type {AppThunk, RootState} from '../types';
 import {
   libraryPanoramaOpened,

@@ -3,7 +3,7 @@ import {parseProjectDocument} from '../../domain/projectFormat';
 import {getProjectPaths} from '../../domain/projectPaths';
 import {loadProject} from '../../store/projects/documents';
 import {renameProject} from '../../store/projects/management';
-import {rebuildProject} from '../../store/projects/recovery';
+import {rebuildProject} from '../../store/projects/rebuild';
 import {selectProjectSummaries} from '../../store/projects/selectors';
 import {importTestProject, listFilePaths} from '../support/projects';
 import {launchTestApp} from '../support/testApp';

@@ -5,7 +5,7 @@ import type {ErrorCode} from '../../domain/errors';
 import {useShowErrorToast} from '../../helpers/errorToast';
 import {useTranslate} from '../../helpers/locale';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {rebuildProject} from '../../store/projects/recovery';
+import {rebuildProject} from '../../store/projects/rebuild';
 import {selectProjectSummary} from '../../store/projects/selectors';
 import {messages} from './messages';
 
