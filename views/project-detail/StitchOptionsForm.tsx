@@ -44,6 +44,8 @@ export const StitchOptionsForm: FC<{form: StitchForm}> = ({
   const limitReasons = [
     ...new Set(projectionOptions.map(({hint}) => hint).filter(Boolean)),
   ];
+  const limitNote =
+    limitReasons.length > 1 ? translate('sphericalOnly') : limitReasons.at(0);
   const changeProjection = (choice: ProjectionChoice): void =>
     changeOptions({projection: choice === 'automatic' ? null : choice});
   const hasSeveralGroups = groups.length > 1;
@@ -68,12 +70,12 @@ export const StitchOptionsForm: FC<{form: StitchForm}> = ({
             }
             onChange={changeProjection}
           />
-          {limitReasons.length > 0 && (
+          {limitNote && (
             <Text
               variant="secondary"
               color="secondaryText"
               style={styles.footnote}>
-              {limitReasons.join('\n')}
+              {limitNote}
             </Text>
           )}
         </View>

@@ -74,6 +74,7 @@ export const messages = defineMessages('projectDetail', {
   stitchGroup: 'Stitch only this group',
 
   projection: 'Projection',
+  sphericalOnly: 'Too wide for a plane, too tall for a cylinder.',
   automatic: 'Automatic',
   automaticHint: 'The one that fits each panorama',
   deghost: 'Ghost reduction',
