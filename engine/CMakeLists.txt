@@ -2,7 +2,7 @@ cmake_minimum_required(VERSION 3.22)
 project(CycloraEngine LANGUAGES C CXX)
 
 find_package(Threads REQUIRED)
-find_package(OpenCV 4.6 REQUIRED COMPONENTS core imgproc features2d calib3d flann)
+find_package(OpenCV 4.6 REQUIRED COMPONENTS core imgproc calib3d)
 find_package(Ceres 2.1 REQUIRED)
 find_package(JPEG REQUIRED)
 find_package(PNG REQUIRED)
@@ -27,7 +27,7 @@ target_compile_options(cyclora_engine PUBLIC -Wall -Wextra -Wno-missing-field-in
 target_include_directories(cyclora_engine PUBLIC ${CMAKE_CURRENT_SOURCE_DIR})
 target_link_libraries(cyclora_engine
   PUBLIC opencv_core opencv_imgproc nlohmann_json::nlohmann_json Threads::Threads
-  PRIVATE opencv_features2d opencv_calib3d opencv_flann Ceres::ceres JPEG::JPEG PNG::PNG TIFF::TIFF ZLIB::ZLIB
+  PRIVATE opencv_calib3d Ceres::ceres JPEG::JPEG PNG::PNG TIFF::TIFF ZLIB::ZLIB
           hwy::hwy pugixml::pugixml PkgConfig::LibRaw PkgConfig::LittleCms)
 
 # With CMAKE_UNITY_BUILD, each top-level directory is one translation unit. A Highway kernel includes

@@ -1,5 +1,6 @@
 #include "registration/bracket_alignment.hpp"
 
+#include "registration/anchor_selection.hpp"
 #include "registration/parallax_grid.hpp"
 #include "registration/patch_matching.hpp"
 #include "registration/refinement.hpp"
@@ -42,12 +43,12 @@ std::vector<FrameCamera> alignBracket(const SourceFrames& frames, const IndexSta
   std::vector<FrameCamera> stackCameras{middleCamera};
   if (stack.size() == 1) return stackCameras;
   const SourceFrame& middle = frames[stack.front()];
-  const GrayPyramid middlePyramid = loadGrayPyramid(middle);
+  const GrayPyramid middlePyramid = mapGrayPyramid(middle.grayPyramidPath);
   const std::vector<cv::Point2f> anchors = selectAnchors(middlePyramid);
 
   for (std::size_t position = 1; position < stack.size(); ++position) {
     const SourceFrame& exposure = frames[stack[position]];
-    const GrayPyramid pyramid = loadGrayPyramid(exposure);
+    const GrayPyramid pyramid = mapGrayPyramid(exposure.grayPyramidPath);
     CameraSolution twoViews = createTwoViewSolution(middle, exposure, solution, stack.front());
     for (const PatchMatchingOptions& options : kPasses) {
       const FrameCameras cameras = buildCameras(twoViews);

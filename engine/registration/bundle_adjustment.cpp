@@ -78,9 +78,8 @@ bool isPlausibleLens(const LensBlock& lens) {
 }
 
 double countMatchesPerPair(const CameraSolution& solution) {
-  double matchCount = 0;
-  for (const FramePair& pair : solution.pairs) matchCount += static_cast<double>(pair.matches.size());
-  return matchCount / static_cast<double>(std::max<std::size_t>(solution.pairs.size(), 1));
+  return static_cast<double>(countMatches(solution.pairs)) /
+         static_cast<double>(std::max<std::size_t>(solution.pairs.size(), 1));
 }
 
 class BundleProblem {
@@ -173,19 +172,14 @@ class BundleProblem {
   void addPair(const FramePair& pair, double noisePx) {
     auto* cost = new PairCost(solution_, pair,
                               options_.outlierErrorPx.value_or(kLossScale * options_.matchErrorPx), noisePx);
-    const int residualCount = 2 * static_cast<int>(pair.matches.size());
     double* sourcePose = poses_.at(pair.sourceIndex).data();
     double* targetPose = poses_.at(pair.targetIndex).data();
     double* sourceLens = lenses_[solution_.views.at(pair.sourceIndex).lensIndex].data();
     double* targetLens = lenses_[solution_.views.at(pair.targetIndex).lensIndex].data();
     if (sourceLens == targetLens) {
-      using Cost = ceres::AutoDiffCostFunction<PairCost, ceres::DYNAMIC, kPoseSize, kPoseSize, kLensSize>;
-      problem_.AddResidualBlock(new Cost(cost, residualCount), nullptr, sourcePose, targetPose, sourceLens);
+      problem_.AddResidualBlock(cost, nullptr, sourcePose, targetPose, sourceLens);
     } else {
-      using Cost =
-          ceres::AutoDiffCostFunction<PairCost, ceres::DYNAMIC, kPoseSize, kPoseSize, kLensSize, kLensSize>;
-      problem_.AddResidualBlock(new Cost(cost, residualCount), nullptr, sourcePose, targetPose, sourceLens,
-                                targetLens);
+      problem_.AddResidualBlock(cost, nullptr, sourcePose, targetPose, sourceLens, targetLens);
     }
   }
 

@@ -41,12 +41,12 @@ double getCapturePoseTolerancePx(const FrameCamera& camera) {
 }
 
 bool discardWrongCapturePoses(SourceFrames& frames, const std::vector<int>& frameIndices,
-                              const MatchGraph& graph, bool arePosesTentative) {
+                              const MatchGraph& graph, bool arePosesTentative, const JobContext& context) {
   const std::vector<int> posedIndices = selectPosedFrames(frames, frameIndices);
   if (posedIndices.empty()) return false;
   CameraSolution solution = createSolution(frames, posedIndices, getCaptureMotionModel(frames, posedIndices));
   solution.pairs = graph.getPairs(posedIndices);
-  if (solution.motionModel == MotionModel::Rotation) estimateFocalLengths(solution);
+  if (solution.motionModel == MotionModel::Rotation) estimateFocalLengths(solution, context);
   const FrameCameras cameras = buildCameras(solution);
 
   Votes allVotes;

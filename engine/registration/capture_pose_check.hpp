@@ -13,6 +13,6 @@ double getCapturePoseTolerancePx(const FrameCamera& camera);
 // pairs do. A tentative pose also needs the support of a pair, unless its frame has nothing to match.
 // Returns true if it removed any.
 bool discardWrongCapturePoses(SourceFrames& frames, const std::vector<int>& frameIndices,
-                              const MatchGraph& graph, bool arePosesTentative);
+                              const MatchGraph& graph, bool arePosesTentative, const JobContext& context);
 
 }  // namespace cyclora

@@ -1,48 +1,95 @@
 #include "registration/descriptor_index.hpp"
 
 #include <algorithm>
-#include <opencv2/flann.hpp>
+#include <array>
+#include <climits>
+#include <span>
 
 #include "core/parallel.hpp"
+#include "registration/frame_pair.hpp"
 
+// Each of several random trees splits all descriptors into small leaves of similar ones. A descriptor votes
+// for the frames of its distinctly near neighbours in its leaf, so the work is linear in the number of
+// frames, up to the depth of the trees.
 namespace cyclora {
 namespace {
 
-constexpr int kMaxDescriptorsPerFrame = 500;
-// Large sets index fewer descriptors a frame, which bounds the memory and the time to build the tree.
-constexpr int kMaxIndexedCount = 200'000;
-constexpr int kIndexedLength = 32;
-constexpr int kBasisSampleCount = 1000;
-// Includes the query itself.
-constexpr int kNearestDescriptorCount = 6;
-constexpr int kLeafCheckCount = 32;
+// Large sets index fewer descriptors a frame, which bounds the memory and the time.
+constexpr std::size_t kMaxIndexedCount = 200'000;
+constexpr int kTreeCount = 8;
+constexpr std::size_t kMaxLeafSize = 48;
+// The last of these nearest neighbours stands for unrelated descriptors.
+constexpr std::size_t kComparedNeighborCount = 4;
+constexpr float kMinVoteMargin = 0.15;
 constexpr std::size_t kMaxRankedCount = 24;
 
-cv::PCA fitBasis(const std::vector<cv::Mat1b>& descriptors) {
-  cv::Mat sample;
-  const int rowsPerFrame = kBasisSampleCount / static_cast<int>(descriptors.size()) + 1;
-  for (const cv::Mat1b& rows : descriptors)
-    sample.push_back(rows.rowRange(0, std::min(rows.rows, rowsPerFrame)));
-  return cv::PCA(sample, cv::noArray(), cv::PCA::DATA_AS_ROW, kIndexedLength);
-}
+struct IndexEntry {
+  const Descriptor* descriptor;
+  int frameIndex;
+  // Orders the entries of a node for its split.
+  int splitKey;
+};
 
-// A neighbour votes by how much nearer it is than the last one, which stands for unrelated descriptors.
-std::vector<int> rankByVotes(int frameIndex, const cv::Mat1i& neighbors, const cv::Mat1f& distances,
-                             const std::vector<int>& frameIndexByRow) {
-  std::map<int, double> votes;
-  for (int row = 0; row < neighbors.rows; ++row) {
-    for (int rank = 0; rank < kNearestDescriptorCount - 1; ++rank) {
-      const int otherIndex = frameIndexByRow[neighbors(row, rank)];
-      const double margin = 1 - distances(row, rank) / (distances(row, kNearestDescriptorCount - 1) + 1);
-      if (otherIndex != frameIndex) votes[otherIndex] += margin * margin * margin;
+using PairVotes = std::map<IndexPair, float>;
+
+void addLeafVotes(std::span<const IndexEntry> leaf, PairVotes& votes) {
+  if (leaf.size() <= kComparedNeighborCount) return;
+  for (const IndexEntry& entry : leaf) {
+    // Distances with frame indices, ascending.
+    std::array<std::pair<int, int>, kComparedNeighborCount> nearest;
+    nearest.fill({INT_MAX, entry.frameIndex});
+    for (const IndexEntry& other : leaf) {
+      const int distance = measureDescriptorDistance(*entry.descriptor, *other.descriptor);
+      if (distance >= nearest.back().first || &other == &entry) continue;
+      std::size_t rank = nearest.size() - 1;
+      for (; rank > 0 && distance < nearest[rank - 1].first; --rank) nearest[rank] = nearest[rank - 1];
+      nearest[rank] = {distance, other.frameIndex};
+    }
+    for (const auto& [distance, otherIndex] : nearest) {
+      const float margin = 1 - (distance + 1.0F) / (nearest.back().first + 1.0F);
+      if (margin >= kMinVoteMargin && otherIndex != entry.frameIndex)
+        votes[makeIndexPair(entry.frameIndex, otherIndex)] += margin * margin * margin;
     }
   }
-  std::vector<int> ranking;
-  for (const auto& entry : votes) ranking.push_back(entry.first);
-  std::stable_sort(ranking.begin(), ranking.end(),
-                   [&](int first, int second) { return votes[first] > votes[second]; });
-  ranking.resize(std::min(ranking.size(), kMaxRankedCount));
-  return ranking;
+}
+
+// Moves to the first half the entries that are nearer to one random entry than to another.
+void splitNode(std::span<IndexEntry> node, cv::RNG& random) {
+  const Descriptor first = *node[random(node.size())].descriptor;
+  const Descriptor second = *node[random(node.size())].descriptor;
+  for (IndexEntry& entry : node) {
+    entry.splitKey = measureDescriptorDistance(*entry.descriptor, first) -
+                     measureDescriptorDistance(*entry.descriptor, second);
+  }
+  std::nth_element(
+      node.begin(), node.begin() + node.size() / 2, node.end(),
+      [](const IndexEntry& left, const IndexEntry& right) { return left.splitKey < right.splitKey; });
+}
+
+void addTreeVotes(std::vector<IndexEntry> entries, cv::RNG& random, PairVotes& votes) {
+  for (std::vector<std::span<IndexEntry>> nodes{entries}; !nodes.empty();) {
+    const std::span<IndexEntry> node = nodes.back();
+    nodes.pop_back();
+    if (node.size() <= kMaxLeafSize) {
+      addLeafVotes(node, votes);
+    } else {
+      splitNode(node, random);
+      nodes.insert(nodes.end(), {node.first(node.size() / 2), node.subspan(node.size() / 2)});
+    }
+  }
+}
+
+std::map<int, std::vector<int>> rankByVotes(const PairVotes& votes, const std::vector<int>& frameIndices) {
+  std::vector<std::pair<float, IndexPair>> rankedPairs;
+  for (const auto& [pair, voteSum] : votes) rankedPairs.emplace_back(-voteSum, pair);
+  std::sort(rankedPairs.begin(), rankedPairs.end());
+  std::map<int, std::vector<int>> rankings;
+  for (const int frameIndex : frameIndices) rankings[frameIndex] = {};
+  for (const auto& [rank, pair] : rankedPairs) {
+    if (rankings[pair.first].size() < kMaxRankedCount) rankings[pair.first].push_back(pair.second);
+    if (rankings[pair.second].size() < kMaxRankedCount) rankings[pair.second].push_back(pair.first);
+  }
+  return rankings;
 }
 
 }  // namespace
@@ -50,40 +97,24 @@ std::vector<int> rankByVotes(int frameIndex, const cv::Mat1i& neighbors, const c
 std::map<int, std::vector<int>> rankSimilarFrames(const std::map<int, FrameFeatures>& features,
                                                   const std::vector<int>& frameIndices,
                                                   const JobContext& context) {
-  const int rowsPerFrame =
-      std::min(kMaxDescriptorsPerFrame, kMaxIndexedCount / static_cast<int>(frameIndices.size()));
-  std::map<int, std::vector<int>> rankings;
-  std::vector<cv::Mat1b> descriptors;
-  std::vector<int> frameIndexByRow;
-  std::vector<cv::Range> rowRanges;
+  std::vector<IndexEntry> brightEntries;
+  std::vector<IndexEntry> darkEntries;
   for (const int frameIndex : frameIndices) {
-    rankings[frameIndex] = {};
-    const cv::Mat1b& rows = features.at(frameIndex).descriptors;
-    if (rows.empty()) continue;
-    descriptors.push_back(rows.rowRange(0, std::min(rows.rows, rowsPerFrame)));
-    const int firstRow = static_cast<int>(frameIndexByRow.size());
-    rowRanges.emplace_back(firstRow, firstRow + descriptors.back().rows);
-    frameIndexByRow.resize(rowRanges.back().end, frameIndex);
+    const std::span<const Feature> items = features.at(frameIndex).items;
+    for (const Feature& feature : items.first(std::min(items.size(), kMaxIndexedCount / frameIndices.size())))
+      (feature.isBright ? brightEntries : darkEntries).push_back({&feature.descriptor, frameIndex, 0});
   }
-  if (frameIndexByRow.size() < kDescriptorLength) return rankings;
-
-  const cv::PCA basis = fitBasis(descriptors);
-  cv::Mat1f points(static_cast<int>(frameIndexByRow.size()), basis.eigenvectors.rows);
-  const int itemCount = static_cast<int>(descriptors.size());
-  runInParallel(context, itemCount,
-                [&](int item) { basis.project(descriptors[item]).copyTo(points.rowRange(rowRanges[item])); });
-  // The tree draws from the thread's generator, so a fixed seed makes the result repeatable.
-  cv::setRNGSeed(1);
-  cv::flann::Index index(points, cv::flann::KDTreeIndexParams(1));
-  runInParallel(context, itemCount, [&](int item) {
-    cv::Mat1i neighbors;
-    cv::Mat1f distances;
-    index.knnSearch(points.rowRange(rowRanges[item]), neighbors, distances, kNearestDescriptorCount,
-                    cv::flann::SearchParams(kLeafCheckCount));
-    const int frameIndex = frameIndexByRow[rowRanges[item].start];
-    rankings.at(frameIndex) = rankByVotes(frameIndex, neighbors, distances, frameIndexByRow);
+  std::vector<PairVotes> treeVotes(kTreeCount);
+  runInParallel(context, kTreeCount, [&](int treeIndex) {
+    cv::RNG random(treeIndex + 1);
+    addTreeVotes(brightEntries, random, treeVotes[treeIndex]);
+    addTreeVotes(darkEntries, random, treeVotes[treeIndex]);
   });
-  return rankings;
+  PairVotes votes;
+  for (const PairVotes& addedVotes : treeVotes) {
+    for (const auto& [pair, voteSum] : addedVotes) votes[pair] += voteSum;
+  }
+  return rankByVotes(votes, frameIndices);
 }
 
 }  // namespace cyclora

@@ -3,8 +3,6 @@
 #include <algorithm>
 #include <climits>
 #include <cmath>
-#include <cstdlib>
-#include <set>
 
 #include "registration/overlap_agreement.hpp"
 
@@ -23,14 +21,6 @@ constexpr double kWeakPairAgreement = 0.6;
 constexpr double kStrongPairAgreement = 0.3;
 constexpr double kStrongInlierCount = 20;
 
-// Compilers turn this loop into sum-of-absolute-differences instructions.
-int measureDescriptorDistance(const std::uint8_t* first, const std::uint8_t* second) {
-  int distance = 0;
-#pragma GCC unroll 1
-  for (int bin = 0; bin < kDescriptorLength; ++bin) distance += std::abs(first[bin] - second[bin]);
-  return distance;
-}
-
 struct NearestNeighbors {
   int index = -1;
   int distance = INT_MAX;
@@ -45,19 +35,26 @@ struct NearestNeighbors {
 };
 
 // Returns the mutual nearest neighbours that are distinct in both frames, the most distinct first.
-std::vector<PointMatch> matchDescriptors(const FrameFeatures& source, const FrameFeatures& target) {
-  std::vector<NearestNeighbors> forward(source.points.size());
-  std::vector<NearestNeighbors> backward(target.points.size());
-  for (int row = 0; row < source.descriptors.rows; ++row) {
-    for (int column = 0; column < target.descriptors.rows; ++column) {
-      const int distance = measureDescriptorDistance(source.descriptors[row], target.descriptors[column]);
+std::vector<PointMatch> matchDescriptors(const std::vector<Feature>& source,
+                                         const std::vector<Feature>& target) {
+  std::vector<int> brightColumns;
+  std::vector<int> darkColumns;
+  for (int column = 0; column < std::ssize(target); ++column)
+    (target[column].isBright ? brightColumns : darkColumns).push_back(column);
+  std::vector<NearestNeighbors> forward(source.size());
+  std::vector<NearestNeighbors> backward(target.size());
+  for (int row = 0; row < std::ssize(source); ++row) {
+    // A local copy stays in registers.
+    const Descriptor descriptor = source[row].descriptor;
+    for (const int column : source[row].isBright ? brightColumns : darkColumns) {
+      const int distance = measureDescriptorDistance(descriptor, target[column].descriptor);
       forward[row].addCandidate(column, distance);
       backward[column].addCandidate(row, distance);
     }
   }
 
   std::vector<std::pair<double, int>> rankedRows;
-  for (int row = 0; row < source.descriptors.rows; ++row) {
+  for (int row = 0; row < std::ssize(source); ++row) {
     const NearestNeighbors& nearest = forward[row];
     if (nearest.index < 0 || backward[nearest.index].index != row) continue;
     const int secondDistance = std::min(nearest.secondDistance, backward[nearest.index].secondDistance);
@@ -68,13 +65,8 @@ std::vector<PointMatch> matchDescriptors(const FrameFeatures& source, const Fram
   std::sort(rankedRows.begin(), rankedRows.end());
 
   std::vector<PointMatch> matches;
-  // A point with two dominant orientations has two descriptors, but is one piece of evidence.
-  std::set<std::pair<float, float>> usedPoints;
-  for (const auto& [ratio, row] : rankedRows) {
-    const cv::Point2f point = source.points[row];
-    if (usedPoints.emplace(point.x, point.y).second)
-      matches.push_back({point, target.points[forward[row].index]});
-  }
+  for (const auto& [ratio, row] : rankedRows)
+    matches.push_back({source[row].point, target[forward[row].index].point});
   return matches;
 }
 
@@ -87,7 +79,7 @@ double getRequiredAgreement(std::size_t inlierCount) {
 }  // namespace
 
 FeatureMatching matchFeatures(const FrameFeatures& source, const FrameFeatures& target) {
-  const std::vector<PointMatch> matches = matchDescriptors(source, target);
+  const std::vector<PointMatch> matches = matchDescriptors(source.items, target.items);
   if (matches.size() < kMinInlierCount) return {};
   FeatureMatching best;
   const auto tryTransform = [&](const PairTransform& transform) {

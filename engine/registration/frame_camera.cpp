@@ -111,10 +111,6 @@ double measureBorderDistancePx(const FrameCamera& camera, cv::Point2d pixel) {
   return std::min(edgeDistancePx, *camera.imageCircleRadiusPx - cv::norm(offset));
 }
 
-cv::Point2d getFrameCenter(cv::Size size) { return {(size.width - 1) / 2.0, (size.height - 1) / 2.0}; }
-
-double getHalfDiagonalPx(cv::Size size) { return cv::norm(cv::Point2d(size.width, size.height)) / 2; }
-
 std::array<GridWeight, 9> computeGridWeights(cv::Size gridSize, cv::Size frameSize, cv::Point2d pixel) {
   const AxisWeights columns = computeAxisWeights(gridSize.width, frameSize.width, pixel.x);
   const AxisWeights rows = computeAxisWeights(gridSize.height, frameSize.height, pixel.y);

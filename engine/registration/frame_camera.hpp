@@ -39,8 +39,8 @@ cv::Vec3d unprojectPixel(const FrameCamera& camera, cv::Point2d pixel);
 // Returns the distance from `pixel` to the edge of the frame or of its image circle; negative outside.
 double measureBorderDistancePx(const FrameCamera& camera, cv::Point2d pixel);
 
-cv::Point2d getFrameCenter(cv::Size size);
-double getHalfDiagonalPx(cv::Size size);
+inline cv::Point2d getFrameCenter(cv::Size size) { return {(size.width - 1) / 2.0, (size.height - 1) / 2.0}; }
+inline double getHalfDiagonalPx(cv::Size size) { return cv::norm(cv::Point2d(size.width, size.height)) / 2; }
 
 struct GridWeight {
   // Row-major index of a control point.

@@ -32,6 +32,12 @@ struct FramePair {
   double strength = 0;
 };
 
+inline std::size_t countMatches(const std::vector<FramePair>& pairs) {
+  std::size_t matchCount = 0;
+  for (const FramePair& pair : pairs) matchCount += pair.matches.size();
+  return matchCount;
+}
+
 // Two frame indices, the smaller first.
 using IndexPair = std::pair<int, int>;
 

@@ -2,10 +2,10 @@
 
 #include <algorithm>
 #include <cmath>
-#include <opencv2/imgproc.hpp>
 
 #include "core/parallel.hpp"
-#include "registration/proxy.hpp"
+#include "registration/gray_pyramid.hpp"
+#include "registration/line_detection.hpp"
 #include "registration/sampling.hpp"
 
 namespace cyclora {
@@ -19,12 +19,14 @@ constexpr double kMaxSidewaysMeanLength = 0.35;
 constexpr double kMinSidewaysAxisLength = 0.95;
 
 constexpr std::size_t kMaxLineFrameCount = 8;
-constexpr double kLinePixelCount = 130e3;
-constexpr double kMinLineLengthPx = 20;
+constexpr double kLinePixelCount = 260e3;
+constexpr double kMinLineLengthPx = 28;
 constexpr double kLineDeviationRad = convertToRadians(0.7);
 // Lines of one object lean together, so the support of one line is capped.
 constexpr double kMaxLineWeight = 3;
 constexpr double kMaxLineLeanRad = convertToRadians(35);
+// In long lines. Fewer meet by chance in a scene without verticals.
+constexpr double kMinLineSupport = 1.5;
 constexpr int kHypothesisCount = 400;
 constexpr int kGravityRoundCount = 8;
 
@@ -59,17 +61,12 @@ std::pair<int, cv::Vec3d> findDownAxis(const FrameCameras& cameras) {
 // A line's cue is the normal of the plane through it and the camera.
 std::vector<LevelCue> detectLineCues(const SourceFrame& frame, const FrameCamera& camera,
                                      const cv::Vec3d& gravity) {
-  const Proxy gray = resampleProxy(loadProxy(frame.grayProxyPath), kLinePixelCount);
-  std::vector<cv::Vec4f> lines;
-  cv::createLineSegmentDetector(cv::LSD_REFINE_NONE, 1)->detect(gray.image, lines);
+  const Proxy gray = resamplePyramid(mapGrayPyramid(frame.grayPyramidPath), kLinePixelCount);
   std::vector<LevelCue> cues;
-  for (const cv::Vec4f& line : lines) {
-    const cv::Point2d start(line[0], line[1]);
-    const cv::Point2d end(line[2], line[3]);
+  for (const auto& [start, end] : detectLineSegments(gray.image, kMinLineLengthPx)) {
     const double lengthPx = cv::norm(end - start);
     const cv::Point2d middle = gray.grid.convertToFrame((start + end) / 2);
-    if (lengthPx < kMinLineLengthPx || measureBorderDistancePx(camera, middle) < 3 * gray.grid.reduction)
-      continue;
+    if (measureBorderDistancePx(camera, middle) < 3 * gray.grid.reduction) continue;
     const cv::Vec3d normal = cv::normalize(unprojectPixel(camera, gray.grid.convertToFrame(start))
                                                .cross(unprojectPixel(camera, gray.grid.convertToFrame(end))));
     if (std::abs(normal.dot(gravity)) > std::sin(kMaxLineLeanRad)) continue;
@@ -101,11 +98,11 @@ class GravityCues {
     return measureCost(fromAll) <= measureCost(fromMean) ? fromAll : fromMean;
   }
 
-  // Tries the vanishing points of random pairs of lines against `gravity`.
-  cv::Vec3d fitLines(cv::Vec3d gravity) const {
+  // Tries the vanishing points of random pairs of lines against `cameraGravity`.
+  cv::Vec3d fitLines(const cv::Vec3d& cameraGravity) const {
     const int lineCount = static_cast<int>(lineCues_.size());
     cv::RNG random;
-    gravity = refineGravity(gravity);
+    cv::Vec3d gravity = refineGravity(cameraGravity);
     double bestCost = measureCost(gravity);
     for (int hypothesis = 0; hypothesis < kHypothesisCount && lineCount > 1; ++hypothesis) {
       const cv::Vec3d& first = lineCues_[random.uniform(0, lineCount)].direction;
@@ -115,7 +112,8 @@ class GravityCues {
       const double cost = measureCost(candidate);
       if (cost < bestCost) std::tie(bestCost, gravity) = std::pair(cost, candidate);
     }
-    return refineGravity(gravity);
+    gravity = refineGravity(gravity);
+    return measureCost(gravity) < measureCost(cameraGravity) - kMinLineSupport ? gravity : cameraGravity;
   }
 
  private:

@@ -3,9 +3,9 @@
 #include <algorithm>
 #include <cmath>
 #include <complex>
-#include <limits>
 #include <queue>
 
+#include "core/parallel.hpp"
 #include "registration/rotation_fit.hpp"
 #include "registration/sampling.hpp"
 
@@ -148,25 +148,25 @@ void chainByTranslation(CameraSolution& solution, const FramePair& pair) {
 
 }  // namespace
 
-void estimateFocalLengths(CameraSolution& solution) {
+void estimateFocalLengths(CameraSolution& solution, const JobContext& context) {
   const std::vector<FramePair> pairs = samplePairs(solution);
   const Lens& firstLens = getFirstLens(solution);
   const double penalty = firstLens.isFocalLengthKnown ? kKnownFocalPenalty : kUnknownFocalPenalty;
 
-  double bestScale = 1;
-  double bestCost = std::numeric_limits<double>::infinity();
-  for (int step = kMinFocalStep; step <= kMaxFocalStep; ++step) {
-    const double scale = std::exp(step * kLogFocalStep);
-    if (scale * firstLens.focalLength < kMinSearchedFocalLength) continue;
-    const double cost =
-        measureRotationCost(solution, pairs, scale) + penalty * std::abs(step * kLogFocalStep);
-    if (cost < bestCost) std::tie(bestCost, bestScale) = std::pair(cost, scale);
-  }
+  const auto getScale = [](int item) { return std::exp((kMinFocalStep + item) * kLogFocalStep); };
+  std::vector<double> costs(kMaxFocalStep - kMinFocalStep + 1, HUGE_VAL);
+  runInParallel(context, static_cast<int>(costs.size()), [&](int item) {
+    const double scale = getScale(item);
+    if (scale * firstLens.focalLength < kMinSearchedFocalLength) return;
+    costs[item] = measureRotationCost(solution, pairs, scale) + penalty * std::abs(std::log(scale));
+  });
+  const double bestScale =
+      getScale(static_cast<int>(std::min_element(costs.begin(), costs.end()) - costs.begin()));
   for (Lens& lens : solution.lenses) lens.focalLength *= bestScale;
 }
 
 bool showsPerspective(const CameraSolution& solution) {
-  const std::vector<FramePair> pairs = samplePairs(solution);
+  const std::vector<FramePair> pairs = sampleEvenly(solution.pairs, kMaxSearchPairCount);
   return measureRotationCost(solution, pairs, kOrthographicFocalScale) >
          measureRotationCost(solution, pairs, 1) + kMinPerspectiveGain;
 }

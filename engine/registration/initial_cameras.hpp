@@ -7,7 +7,7 @@
 namespace cyclora {
 
 // Scales the focal lengths of a Rotation model to the value at which a rotation best explains each pair.
-void estimateFocalLengths(CameraSolution& solution);
+void estimateFocalLengths(CameraSolution& solution, const JobContext& context);
 
 // Returns true if the solved focal lengths explain the pairs clearly better than an endlessly long lens,
 // which is how a translation looks.

@@ -126,9 +126,7 @@ void MatchGraph::addFeatures(FeatureTable& table, const std::set<int>& frameIndi
   const auto detectItem = [&](int item) {
     table.at(newIndices[item]) = detectFeatures(frames_[newIndices[item]], effort);
   };
-  const ParallelOptions options{.maxThreadCount = countDetectorThreads(effort, context.getEnvironment()),
-                                .reportsProgress = true};
-  runInParallel(context, static_cast<int>(newIndices.size()), detectItem, options);
+  runInParallel(context, static_cast<int>(newIndices.size()), detectItem, {.reportsProgress = true});
 }
 
 void MatchGraph::matchPairs(const FeatureTable& table, const std::vector<IndexPair>& pairs,

@@ -13,8 +13,9 @@ namespace {
 // Fits are compared by measureFitError, in reference pixels. A rotation this good needs no alternative.
 constexpr double kGoodFitErrorPx = 2.2;
 constexpr double kMaxCountedErrorPx = 30;
-// A rectilinear lens that needs this much barrel distortion may be a fisheye.
+// A rectilinear lens that needs this much barrel distortion, or fits this poorly, may be a fisheye.
 constexpr double kFisheyeSuspectK1 = 0.08;
+constexpr double kFisheyeSuspectErrorPx = 5;
 constexpr double kFisheyeErrorRatio = 0.85;
 // A rotation imitates a translation with an ever longer lens.
 constexpr double kMaxFocalRatio = 1.8;
@@ -36,7 +37,7 @@ double measureFitError(const CameraSolution& solution, const std::vector<FramePa
 CameraSolution solveModel(CameraSolution solution, const std::vector<FramePair>& pairs,
                           const JobContext& context) {
   solution.pairs = pairs;
-  if (solution.motionModel == MotionModel::Rotation) estimateFocalLengths(solution);
+  if (solution.motionModel == MotionModel::Rotation) estimateFocalLengths(solution, context);
   solveConsistentPairs(solution, context);
   return solution;
 }
@@ -46,12 +47,14 @@ CameraSolution solveRotation(const SourceFrames& frames, const std::vector<int>&
   CameraSolution start = createSolution(frames, frameIndices, MotionModel::Rotation);
   const CameraSolution solution = solveModel(start, pairs, context);
   const Lens& lens = getFirstLens(solution);
-  if (lens.type == LensType::Fisheye || lens.distortion[0] < kFisheyeSuspectK1) return solution;
+  const double errorPx = measureFitError(solution, pairs);
+  const bool mayBeFisheye = lens.distortion[0] >= kFisheyeSuspectK1 ||
+                            (!lens.isFocalLengthKnown && errorPx >= kFisheyeSuspectErrorPx);
+  if (lens.type == LensType::Fisheye || !mayBeFisheye) return solution;
 
   for (Lens& startLens : start.lenses) startLens.type = LensType::Fisheye;
   const CameraSolution fisheye = solveModel(start, pairs, context);
-  return measureFitError(fisheye, pairs) < kFisheyeErrorRatio * measureFitError(solution, pairs) ? fisheye
-                                                                                                 : solution;
+  return measureFitError(fisheye, pairs) < kFisheyeErrorRatio * errorPx ? fisheye : solution;
 }
 
 bool hasImplausiblyLongLens(const CameraSolution& solution) {

@@ -1,5 +1,6 @@
 #include "registration/parallax_grid.hpp"
 
+#include <Eigen/Core>
 #include <algorithm>
 #include <array>
 #include <cmath>
@@ -30,20 +31,46 @@ struct GridLayout {
   cv::Size size;
 };
 
-// Reads the displacement at one pixel of one frame from the nodes.
-struct GridSample {
-  std::array<int, 9> nodes{};
-  std::array<float, 9> weights{};
+// Reads the displacement at one pixel of one frame from three rows of three nodes.
+class GridSample {
+ public:
+  // Reads 0, as for a frame whose grid is fixed.
+  GridSample() = default;
+
+  GridSample(const GridLayout& layout, cv::Size frameSize, cv::Point2d pixel)
+      : rowStride_(layout.size.width) {
+    const auto weights = computeGridWeights(layout.size, frameSize, pixel);
+    firstNode_ = layout.firstNode + weights[0].nodeIndex;
+    // The weights are products of a row's and a column's, which each sum to 1.
+    for (int index = 0; index < 9; ++index) {
+      rowWeights_[index / 3] += static_cast<float>(weights[index].weight);
+      columnWeights_.segment<2>(2 * (index % 3)) += static_cast<float>(weights[index].weight);
+    }
+  }
 
   cv::Vec2f gatherValue(const cv::Vec2f* values) const {
-    cv::Vec2f sum;
-    for (std::size_t index = 0; index < nodes.size(); ++index) sum += weights[index] * values[nodes[index]];
-    return sum;
+    NodeRow sums = NodeRow::Zero();
+    for (int row = 0; row < 3; ++row)
+      sums += rowWeights_[row] * NodeRow::Map(values[firstNode_ + row * rowStride_].val);
+    sums *= columnWeights_;
+    return {sums[0] + sums[2] + sums[4], sums[1] + sums[3] + sums[5]};
   }
 
   void scatterValue(const cv::Vec2f& value, cv::Vec2f* values) const {
-    for (std::size_t index = 0; index < nodes.size(); ++index) values[nodes[index]] += weights[index] * value;
+    const NodeRow shares =
+        columnWeights_ * NodeRow(value[0], value[1], value[0], value[1], value[0], value[1]);
+    for (int row = 0; row < 3; ++row)
+      NodeRow::Map(values[firstNode_ + row * rowStride_].val) += rowWeights_[row] * shares;
   }
+
+ private:
+  // Three adjacent nodes, which Eigen handles with vector instructions.
+  using NodeRow = Eigen::Array<float, 6, 1>;
+
+  int firstNode_ = 0;
+  int rowStride_ = 0;
+  std::array<float, 3> rowWeights_{};
+  NodeRow columnWeights_ = NodeRow::Zero();
 };
 
 // One match asks that displacement(target) - jacobian * displacement(source) equal `error`.
@@ -86,6 +113,7 @@ class GridProblem {
       nodeCount_ += layouts_[frameIndex].size.area();
     }
     nodes_ = NodeVector::zeros(1, nodeCount_);
+    constraints_.reserve(countMatches(pairs));
     for (const FramePair& pair : pairs) addConstraints(cameras, pair);
   }
 
@@ -122,15 +150,8 @@ class GridProblem {
 
  private:
   GridSample sampleGrid(int frameIndex, const FrameCamera& camera, cv::Point2d pixel) const {
-    GridSample sample;
     const auto layout = layouts_.find(frameIndex);
-    if (layout == layouts_.end()) return sample;
-    const auto weights = computeGridWeights(layout->second.size, camera.size, pixel);
-    for (std::size_t index = 0; index < weights.size(); ++index) {
-      sample.nodes[index] = layout->second.firstNode + weights[index].nodeIndex;
-      sample.weights[index] = static_cast<float>(weights[index].weight);
-    }
-    return sample;
+    return layout == layouts_.end() ? GridSample() : GridSample(layout->second, camera.size, pixel);
   }
 
   void addConstraints(const FrameCameras& cameras, const FramePair& pair) {

@@ -2,7 +2,6 @@
 
 #include <Eigen/Core>
 #include <algorithm>
-#include <array>
 #include <cmath>
 
 namespace cyclora {
@@ -26,71 +25,49 @@ constexpr double kCorrelatedPixelCount = 8;
 constexpr double kEdgeEnergyRatio = 0.03;
 constexpr double kCornerEnergyRatio = 0.15;
 
-// Eigen's fixed-size arrays compile to SSE and NEON.
-template <int Side>
-using Square = Eigen::Array<float, Side, Side, Eigen::RowMajor>;
-using Patch = Square<kSide>;
-using DynamicSquare = Square<Eigen::Dynamic>;
+using PatchRow = Eigen::Array<float, 1, kSide>;
+// What the steps of one alignment can reach.
+using TravelRegion = Square<kSide + 2 * kMaxTravelPx + 2>;
+template <typename Value>
+using DynamicSquare = Eigen::Array<Value, Eigen::Dynamic, Eigen::Dynamic, Eigen::RowMajor>;
 
-double correlatePatches(const Patch& first, const Patch& second) { return (first * second).sum(); }
-
-// Orthonormal: a constant, a horizontal ramp and a vertical ramp.
-std::array<Patch, 3> buildShadingBasis() {
-  const Patch ramp = Eigen::Array<float, 1, kSide>::LinSpaced(-kCenter, kCenter).replicate<kSide, 1>();
-  const float rampNorm = ramp.matrix().norm();
-  return {Patch::Constant(1.0F / kSide), ramp / rampNorm, ramp.transpose() / rampNorm};
+// Summing whole rows keeps several additions in flight.
+float correlatePatches(const Patch& first, const Patch& second) {
+  PatchRow sums = PatchRow::Zero();
+  for (int row = 0; row < kSide; ++row) sums += first.row(row) * second.row(row);
+  return sums.sum();
 }
 
-// Vignetting slopes in opposite directions in two overlapping frames, and would pass for a shift.
-Patch removeShading(const Patch& patch) {
-  static const std::array<Patch, 3> basis = buildShadingBasis();
-  const auto getShading = [&](int index) { return (patch * basis[index]).sum() * basis[index]; };
-  return patch - getShading(0) - getShading(1) - getShading(2);
-}
-
-// Samples the source bilinearly, with a border of one pixel for the gradients.
-Square<kSide + 2> sampleSource(const PatchSource& source) {
-  const cv::Matx22f axes = source.targetToSource;
-  const cv::Point2f origin = cv::Point2f(source.center) - axes * cv::Point2f(kCenter + 1, kCenter + 1);
-  const float maxX = source.image.cols - 1.001F;
-  const float maxY = source.image.rows - 1.001F;
-  const int stride = static_cast<int>(source.image.step);
-
-  using Samples = Square<kSide + 2>;
-  static const Samples columns =
-      Eigen::Array<float, 1, kSide + 2>::LinSpaced(0, kSide + 1).replicate<kSide + 2, 1>();
-  static const Samples rows = columns.transpose();
-  const Samples x = (origin.x + axes(0, 0) * columns + axes(0, 1) * rows).max(0).min(maxX);
-  const Samples y = (origin.y + axes(1, 0) * columns + axes(1, 1) * rows).max(0).min(maxY);
-  const Eigen::Array<int, kSide + 2, kSide + 2, Eigen::RowMajor> left = x.cast<int>(), top = y.cast<int>();
-  Eigen::Array<int, kSide + 2, kSide + 2, Eigen::RowMajor> topLeft, topRight, bottomLeft, bottomRight;
-  for (int index = 0; index < Samples::SizeAtCompileTime; ++index) {
-    const std::uint8_t* pixel = source.image.data + top(index) * stride + left(index);
-    topLeft(index) = pixel[0];
-    topRight(index) = pixel[1];
-    bottomLeft(index) = pixel[stride];
-    bottomRight(index) = pixel[stride + 1];
+// Subtracts the nearest plane. Vignetting slopes in opposite directions in two overlapping frames, and would
+// pass for a shift.
+void removeShading(Patch& patch) {
+  static const PatchRow ramp = PatchRow::LinSpaced(-kCenter, kCenter);
+  constexpr float kRampEnergy = kArea * (kArea - 1) / 12.0F;
+  PatchRow columnSums = PatchRow::Zero();
+  PatchRow columnMoments = PatchRow::Zero();
+  for (int row = 0; row < kSide; ++row) {
+    columnSums += patch.row(row);
+    columnMoments += ramp[row] * patch.row(row);
   }
-  const Samples fractionX = x - left.cast<float>();
-  const Samples upper = topLeft.cast<float>() + fractionX * (topRight - topLeft).cast<float>();
-  const Samples lower = bottomLeft.cast<float>() + fractionX * (bottomRight - bottomLeft).cast<float>();
-  return upper + (y - top.cast<float>()) * (lower - upper);
+  const PatchRow middleRow = columnSums.sum() / kArea + (columnSums * ramp).sum() / kRampEnergy * ramp;
+  const float slopeY = columnMoments.sum() / kRampEnergy;
+  for (int row = 0; row < kSide; ++row) patch.row(row) -= middleRow + slopeY * ramp[row];
 }
 
-// Returns the `side` x `side` pixels from `corner`, repeating the image's border.
-DynamicSquare copyRegion(const cv::Mat1b& image, cv::Point corner, int side) {
+// Fills the square `region` with the pixels from `corner`, repeating the image's border.
+template <typename Region>
+void copyRegion(const cv::Mat1b& image, cv::Point corner, Region& region) {
+  const auto side = static_cast<int>(region.rows());
   const bool isInside = corner.x >= 0 && corner.x + side <= image.cols;
-  DynamicSquare region(side, side);
   for (int y = 0; y < side; ++y) {
     const std::uint8_t* pixels = image[std::clamp(corner.y + y, 0, image.rows - 1)];
-    float* values = &region(y, 0);
+    auto* __restrict values = &region(y, 0);
     if (isInside) {
-      std::copy_n(pixels + corner.x, side, values);
+      for (int x = 0; x < side; ++x) values[x] = pixels[corner.x + x];
     } else {
       for (int x = 0; x < side; ++x) values[x] = pixels[std::clamp(corner.x + x, 0, image.cols - 1)];
     }
   }
-  return region;
 }
 
 cv::Point findCorner(cv::Point2d center) {
@@ -98,7 +75,7 @@ cv::Point findCorner(cv::Point2d center) {
 }
 
 // Samples bilinearly the patch whose top left pixel lies at `corner` of `region`.
-Patch sampleRegion(const DynamicSquare& region, cv::Point2d corner) {
+Patch sampleRegion(const TravelRegion& region, cv::Point2d corner) {
   const int left = static_cast<int>(corner.x);
   const int top = static_cast<int>(corner.y);
   const auto fractionX = static_cast<float>(corner.x - left);
@@ -129,75 +106,109 @@ cv::Matx22f computeWeight(const cv::Matx22d& hessian, double residualVariance) {
 }
 
 // Returns the sum of each patch-sized window of `values`.
-DynamicSquare sumWindows(const DynamicSquare& values) {
+DynamicSquare<int> sumWindows(const DynamicSquare<int>& values) {
   const Eigen::Index count = values.rows() - kSide + 1;
-  DynamicSquare columnSums = values.topRows(count);
-  for (int row = 1; row < kSide; ++row) columnSums += values.middleRows(row, count);
-  DynamicSquare sums = columnSums.leftCols(count);
-  for (int column = 1; column < kSide; ++column) sums += columnSums.middleCols(column, count);
+  Eigen::Array<int, 1, Eigen::Dynamic> columnSums = values.row(0);
+  for (int row = 1; row < kSide - 1; ++row) columnSums += values.row(row);
+  DynamicSquare<int> sums(count, count);
+  for (int top = 0; top < count; ++top) {
+    columnSums += values.row(top + kSide - 1);
+    int sum = columnSums.head<kSide - 1>().sum();
+    for (int left = 0; left < count; ++left) {
+      sum += columnSums[left + kSide - 1];
+      sums(top, left) = sum;
+      sum -= columnSums[left];
+    }
+    columnSums -= values.row(top);
+  }
   return sums;
+}
+
+// Returns the dot product of `patch`, whose mean is 0, with each patch-sized window of `region`. Products of
+// 16-bit integers in contiguous memory compile to the fastest multiply-add instructions.
+DynamicSquare<float> correlateWindows(const Patch& patch, const DynamicSquare<std::int16_t>& region) {
+  constexpr float kFixedPointScale = 32;
+  using FixedPointPatch = Eigen::Array<std::int16_t, kSide, kSide, Eigen::RowMajor>;
+  const FixedPointPatch weights = (patch * kFixedPointScale).cast<std::int16_t>();
+  const Eigen::Index count = region.rows() - kSide + 1;
+  DynamicSquare<float> products(count, count);
+  Eigen::Array<std::int16_t, Eigen::Dynamic, kSide, Eigen::RowMajor> strip;
+  for (int left = 0; left < count; ++left) {
+    strip = region.middleCols<kSide>(left);
+    for (int top = 0; top < count; ++top) {
+      const std::int16_t* window = &strip(top, 0);
+      int sum = 0;
+      for (int index = 0; index < kArea; ++index) sum += weights(index) * window[index];
+      products(top, left) = static_cast<float>(sum);
+    }
+  }
+  return products / kFixedPointScale;
 }
 
 }  // namespace
 
-cv::Point2d searchPatch(const PatchSource& source, const cv::Mat1b& target, cv::Point2d center,
+cv::Point2d searchPatch(const BorderedPatch& source, const cv::Mat1b& target, cv::Point2d center,
                         int radiusPx) {
-  const Patch patch = removeShading(sampleSource(source).block<kSide, kSide>(1, 1));
-  const auto patchEnergy = static_cast<float>(correlatePatches(patch, patch));
+  Patch patch = source.getValues();
+  removeShading(patch);
   const cv::Point corner = findCorner(center + cv::Point2d(0.5, 0.5)) - cv::Point(radiusPx, radiusPx);
-  DynamicSquare region = copyRegion(target, corner, kSide + 2 * radiusPx);
-  region -= region.mean();
-  const DynamicSquare energies = sumWindows(region.square()) - sumWindows(region).square() / kArea;
-  const DynamicSquare norms = (energies.max(0) * patchEnergy + 1).sqrt();
+  DynamicSquare<std::int16_t> region(kSide + 2 * radiusPx, kSide + 2 * radiusPx);
+  copyRegion(target, corner, region);
+  // The patch's rounding errors would multiply the region's mean.
+  region -= region(region.rows() / 2, region.cols() / 2);
+  const DynamicSquare<float> energies = sumWindows(region.cast<int>().square()).cast<float>() -
+                                        sumWindows(region.cast<int>()).cast<float>().square() / kArea;
+  const DynamicSquare<float> correlations =
+      correlateWindows(patch, region) / (energies.max(0) * correlatePatches(patch, patch) + 1).sqrt();
 
   cv::Point best(radiusPx, radiusPx);
   double bestScore = 0;
   for (int top = 0; top <= 2 * radiusPx; ++top) {
     for (int left = 0; left <= 2 * radiusPx; ++left) {
-      const double correlation =
-          (patch * region.block<kSide, kSide>(top, left)).colwise().sum().sum() / norms(top, left);
-      if (correlation <= bestScore) continue;
-      const double score =
-          correlation - kDistancePenalty * cv::norm(cv::Point(left - radiusPx, top - radiusPx)) / radiusPx;
+      if (correlations(top, left) <= bestScore) continue;
+      const double score = correlations(top, left) -
+                           kDistancePenalty * cv::norm(cv::Point(left - radiusPx, top - radiusPx)) / radiusPx;
       if (score > bestScore) std::tie(bestScore, best) = std::pair(score, cv::Point(left, top));
     }
   }
   return cv::Point2d(corner + best) + cv::Point2d(kCenter, kCenter);
 }
 
-std::optional<PatchFit> alignPatch(const PatchSource& source, const cv::Mat1b& target, cv::Point2d center) {
-  const Square<kSide + 2> samples = sampleSource(source);
-  const auto getShifted = [&](int x, int y) { return samples.block<kSide, kSide>(1 + y, 1 + x); };
-  const Patch patch = removeShading(getShifted(0, 0));
-  const Patch gradientX = removeShading(0.5F * (getShifted(1, 0) - getShifted(-1, 0)));
-  const Patch gradientY = removeShading(0.5F * (getShifted(0, 1) - getShifted(0, -1)));
-  const double patchEnergy = correlatePatches(patch, patch);
-  const double crossEnergy = correlatePatches(gradientX, gradientY);
-  const cv::Matx22d hessian(correlatePatches(gradientX, gradientX), crossEnergy, crossEnergy,
-                            correlatePatches(gradientY, gradientY));
-  if (patchEnergy < 1 || cv::trace(hessian) < 1) return std::nullopt;
-  const cv::Matx22d inverseHessian = (hessian + kDamping * cv::trace(hessian) * cv::Matx22d::eye()).inv();
-  const cv::Point2d patchGradient(correlatePatches(patch, gradientX), correlatePatches(patch, gradientY));
+PatchAligner::PatchAligner(const BorderedPatch& source)
+    : values_(source.getValues()), gradientX_(source.getGradientX()), gradientY_(source.getGradientY()) {
+  for (Patch* patch : {&values_, &gradientX_, &gradientY_}) removeShading(*patch);
+  energy_ = correlatePatches(values_, values_);
+  const double crossEnergy = correlatePatches(gradientX_, gradientY_);
+  hessian_ = {correlatePatches(gradientX_, gradientX_), crossEnergy, crossEnergy,
+              correlatePatches(gradientY_, gradientY_)};
+}
+
+std::optional<PatchFit> PatchAligner::alignTo(const cv::Mat1b& target, cv::Point2d center) const {
+  if (energy_ < 1 || cv::trace(hessian_) < 1) return std::nullopt;
+  const cv::Matx22d inverseHessian = (hessian_ + kDamping * cv::trace(hessian_) * cv::Matx22d::eye()).inv();
+  const cv::Point2d patchGradient(correlatePatches(values_, gradientX_),
+                                  correlatePatches(values_, gradientY_));
 
   const cv::Point corner = findCorner(center) - cv::Point(kMaxTravelPx, kMaxTravelPx);
-  const DynamicSquare region = copyRegion(target, corner, kSide + 2 * kMaxTravelPx + 2);
+  TravelRegion region;
+  copyRegion(target, corner, region);
   cv::Point2d position = center;
   for (int stepIndex = 0; stepIndex < kMaxStepCount; ++stepIndex) {
-    const Patch window =
-        removeShading(sampleRegion(region, position - cv::Point2d(corner) - cv::Point2d(kCenter, kCenter)));
+    Patch window = sampleRegion(region, position - cv::Point2d(corner) - cv::Point2d(kCenter, kCenter));
+    removeShading(window);
     const double windowEnergy = correlatePatches(window, window);
     if (windowEnergy < 1) return std::nullopt;
-    const double gain = std::sqrt(patchEnergy / windowEnergy);
-    const double correlation = correlatePatches(patch, window) * gain / patchEnergy;
-    const cv::Point2d windowGradient(correlatePatches(window, gradientX),
-                                     correlatePatches(window, gradientY));
+    const double gain = std::sqrt(energy_ / windowEnergy);
+    const double correlation = correlatePatches(values_, window) * gain / energy_;
+    const cv::Point2d windowGradient(correlatePatches(window, gradientX_),
+                                     correlatePatches(window, gradientY_));
     const cv::Point2d step = inverseHessian * (patchGradient * correlation - windowGradient * gain);
     position += step;
     if (!(cv::norm(position - center) < kMaxTravelPx)) return std::nullopt;
     // Along an edge the steps never settle, so they are measured across it.
-    if (cv::norm(hessian * step) < kSettledStepPx * cv::trace(hessian) / 2) {
+    if (cv::norm(hessian_ * step) < kSettledStepPx * cv::trace(hessian_) / 2) {
       return PatchFit{position, correlation,
-                      computeWeight(hessian, 2 * std::max(1 - correlation, 0.0) * patchEnergy / kArea)};
+                      computeWeight(hessian_, 2 * std::max(1 - correlation, 0.0) * energy_ / kArea)};
     }
   }
   return std::nullopt;

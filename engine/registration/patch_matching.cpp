@@ -2,7 +2,6 @@
 
 #include <algorithm>
 #include <cmath>
-#include <opencv2/imgproc.hpp>
 
 #include "registration/camera_overlap.hpp"
 #include "registration/patch_alignment.hpp"
@@ -11,15 +10,6 @@
 namespace cyclora {
 namespace {
 
-constexpr int kMinLevelSidePx = 40;
-constexpr int kAnchorCellsPerLongSide = 44;
-// Anchors are selected in level 1, where a patch is half as wide.
-constexpr int kAnchorWindowPx = kPatchSidePx / 2 - 1;
-constexpr int kMinCellSidePx = 6;
-// Rails and wires have no corners, yet show every step at a seam, so edges score too.
-constexpr float kEdgeScoreShare = 0.02F;
-// Mean squared gradient, in gray levels per pixel.
-constexpr float kMinAnchorScore = 0.15F;
 constexpr double kMaxSearchRadiusPx = 7;
 constexpr double kMinCorrelation = 0.75;
 // A patch that fits this well next to its prediction needs no search.
@@ -42,39 +32,18 @@ struct LocatedPatch {
   cv::Point2f displacement;
 };
 
-cv::Mat1f scoreAnchors(const cv::Mat1b& image) {
-  cv::Mat1f gradientX;
-  cv::Mat1f gradientY;
-  cv::Sobel(image, gradientX, CV_32F, 1, 0, 1, 0.5);
-  cv::Sobel(image, gradientY, CV_32F, 0, 1, 1, 0.5);
-  const auto averageProduct = [](const cv::Mat1f& first, const cv::Mat1f& second) {
-    cv::Mat1f average;
-    cv::GaussianBlur(first.mul(second), average, {kAnchorWindowPx, kAnchorWindowPx}, kAnchorWindowPx / 3.0);
-    return average;
-  };
-  const cv::Mat1f xx = averageProduct(gradientX, gradientX);
-  const cv::Mat1f xy = averageProduct(gradientX, gradientY);
-  const cv::Mat1f yy = averageProduct(gradientY, gradientY);
-  cv::Mat1f scores(image.size());
-  for (int y = 0; y < image.rows; ++y) {
-    const float *rowXx = xx[y], *rowXy = xy[y], *rowYy = yy[y];
-    float* rowScores = scores[y];
-    for (int x = 0, width = image.cols; x < width; ++x) {
-      const float trace = rowXx[x] + rowYy[x];
-      rowScores[x] = (rowXx[x] * rowYy[x] - rowXy[x] * rowXy[x]) / (trace + 1e-3F) + kEdgeScoreShare * trace;
-    }
-  }
-  return scores;
-}
-
 std::vector<Prediction> predictAnchors(const PatchFrame& source, const PatchFrame& target,
                                        std::vector<cv::Point2f> anchors, std::size_t maxCount) {
   const auto isInside = [](const PatchFrame& frame, cv::Point2d pixel) {
     return measureBorderDistancePx(frame.camera, pixel) >
            (kPatchSidePx / 2.0 + 2) * frame.pyramid.grid.reduction;
   };
+  // The parallax grids are slow to evaluate, and hardly move the overlap's outline.
+  FrameCamera sourceLens = source.camera;
+  FrameCamera targetLens = target.camera;
+  sourceLens.parallaxGrid = targetLens.parallaxGrid = cv::Mat2f();
   std::erase_if(anchors, [&](cv::Point2f anchor) {
-    const std::optional<cv::Point2d> pixel = transferPixel(source.camera, target.camera, anchor);
+    const std::optional<cv::Point2d> pixel = transferPixel(sourceLens, targetLens, anchor);
     return !pixel || !isInside(source, anchor) || !isInside(target, *pixel);
   });
   std::vector<Prediction> predictions;
@@ -103,40 +72,43 @@ class PatchTracker {
 
   // `searchRadiusPx` and the result's centre are in pixels of the target's level 0.
   std::optional<PatchFit> locatePatch(double searchRadiusPx) const {
-    const std::optional<PatchFit> directFit = alignAtLevel(finestLevel_, predicted_);
+    const PatchAligner finestAligner(samplePatch(finestLevel_));
+    const std::optional<PatchFit> directFit = alignAtLevel(finestAligner, finestLevel_, predicted_);
     if (directFit && directFit->correlation >= kCertainCorrelation &&
         cv::norm(directFit->center - predicted_) < kCertainDistancePx) {
       return directFit;
     }
-    const std::optional<PatchFit> searchedFit = searchLevels(searchRadiusPx);
+    const std::optional<PatchFit> searchedFit =
+        alignAtLevel(finestAligner, finestLevel_, searchCoarserLevels(searchRadiusPx));
     return !searchedFit || (directFit && directFit->correlation >= searchedFit->correlation) ? directFit
                                                                                              : searchedFit;
   }
 
  private:
-  PatchSource getPatchSource(int level) const {
+  // Returns what the source predicts for a patch of the target's `level`.
+  BorderedPatch samplePatch(int level) const {
     const int sourceLevel = clampLevel(source_, level + sourceLevelOffset_ - 0.25);
     return {source_.levels[sourceLevel], anchor_ / (1 << sourceLevel),
             targetToSource_ * std::exp2(level - sourceLevel)};
   }
 
-  std::optional<PatchFit> alignAtLevel(int level, cv::Point2d center) const {
-    std::optional<PatchFit> fit =
-        alignPatch(getPatchSource(level), target_.levels[level], center / (1 << level));
+  std::optional<PatchFit> alignAtLevel(const PatchAligner& aligner, int level, cv::Point2d center) const {
+    std::optional<PatchFit> fit = aligner.alignTo(target_.levels[level], center / (1 << level));
     if (fit) fit->center *= 1 << level;
     return fit;
   }
 
-  std::optional<PatchFit> searchLevels(double searchRadiusPx) const {
+  cv::Point2d searchCoarserLevels(double searchRadiusPx) const {
     const int searchLevel = std::max(
         finestLevel_, clampLevel(target_, std::ceil(std::log2(searchRadiusPx / kMaxSearchRadiusPx))));
     const int scale = 1 << searchLevel;
-    cv::Point2d center = scale * searchPatch(getPatchSource(searchLevel), target_.levels[searchLevel],
+    cv::Point2d center = scale * searchPatch(samplePatch(searchLevel), target_.levels[searchLevel],
                                              predicted_ / scale, cvCeil(searchRadiusPx / scale));
     for (int level = searchLevel - 1; level > finestLevel_; --level) {
-      if (const std::optional<PatchFit> fit = alignAtLevel(level, center)) center = fit->center;
+      const std::optional<PatchFit> fit = alignAtLevel(PatchAligner(samplePatch(level)), level, center);
+      if (fit) center = fit->center;
     }
-    return alignAtLevel(finestLevel_, center);
+    return center;
   }
 
   const GrayPyramid& source_;
@@ -148,57 +120,40 @@ class PatchTracker {
   int finestLevel_;
 };
 
-// Parallax moves neighbours together, while a false fit stands alone.
-bool isSupportedByNeighbors(const LocatedPatch& patch, const std::vector<LocatedPatch>& patches) {
-  std::vector<std::pair<float, const LocatedPatch*>> neighbors;
-  for (const LocatedPatch& other : patches) {
-    const cv::Point2f offset = other.match.source - patch.match.source;
-    if (&other != &patch) neighbors.emplace_back(offset.dot(offset), &other);
+// Returns the squared distances and indices of the patches nearest to patch `index`. `patches` ascend in y.
+std::vector<std::pair<float, int>> findNearestPatches(const std::vector<LocatedPatch>& patches, int index) {
+  std::vector<std::pair<float, int>> nearest;
+  nearest.reserve(kNeighborPatchCount + 1);
+  for (const int step : {-1, 1}) {
+    for (int other = index + step; other >= 0 && other < std::ssize(patches); other += step) {
+      const cv::Point2f offset = patches[other].match.source - patches[index].match.source;
+      const float maxSquaredDistance =
+          nearest.size() < kNeighborPatchCount ? HUGE_VALF : nearest.back().first;
+      if (offset.y * offset.y >= maxSquaredDistance) break;
+      const std::pair candidate(offset.dot(offset), other);
+      if (candidate.first >= maxSquaredDistance) continue;
+      nearest.insert(std::upper_bound(nearest.begin(), nearest.end(), candidate), candidate);
+      if (nearest.size() > kNeighborPatchCount) nearest.pop_back();
+    }
   }
-  const auto end = neighbors.begin() + std::min(neighbors.size(), kNeighborPatchCount);
-  std::partial_sort(neighbors.begin(), end, neighbors.end());
+  return nearest;
+}
+
+// Parallax moves neighbours together, while a false fit stands alone.
+bool isSupportedByNeighbors(const std::vector<LocatedPatch>& patches, int index) {
+  const LocatedPatch& patch = patches[index];
+  const std::vector<std::pair<float, int>> neighbors = findNearestPatches(patches, index);
   const double tolerancePx = kSupportTolerancePx + kSupportToleranceShare * cv::norm(patch.displacement);
   const auto measureAcross = [](const cv::Matx22f& weight, cv::Point2f difference) {
     return cv::norm(weight * difference) / cv::norm(weight);
   };
-  return std::count_if(neighbors.begin(), end, [&](const auto& neighbor) {
-           const cv::Point2f difference = neighbor.second->displacement - patch.displacement;
+  return std::count_if(neighbors.begin(), neighbors.end(), [&](const auto& neighbor) {
+           const cv::Point2f difference = patches[neighbor.second].displacement - patch.displacement;
            return measureAcross(patch.match.weight, difference) < tolerancePx;
          }) >= kMinSupportingNeighborCount;
 }
 
 }  // namespace
-
-GrayPyramid loadGrayPyramid(const SourceFrame& frame) {
-  const Proxy proxy = loadProxy(frame.grayProxyPath);
-  GrayPyramid pyramid{{proxy.image}, proxy.grid};
-  while (std::min(pyramid.levels.back().cols, pyramid.levels.back().rows) >= 2 * kMinLevelSidePx) {
-    cv::Mat1b level;
-    cv::pyrDown(pyramid.levels.back(), level);
-    pyramid.levels.push_back(level);
-  }
-  return pyramid;
-}
-
-std::vector<cv::Point2f> selectAnchors(const GrayPyramid& pyramid) {
-  const int level = clampLevel(pyramid, 1);
-  const cv::Mat1f scores = scoreAnchors(pyramid.levels[level]);
-  const int cellSide = std::max(kMinCellSidePx, std::max(scores.cols, scores.rows) / kAnchorCellsPerLongSide);
-  const int margin = kAnchorWindowPx - 2;
-  const cv::Rect interior(margin, margin, scores.cols - 2 * margin, scores.rows - 2 * margin);
-  std::vector<cv::Point2f> anchors;
-  for (int top = interior.y; top < interior.br().y; top += cellSide) {
-    for (int left = interior.x; left < interior.br().x; left += cellSide) {
-      const cv::Rect cell = cv::Rect(left, top, cellSide, cellSide) & interior;
-      double score = 0;
-      cv::Point best;
-      cv::minMaxLoc(scores(cell), nullptr, &score, nullptr, &best);
-      if (score >= kMinAnchorScore)
-        anchors.push_back(pyramid.grid.convertToFrame((cell.tl() + best) * (1 << level)));
-    }
-  }
-  return anchors;
-}
 
 PatchMatching matchPatches(const PatchFrame& source, const PatchFrame& target,
                            const std::vector<cv::Point2f>& anchors, const PatchMatchingOptions& options) {
@@ -217,9 +172,12 @@ PatchMatching matchPatches(const PatchFrame& source, const PatchFrame& target,
         {{prediction.anchor, pixel, fit->weight}, (pixel - prediction.transfer.pixel) * referenceScale});
   }
 
+  std::stable_sort(patches.begin(), patches.end(), [](const LocatedPatch& first, const LocatedPatch& second) {
+    return first.match.source.y < second.match.source.y;
+  });
   PatchMatching matching{.triedCount = predictions.size()};
-  for (const LocatedPatch& patch : patches) {
-    if (isSupportedByNeighbors(patch, patches)) matching.matches.push_back(patch.match);
+  for (int index = 0; index < std::ssize(patches); ++index) {
+    if (isSupportedByNeighbors(patches, index)) matching.matches.push_back(patches[index].match);
   }
   return matching;
 }

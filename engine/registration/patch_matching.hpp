@@ -3,21 +3,9 @@
 #include <vector>
 
 #include "registration/frame_pair.hpp"
-#include "registration/proxy.hpp"
-#include "registration/source_frame.hpp"
+#include "registration/gray_pyramid.hpp"
 
 namespace cyclora {
-
-struct GrayPyramid {
-  // Pixel (x, y) of a level lies at (2x, 2y) of the one before; level 0 is the gray proxy.
-  std::vector<cv::Mat1b> levels;
-  ProxyGrid grid;
-};
-
-GrayPyramid loadGrayPyramid(const SourceFrame& frame);
-
-// Returns the best corner or edge of each cell of an even grid, in frame pixels. Plain cells have none.
-std::vector<cv::Point2f> selectAnchors(const GrayPyramid& pyramid);
 
 struct PatchFrame {
   const GrayPyramid& pyramid;

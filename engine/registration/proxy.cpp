@@ -12,6 +12,11 @@
 namespace cyclora {
 namespace {
 
+constexpr int kMaxColorSidePx = 1024;
+constexpr int kMaxGraySidePx = 2048;
+// Bands stay in the cache from the decoder to the proxies.
+constexpr int kBandRowCount = 32;
+
 struct ProxyHeader {
   ProxyGrid grid;
   std::int32_t width = 0;
@@ -23,24 +28,72 @@ std::streamsize countBytes(const cv::Mat& image) {
   return static_cast<std::streamsize>(image.total() * image.elemSize());
 }
 
+// Collects the rows of a stored image, halved until its longer side is at most `maxSidePx`.
+class ProxyBuilder {
+ public:
+  ProxyBuilder(const ImageInfo& info, int decodeReduction, int maxSidePx, int type)
+      : info_(info), reduction_(decodeReduction) {
+    // The last row and column can cover partial squares, which an orientation would move to the origin.
+    cv::Size size(std::max(1, info.storedSize.width / reduction_),
+                  std::max(1, info.storedSize.height / reduction_));
+    while (std::max(size.width, size.height) > maxSidePx && std::min(size.width, size.height) >= 2) {
+      size /= 2;
+      factor_ *= 2;
+    }
+    reduction_ *= factor_;
+    storedImage_.create(size, type);
+  }
+
+  // The decoded pixels along the side of a proxy pixel.
+  int getFactor() const { return factor_; }
+
+  // `firstRow` is a multiple of getFactor().
+  void addRows(int firstRow, const cv::Mat& rows) {
+    const int top = firstRow / factor_;
+    const cv::Size size(storedImage_.cols, std::min(rows.rows / factor_, storedImage_.rows - top));
+    if (size.empty()) return;
+    cv::resize(rows(cv::Rect({}, size * factor_)), storedImage_.rowRange(top, top + size.height), size, 0, 0,
+               cv::INTER_AREA);
+  }
+
+  Proxy buildProxy() const {
+    const cv::Vec2d storedProxyPixel =
+        getUprightToStoredTransform(storedImage_.size(), info_.orientation) * cv::Vec3d(0, 0, 1);
+    const cv::Vec2d storedPixel = storedProxyPixel * reduction_ + cv::Vec2d::all((reduction_ - 1) / 2.0);
+    cv::Matx23d storedToUpright;
+    cv::invertAffineTransform(getUprightToStoredTransform(info_.storedSize, info_.orientation),
+                              storedToUpright);
+    const cv::Vec2d origin = storedToUpright * cv::Vec3d(storedPixel[0], storedPixel[1], 1);
+    return {applyOrientation(storedImage_, info_.orientation),
+            {static_cast<double>(reduction_), cv::Point2d(origin)}};
+  }
+
+ private:
+  const ImageInfo& info_;
+  int reduction_;
+  int factor_ = 1;
+  cv::Mat storedImage_;
+};
+
 }  // namespace
 
-Proxy decodeProxy(const std::filesystem::path& path, const ImageInfo& info, const DecodeOptions& options,
-                  const JobContext& context) {
-  const int reduction = options.reduction;
-  // The last row and column can cover partial squares, which an orientation would move to the origin.
-  const cv::Size wholeSize(std::max(1, info.storedSize.width / reduction),
-                           std::max(1, info.storedSize.height / reduction));
-  const cv::Mat storedImage = readStoredImage(path, options, context)(cv::Rect({}, wholeSize));
-
-  const cv::Vec2d storedProxyPixel =
-      getUprightToStoredTransform(wholeSize, info.orientation) * cv::Vec3d(0, 0, 1);
-  const cv::Vec2d storedPixel = storedProxyPixel * reduction + cv::Vec2d::all((reduction - 1) / 2.0);
-  cv::Matx23d storedToUpright;
-  cv::invertAffineTransform(getUprightToStoredTransform(info.storedSize, info.orientation), storedToUpright);
-  const cv::Vec2d origin = storedToUpright * cv::Vec3d(storedPixel[0], storedPixel[1], 1);
-  return {applyOrientation(storedImage, info.orientation),
-          {static_cast<double>(reduction), cv::Point2d(origin)}};
+FrameProxies decodeProxies(const std::filesystem::path& path, const ImageInfo& info,
+                           const DecodeOptions& options, const JobContext& context) {
+  const std::unique_ptr<RowReader> reader = openRowReader(path, options, context);
+  const auto [width, height] = reader->getSize();
+  ProxyBuilder color(info, options.reduction, kMaxColorSidePx, reader->getType());
+  ProxyBuilder gray(info, options.reduction, kMaxGraySidePx, CV_8UC1);
+  cv::Mat buffer(std::max(kBandRowCount, color.getFactor()), width, reader->getType());
+  cv::Mat grayBand;
+  for (int top = 0; top < height; top += buffer.rows) {
+    cv::Mat band = buffer.rowRange(0, std::min(buffer.rows, height - top));
+    reader->readRows(band);
+    color.addRows(top, band);
+    cv::cvtColor(band, grayBand, cv::COLOR_RGB2GRAY);
+    if (grayBand.depth() == CV_16U) grayBand.convertTo(grayBand, CV_8U, 1.0 / 257);
+    gray.addRows(top, grayBand);
+  }
+  return {color.buildProxy(), gray.buildProxy()};
 }
 
 Proxy shrinkProxy(Proxy proxy, int maxSidePx) {
@@ -54,11 +107,9 @@ Proxy shrinkProxy(Proxy proxy, int maxSidePx) {
   return proxy;
 }
 
-Proxy resampleProxy(Proxy proxy, double pixelCount) {
-  const double scale = std::sqrt(pixelCount / static_cast<double>(proxy.image.total()));
-  if (scale >= 1 || scale * std::min(proxy.image.cols, proxy.image.rows) < 1) return proxy;
+Proxy scaleProxy(const Proxy& proxy, double scale) {
   cv::Mat image;
-  cv::resize(proxy.image, image, {}, scale, scale, cv::INTER_AREA);
+  cv::resize(proxy.image, image, {}, scale, scale, cv::INTER_LINEAR);
   const double originPx = (1 / scale - 1) / 2;
   return {image, {proxy.grid.reduction / scale, proxy.grid.convertToFrame({originPx, originPx})}};
 }

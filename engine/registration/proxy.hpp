@@ -25,15 +25,22 @@ struct Proxy {
   ProxyGrid grid;
 };
 
-// Decodes the frame to RGB of its own bit depth, reduced by `options.reduction`.
-Proxy decodeProxy(const std::filesystem::path& path, const ImageInfo& info, const DecodeOptions& options,
-                  const JobContext& context);
+struct FrameProxies {
+  // RGB of the frame's own bit depth, at most 1,024 px long.
+  Proxy color;
+  // 8 bits, at most 2,048 px long.
+  Proxy gray;
+};
+
+// Decodes the frame once, reduced by `options.reduction`, and halves it further as each proxy needs.
+FrameProxies decodeProxies(const std::filesystem::path& path, const ImageInfo& info,
+                           const DecodeOptions& options, const JobContext& context);
 
 // Averages squares of 2 x 2 pixels until the longer side is at most `maxSidePx`.
 Proxy shrinkProxy(Proxy proxy, int maxSidePx);
 
-// Reduces `proxy` by any factor to about `pixelCount` pixels; a smaller proxy is returned unchanged.
-Proxy resampleProxy(Proxy proxy, double pixelCount);
+// Interpolates linearly, so `proxy` must be blurred already if `scale` is below 1.
+Proxy scaleProxy(const Proxy& proxy, double scale);
 
 // Proxies are stored uncompressed, so that loading one costs no more than copying it.
 void saveProxy(const std::filesystem::path& path, const Proxy& proxy);

@@ -3,6 +3,7 @@
 #include <algorithm>
 
 #include "core/parallel.hpp"
+#include "registration/anchor_selection.hpp"
 #include "registration/parallax_grid.hpp"
 #include "registration/patch_matching.hpp"
 #include "registration/sampling.hpp"
@@ -47,7 +48,8 @@ class OverlapMatcher {
       anchors_[entry.first] = {};
     }
     runInParallel(context, static_cast<int>(frameIndices.size()), [&](int item) {
-      anchors_.at(frameIndices[item]) = selectAnchors(loadGrayPyramid(frames[frameIndices[item]]));
+      anchors_.at(frameIndices[item]) =
+          selectAnchors(mapGrayPyramid(frames[frameIndices[item]].grayPyramidPath));
     });
     for (const FramePair& pair : solution.pairs) featurePairs_[{pair.sourceIndex, pair.targetIndex}] = pair;
   }
@@ -91,8 +93,8 @@ class OverlapMatcher {
                       const PatchMatchingOptions& options) const {
     const auto [firstIndex, secondIndex] = overlap.frameIndices;
     if (anchors_.at(firstIndex).empty() || anchors_.at(secondIndex).empty()) return;
-    const GrayPyramid firstPyramid = loadGrayPyramid(frames_[firstIndex]);
-    const GrayPyramid secondPyramid = loadGrayPyramid(frames_[secondIndex]);
+    const GrayPyramid firstPyramid = mapGrayPyramid(frames_[firstIndex].grayPyramidPath);
+    const GrayPyramid secondPyramid = mapGrayPyramid(frames_[secondIndex].grayPyramidPath);
     const PatchFrame first{firstPyramid, cameras.at(firstIndex)};
     const PatchFrame second{secondPyramid, cameras.at(secondIndex)};
     overlap.directions = {matchPatches(first, second, anchors_.at(firstIndex), options),

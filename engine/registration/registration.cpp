@@ -57,7 +57,7 @@ std::vector<IndexStack> matchFrames(SourceFrames& frames, MatchGraph& graph, boo
   const std::vector<IndexStack> stacks = detectBrackets(frames, targetStacks, graph);
   const std::vector<int> middleIndices = listMiddleExposures(stacks);
   if (stacks.size() < targetStacks.size()) graph.connectFrames(middleIndices, arePosesTentative, matching);
-  if (discardWrongCapturePoses(frames, middleIndices, graph, arePosesTentative))
+  if (discardWrongCapturePoses(frames, middleIndices, graph, arePosesTentative, matching))
     graph.connectFrames(middleIndices, true, matching);
   graph.connectComponents(middleIndices, context.createSubtask(Stage::Matching, kMatchingEnd, kRetryEnd));
   return stacks;

@@ -15,6 +15,12 @@ inline double computeQuantile(std::vector<double> values, double share) {
 
 inline double computeMedian(std::vector<double> values) { return computeQuantile(std::move(values), 0.5); }
 
+// Returns where a parabola through three adjacent values peaks, relative to the middle one, their largest.
+inline float interpolatePeak(float before, float middle, float after) {
+  const float curvature = 2 * middle - before - after;
+  return curvature > 0 ? (after - before) / (2 * curvature) : 0;
+}
+
 // Returns at most `maxCount` evenly spaced items.
 template <typename Item>
 std::vector<Item> sampleEvenly(const std::vector<Item>& items, std::size_t maxCount) {

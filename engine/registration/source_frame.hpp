@@ -18,8 +18,8 @@ struct SourceFrame {
   cv::Size size;
   DecodeOptions decodeOptions;
   std::filesystem::path colorProxyPath;
-  // An 8-bit, slightly blurred proxy for matching, at up to twice the colour proxy's resolution.
-  std::filesystem::path grayProxyPath;
+  // For mapGrayPyramid; at up to twice the colour proxy's resolution.
+  std::filesystem::path grayPyramidPath;
   // The gray levels at evenly spaced ranks, ascending.
   std::vector<float> grayQuantiles;
   std::optional<double> imageCircleRadiusPx;

@@ -132,7 +132,7 @@ void CompositingTest::addExposure(const FrameOptions& options, const cv::Mat& im
               .orientation = options.orientation},
              context);
   saveProxy(frame.proxyPath,
-            decodeProxy(frame.path, readImageInfo(frame.path, context), decodeOptions, context));
+            decodeProxies(frame.path, readImageInfo(frame.path, context), decodeOptions, context).color);
   frames.push_back(frame);
 }
 

@@ -70,7 +70,7 @@ TEST_F(ModelFilesTest, MapsAProxyOfOddSizeExactlyInEveryOrientation) {
   for (int orientation = 1; orientation <= 8; ++orientation) {
     const std::filesystem::path path = directory / "frame.jpg";
     writeImage(path, stored, {.orientation = orientation}, context);
-    const Proxy proxy = decodeProxy(path, readImageInfo(path, context), {.reduction = 4}, context);
+    const Proxy proxy = decodeProxies(path, readImageInfo(path, context), {.reduction = 4}, context).color;
     const cv::Point2d expected = findCentroid(applyOrientation(stored, orientation));
     EXPECT_LT(cv::norm(proxy.grid.convertToFrame(findCentroid(proxy.image)) - expected), 1e-6)
         << "orientation " << orientation;
