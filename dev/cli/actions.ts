@@ -1,5 +1,8 @@
 import path from 'node:path';
-import {AutomationError} from '../../automation/errors';
+import {
+  AutomationError,
+  convertToAutomationError,
+} from '../../automation/errors';
 import {getExportPresets} from '../../automation/presets';
 import {getSetting, setSetting} from '../../automation/settings';
 import {startStitch} from '../../automation/stitch';
@@ -50,10 +53,12 @@ export const runStitchAction = async (
   const request = parseStitchArguments(args, uri =>
     path.resolve(CALLER_DIRECTORY, convertToPath(app, uri)),
   );
-  const stagingDirectory = registerStagingDirectory(
+  const stagingDirectory = await registerStagingDirectory(
     directory,
     request.outputDirectory,
-  );
+  ).catch(error => {
+    throw convertToAutomationError(app, error);
+  });
   const task = startStitch(
     app,
     {...request, stagingDirectory},

@@ -1,6 +1,7 @@
 // Each stitch keeps its temporary files in `runs/<process id>-<suffix>`, so that a later run can remove those of a killed one.
 import fs from 'node:fs';
 import path from 'node:path';
+import {throwWriteError} from '../node/writeError';
 
 const RUNS_DIRECTORY = 'runs';
 /** Holds the path of the run's output directory. */
@@ -14,19 +15,22 @@ const getStagingDirectory = (
 
 export const createRunDirectory = (dataDirectory: string): string => {
   const runsDirectory = path.join(dataDirectory, RUNS_DIRECTORY);
-  fs.mkdirSync(runsDirectory, {recursive: true});
-  return fs.mkdtempSync(path.join(runsDirectory, `${process.pid}-`));
+  try {
+    fs.mkdirSync(runsDirectory, {recursive: true});
+    return fs.mkdtempSync(path.join(runsDirectory, `${process.pid}-`));
+  } catch (error) {
+    return throwWriteError(error as NodeJS.ErrnoException);
+  }
 };
 
 /** Returns the path of a hidden directory in `outputDirectory`, which is removed with the run. */
-export const registerStagingDirectory = (
+export const registerStagingDirectory = async (
   runDirectory: string,
   outputDirectory: string,
-): string => {
-  fs.writeFileSync(
-    path.join(runDirectory, OUTPUT_RECORD_NAME),
-    outputDirectory,
-  );
+): Promise<string> => {
+  await fs.promises
+    .writeFile(path.join(runDirectory, OUTPUT_RECORD_NAME), outputDirectory)
+    .catch(throwWriteError);
   return getStagingDirectory(runDirectory, outputDirectory);
 };
 

@@ -3,15 +3,8 @@ import {existsSync} from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
-import {AppError} from '../../domain/errors';
 import type {Files} from '../../services/files';
-
-const throwWriteError = ({code, message}: NodeJS.ErrnoException): never => {
-  throw new AppError(
-    code === 'ENOSPC' ? 'notEnoughStorage' : 'writeFailed',
-    message,
-  );
-};
+import {throwWriteError} from './writeError';
 
 const writeTextAtomically = async (
   filePath: string,

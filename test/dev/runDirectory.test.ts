@@ -16,8 +16,8 @@ beforeEach(() => {
 
 afterEach(() => fs.rmSync(dataDirectory, {recursive: true}));
 
-const stageOutput = runDirectory => {
-  const stagingDirectory = registerStagingDirectory(
+const stageOutput = async runDirectory => {
+  const stagingDirectory = await registerStagingDirectory(
     runDirectory,
     path.join(dataDirectory, 'output'),
   );
@@ -32,17 +32,17 @@ const createAbandonedRun = () => {
   return runDirectory;
 };
 
-test('the directories of a run whose process has ended are removed', () => {
+test('the directories of a run whose process has ended are removed', async () => {
   const runDirectory = createAbandonedRun();
-  const stagingDirectory = stageOutput(runDirectory);
+  const stagingDirectory = await stageOutput(runDirectory);
 
   removeAbandonedRuns(dataDirectory);
 
   expect([runDirectory, stagingDirectory].filter(fs.existsSync)).toEqual([]);
 });
 
-test('the other files in the output directory of such a run stay', () => {
-  stageOutput(createAbandonedRun());
+test('the other files in the output directory of such a run stay', async () => {
+  await stageOutput(createAbandonedRun());
   const panoramaPath = path.join(dataDirectory, 'output/panorama.jpg');
   fs.writeFileSync(panoramaPath, '');
 
@@ -51,9 +51,9 @@ test('the other files in the output directory of such a run stay', () => {
   expect(fs.existsSync(panoramaPath)).toBe(true);
 });
 
-test('the directories of a run in progress stay', () => {
+test('the directories of a run in progress stay', async () => {
   const runDirectory = createRunDirectory(dataDirectory);
-  const directories = [runDirectory, stageOutput(runDirectory)];
+  const directories = [runDirectory, await stageOutput(runDirectory)];
 
   removeAbandonedRuns(dataDirectory);
 

@@ -133,3 +133,14 @@ test('an update after the deletion does not bring the project back', async () =>
     await services.files.exists(getProjectPaths(projectId).directory),
   ).toBe(false);
 });
+
+test('deleting a project twice at once succeeds', async () => {
+  const {store, services, projectId} = await importTestProject();
+
+  await Promise.all([
+    store.dispatch(deleteProject(projectId)),
+    store.dispatch(deleteProject(projectId)),
+  ]);
+
+  expect(listFilePaths(services, 'projects')).toEqual([]);
+});

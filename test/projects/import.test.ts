@@ -1,5 +1,6 @@
 import {encodeFakeImage} from '../../dev/fakes/fakeImage';
 import {pickFiles} from '../../store/importing/importFiles';
+import {deleteProject} from '../../store/projects/management';
 import {selectProjectSummaries} from '../../store/projects/selectors';
 import {
   bindProject,
@@ -140,4 +141,16 @@ test('denied photo access blocks the picker', async () => {
   await expect(store.dispatch(pickFiles('photos'))).rejects.toMatchObject({
     code: 'permissionDenied',
   });
+});
+
+test('an import into a project that is deleted meanwhile leaves no file', async () => {
+  const {app, store, services, projectId} = await importTestProject();
+  services.stitcher.holdRequests('inspectImages');
+  const task = await startTestImport(app, buildPhotos(2), {projectId});
+  await store.dispatch(deleteProject(projectId));
+
+  services.stitcher.releaseRequests();
+
+  await expect(task.result).rejects.toMatchObject({code: 'fileNotFound'});
+  expect([...services.files.contents.keys()]).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   buildPhotos,
   importTestProject,
@@ -40,6 +40,19 @@ test('photos added to a project lead back to it', async () => {
   );
 
   expect(navigator.pop).toHaveBeenCalledTimes(1);
+});
+
+test('a double tap opens the picker once', async () => {
+  const {services} = await renderImport({picked: {}});
+  services.photoLibrary.pickPhotos = jest.fn(() => new Promise(() => {}));
+  const button = screen.getByRole('button', {name: 'Choose photos'});
+
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+
+  expect(services.photoLibrary.pickPhotos).toHaveBeenCalledTimes(1);
 });
 
 test('a dismissed picker can be opened again', async () => {

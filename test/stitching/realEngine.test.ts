@@ -1,3 +1,4 @@
+import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import {SCENES_DIRECTORY} from '../../dev/node/paths';
@@ -161,4 +162,22 @@ test("a project's name stays text in the name of its file", async () => {
   expect(await engine.services.files.listDirectory(directory)).toContain(
     '--b-&%s $(山).jpg',
   );
+});
+
+test("markup in a photo's EXIF stays text and leaves the XMP intact", async () => {
+  const artist = '</rdf:RDF><b a="&amp;">]]>';
+  const engine = startRealEngine();
+  const runExiftool = args =>
+    execFileSync('exiftool', args, {
+      cwd: engine.dataDirectory,
+      encoding: 'utf8',
+    });
+  const filePaths = await renderRow(engine, 'citadella', 2);
+  runExiftool(['-overwrite_original', `-Artist=${artist}`, ...filePaths]);
+
+  const {panoramas} = await importAndStitch(engine, 'photos', filePaths);
+
+  expect(
+    JSON.parse(runExiftool(['-json', panoramas[0].render.path])),
+  ).toMatchObject([{Artist: artist, ProjectionType: expect.any(String)}]);
 });
