@@ -72,7 +72,10 @@ export interface TilePyramid {
   baseSize: PixelSize;
   /** Edge length of a tile; those of the last row and column are smaller. */
   tileSizePx: number;
-  /** Full resolution first, each half the one before; all exceed `baseSize`. */
+  /**
+   * Each is half the one before, and all exceed `baseSize`. The first has the
+   * full resolution, unless that is too wide for the engine's memory budget.
+   */
   levels: PixelSize[];
   /** The pitch and roll of the camera that took the image, from GPano. Absent means level. */
   tilt?: Pose;

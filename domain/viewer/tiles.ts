@@ -25,7 +25,7 @@ import {convertPoseToQuaternion} from '../rotation';
 const TILE_OVERLAP_PX = 2;
 
 export interface TileAddress {
-  /** 0 is the full resolution. */
+  /** 0 is the finest level. */
   levelIndex: number;
   row: number;
   column: number;
@@ -46,13 +46,23 @@ export const getTilePath = (
 export const getBasePath = ({directory}: TilePyramid): string =>
   `${directory}/base.jpg`;
 
+/** Returns the source pixels across one pixel of level 0, which is 1 unless the image was too wide to tile. */
+const getFinestReduction = ({
+  geometry,
+  levels,
+  baseSize,
+}: TilePyramid): number =>
+  2 **
+  Math.round(Math.log2(geometry.widthPx / (levels[0] ?? baseSize).widthPx));
+
 /** The base image is the level after the last one. */
 export const getLevelPixelsPerUnit = (
-  {geometry}: TilePyramid,
+  pyramid: TilePyramid,
   levelIndex: number,
 ): {x: number; y: number} => {
-  const {x, y} = getPixelsPerUnit(geometry);
-  return {x: x / 2 ** levelIndex, y: y / 2 ** levelIndex};
+  const {x, y} = getPixelsPerUnit(pyramid.geometry);
+  const reduction = getFinestReduction(pyramid) * 2 ** levelIndex;
+  return {x: x / reduction, y: y / reduction};
 };
 
 export const countTiles = (

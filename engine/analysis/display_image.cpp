@@ -24,4 +24,14 @@ cv::Mat shrinkImage(const cv::Mat& image, cv::Size size) {
   return result;
 }
 
+cv::Mat createThumbnail(cv::Mat image, int maxSidePx) {
+  const cv::Size size = fitSize(image.size(), maxSidePx);
+  // OpenCV vectorises area averaging only for halving, and bilinear sampling suffices for smaller ratios.
+  while (image.cols >= 2 * size.width && image.rows >= 2 * size.height) {
+    cv::resize(image, image, {}, 0.5, 0.5, cv::INTER_AREA);
+  }
+  cv::resize(image, image, size, 0, 0, cv::INTER_LINEAR);
+  return image;
+}
+
 }  // namespace cyclora

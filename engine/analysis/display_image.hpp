@@ -13,4 +13,7 @@ cv::Size fitSize(cv::Size size, int maxSidePx);
 // Returns `image` area-averaged to `size`, which is not larger than the image.
 cv::Mat shrinkImage(const cv::Mat& image, cv::Size size);
 
+// Returns `image` at fitSize(image.size(), maxSidePx). Faster than shrinkImage, with slightly more aliasing.
+cv::Mat createThumbnail(cv::Mat image, int maxSidePx);
+
 }  // namespace cyclora

@@ -13,10 +13,11 @@ TilePyramid buildTilePyramid(const std::filesystem::path& path, const std::files
   const ImageInfo info = readImageInfo(path, context);
   const std::optional<GPano> gpano = parseGPano(info.xmp);
   TilePyramid pyramid =
-      planTilePyramid(outputDirectory, inferGeometry(getUprightSize(info), gpano, info.camera));
+      planTilePyramid(outputDirectory, inferGeometry(getUprightSize(info), gpano, info.camera), context);
   if (gpano)
     pyramid.tilt = {.pitchDeg = gpano->posePitchDeg.value_or(0), .rollDeg = gpano->poseRollDeg.value_or(0)};
-  const auto reader = openRowReader(path, {}, context);
+  // The tiles subsample chroma again.
+  const auto reader = openRowReader(path, {.interpolatesChroma = false}, context);
   const auto writer = createTilePyramidWriter(pyramid, ColorSpace::Srgb, context);
   // Never committed, so it is removed in every case.
   const PendingDirectory spillDirectory(outputDirectory);

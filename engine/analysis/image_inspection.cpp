@@ -30,7 +30,7 @@ ImageInspection inspectImage(const std::filesystem::path& path, const std::files
   const cv::Mat image =
       convertTo8Bit(readStoredImage(path, {.reduction = chooseReduction(info.storedSize)}, context));
 
-  const cv::Mat thumbnail = shrinkImage(image, fitSize(image.size(), kThumbnailSidePx));
+  const cv::Mat thumbnail = createThumbnail(image, kThumbnailSidePx);
   std::filesystem::create_directories(thumbnailPath.parent_path());
   writeImage(thumbnailPath, applyOrientation(thumbnail, info.orientation),
              {.quality = kThumbnailQuality, .durability = Durability::Cached}, context);

@@ -19,6 +19,11 @@ constexpr int kMaxBaseSidePx = 4096;
 constexpr int kMaxThumbnailSidePx = 1024;
 constexpr int kTileQuality = 88;
 constexpr int kConversionRowCount = 16;
+// The buffer of a level that has no tiles, and is only halved into the next.
+constexpr int kSkippedLevelRowCount = 32;
+// A row of RGB tiles, and as much again for all coarser levels.
+constexpr std::size_t kBufferBytesPerColumn = 2 * 3 * kTileSizePx;
+constexpr double kMaxMemoryBudgetShare = 0.5;
 
 class TilePyramidWriter : public RowSink {
  public:
@@ -26,11 +31,16 @@ class TilePyramidWriter : public RowSink {
       : toSrgb_(getIccProfile(colorSpace), CV_8UC3, ColorSpace::Srgb),
         context_(std::move(context)),
         directory_(pyramid.directory) {
-    for (const cv::Size size : pyramid.levels) {
-      std::filesystem::create_directory(directory_.getPath() / std::to_string(levels_.size()));
-      levels_.push_back({size, cv::Mat(std::min(kTileSizePx, size.height), size.width, CV_8UC3)});
+    const cv::Size finestSize = pyramid.levels.empty() ? pyramid.baseSize : pyramid.levels.front();
+    for (cv::Size size = pyramid.geometry.size; size != finestSize; size = getReducedSize(size, 2)) {
+      addLevel(size, kSkippedLevelRowCount);
     }
-    levels_.push_back({pyramid.baseSize, cv::Mat(pyramid.baseSize, CV_8UC3)});
+    for (std::size_t index = 0; index < pyramid.levels.size(); ++index) {
+      const std::filesystem::path tileDirectory = directory_.getPath() / std::to_string(index);
+      std::filesystem::create_directory(tileDirectory);
+      addLevel(pyramid.levels[index], kTileSizePx, tileDirectory);
+    }
+    addLevel(pyramid.baseSize, pyramid.baseSize.height);
   }
 
   void writeRows(const cv::Mat& band) override {
@@ -52,8 +62,8 @@ class TilePyramidWriter : public RowSink {
     }
     const cv::Mat base = levels_.back().buffer;
     levels_.clear();
-    writeJpeg("base.jpg", base, Durability::Synchronized);
-    writeJpeg("thumbnail.jpg", shrinkImage(base, fitSize(base.size(), kMaxThumbnailSidePx)),
+    writeJpeg(directory_.getPath() / "base.jpg", base, Durability::Synchronized);
+    writeJpeg(directory_.getPath() / "thumbnail.jpg", createThumbnail(base, kMaxThumbnailSidePx),
               Durability::Synchronized);
     directory_.commit();
   }
@@ -63,6 +73,8 @@ class TilePyramidWriter : public RowSink {
   struct Level {
     cv::Size size;
     cv::Mat buffer;
+    // Empty if the level has no tiles.
+    std::filesystem::path tileDirectory;
     int receivedRowCount = 0;
 
     int getBufferedRowCount() const { return receivedRowCount % buffer.rows; }
@@ -70,6 +82,11 @@ class TilePyramidWriter : public RowSink {
       return buffer.rowRange(getBufferedRowCount(), getBufferedRowCount() + rowCount);
     }
   };
+
+  void addLevel(cv::Size size, int bufferRowCount, const std::filesystem::path& tileDirectory = {}) {
+    levels_.push_back(
+        {size, cv::Mat(std::min(bufferRowCount, size.height), size.width, CV_8UC3), tileDirectory});
+  }
 
   void convertRows(const cv::Mat& source, const cv::Mat& destination) const {
     runInParallel(context_, divideRoundingUp(source.rows, kConversionRowCount), [&](int index) {
@@ -99,17 +116,19 @@ class TilePyramidWriter : public RowSink {
       const int left = tileColumn * kTileSizePx;
       const int right = std::min(rows.cols, left + kTileSizePx);
       const cv::Mat tile = rows.colRange(left, right);
-      // The viewer shows the base image in place of an unreadable tile.
-      writeJpeg(cv::format("%zu/%d_%d.jpg", levelIndex, tileRow, tileColumn), tile, Durability::Cached);
+      if (!level.tileDirectory.empty()) {
+        // The viewer shows the base image in place of an unreadable tile.
+        writeJpeg(level.tileDirectory / cv::format("%d_%d.jpg", tileRow, tileColumn), tile,
+                  Durability::Cached);
+      }
       cv::Mat halvedTile = halvedRows.colRange(left / 2, (right + 1) / 2);
       reducePixels(tile, 2, halvedTile);
     });
     commitRows(levelIndex + 1, halvedRows.rows);
   }
 
-  void writeJpeg(const std::string& relativePath, const cv::Mat& image, Durability durability) const {
-    writeImage(directory_.getPath() / relativePath, image,
-               {.quality = kTileQuality, .durability = durability}, context_);
+  void writeJpeg(const std::filesystem::path& path, const cv::Mat& image, Durability durability) const {
+    writeImage(path, image, {.quality = kTileQuality, .durability = durability}, context_);
   }
 
   const ColorTransform toSrgb_;
@@ -120,10 +139,14 @@ class TilePyramidWriter : public RowSink {
 
 }  // namespace
 
-TilePyramid planTilePyramid(const std::filesystem::path& directory, const PanoramaGeometry& geometry) {
+TilePyramid planTilePyramid(const std::filesystem::path& directory, const PanoramaGeometry& geometry,
+                            const JobContext& context) {
+  const double maxLevelWidthPx = kMaxMemoryBudgetShare *
+                                 static_cast<double>(context.getEnvironment().memoryBudgetBytes) /
+                                 kBufferBytesPerColumn;
   TilePyramid pyramid{directory, geometry, geometry.size, kTileSizePx, {}};
   while (std::max(pyramid.baseSize.width, pyramid.baseSize.height) > kMaxBaseSidePx) {
-    pyramid.levels.push_back(pyramid.baseSize);
+    if (pyramid.baseSize.width <= maxLevelWidthPx) pyramid.levels.push_back(pyramid.baseSize);
     pyramid.baseSize = getReducedSize(pyramid.baseSize, 2);
   }
   return pyramid;
@@ -132,12 +155,6 @@ TilePyramid planTilePyramid(const std::filesystem::path& directory, const Panora
 std::unique_ptr<RowSink> createTilePyramidWriter(const TilePyramid& pyramid, ColorSpace colorSpace,
                                                  const JobContext& context) {
   return std::make_unique<TilePyramidWriter>(pyramid, colorSpace, context);
-}
-
-std::size_t estimateTileWriterMemoryBytes(const TilePyramid& pyramid) {
-  std::size_t pixelCount = pyramid.baseSize.area();
-  for (const cv::Size size : pyramid.levels) pixelCount += std::size_t{kTileSizePx} * size.width;
-  return 3 * pixelCount;
 }
 
 }  // namespace cyclora

@@ -23,15 +23,14 @@ struct TilePyramid {
   Pose tilt{};
 };
 
-// Returns the layout for an image of `geometry.size`, without writing anything.
-TilePyramid planTilePyramid(const std::filesystem::path& directory, const PanoramaGeometry& geometry);
+// Returns the layout for an image of `geometry.size`, without writing anything. It omits levels so
+// wide that their row of tiles would not fit the memory budget.
+TilePyramid planTilePyramid(const std::filesystem::path& directory, const PanoramaGeometry& geometry,
+                            const JobContext& context);
 
 // Writes the files of `pyramid` from bands in `colorSpace`; transparent pixels become black. finish()
 // moves them to `pyramid.directory`, replacing what is there.
 std::unique_ptr<RowSink> createTilePyramidWriter(const TilePyramid& pyramid, ColorSpace colorSpace,
                                                  const JobContext& context);
-
-// Returns the size of the writer's buffers: one row of tiles for each level, and the base image.
-std::size_t estimateTileWriterMemoryBytes(const TilePyramid& pyramid);
 
 }  // namespace cyclora

@@ -1,19 +1,25 @@
 #include "analysis/upright_rows.hpp"
 
 #include <algorithm>
-#include <cerrno>
-#include <fstream>
+#include <bit>
 #include <functional>
 #include <future>
 #include <opencv2/imgproc.hpp>
 #include <vector>
 
-#include "core/error.hpp"
+#include "io/partial_file.hpp"
 
 namespace cyclora {
 namespace {
 
-constexpr int kBandRowCount = 256;
+constexpr int kMaxBandRowCount = 256;
+constexpr int kMaxBandByteCount = 32 << 20;
+
+int chooseBandRowCount(cv::Size size, int type) {
+  const unsigned rowCount = kMaxBandByteCount / (size.width * CV_ELEM_SIZE(type));
+  // A power of two is a whole number of the decoder's blocks, which are then not copied.
+  return std::min({static_cast<int>(std::bit_floor(rowCount)), kMaxBandRowCount, size.height});
+}
 
 using BandConsumer = std::function<void(const cv::Mat& band, int top)>;
 
@@ -28,10 +34,10 @@ void forEachBand(RowReader& reader, const JobContext& context, const BandConsume
           return band;
         });
   };
-  cv::Mat readBuffer(std::min(kBandRowCount, size.height), size.width, reader.getType());
+  cv::Mat readBuffer(chooseBandRowCount(size, reader.getType()), size.width, reader.getType());
   cv::Mat spareBuffer(readBuffer.size(), readBuffer.type());
   std::future<cv::Mat> nextBand = startReading(0, readBuffer);
-  for (int top = 0; top < size.height; top += kBandRowCount) {
+  for (int top = 0; top < size.height; top += readBuffer.rows) {
     const cv::Mat band = nextBand.get();
     context.checkInterruption();
     std::swap(readBuffer, spareBuffer);
@@ -44,15 +50,13 @@ void forEachBand(RowReader& reader, const JobContext& context, const BandConsume
 // An image on disk, written as rectangles in any order and read as bands.
 class SpilledImage {
  public:
-  SpilledImage(const std::filesystem::path& path, int type)
-      : file_(path, std::ios::binary | std::ios::in | std::ios::out | std::ios::trunc), type_(type) {}
+  SpilledImage(const std::filesystem::path& path, int type) : file_(path), type_(type) {}
 
+  // `pixels` is continuous.
   void writePiece(const cv::Mat& pixels, cv::Point topLeft) {
-    pieces_.push_back({cv::Rect(topLeft, pixels.size()), file_.tellp()});
-    for (int row = 0; row < pixels.rows; ++row)
-      file_.write(pixels.ptr<char>(row), getRowByteCount(pixels.cols));
-    file_.flush();
-    checkFile();
+    pieces_.push_back({cv::Rect(topLeft, pixels.size()), fileByteCount_});
+    file_.writeBytes(fileByteCount_, viewPixelBytes(pixels));
+    fileByteCount_ += viewPixelBytes(pixels).size();
   }
 
   cv::Mat readBand(const cv::Rect& area) {
@@ -61,9 +65,7 @@ class SpilledImage {
       const cv::Rect overlap = piece.area & area;
       if (overlap.empty()) continue;
       const cv::Mat pixels(overlap.size(), type_);
-      file_.seekg(piece.fileOffset + (overlap.y - piece.area.y) * getRowByteCount(pixels.cols));
-      file_.read(reinterpret_cast<char*>(pixels.data), pixels.rows * getRowByteCount(pixels.cols));
-      checkFile();
+      file_.readInto(piece.fileOffset + (overlap.y - piece.area.y) * pixels.step[0], viewPixelBytes(pixels));
       pixels.copyTo(band(overlap - area.tl()));
     }
     return band;
@@ -72,18 +74,11 @@ class SpilledImage {
  private:
   struct Piece {
     cv::Rect area;
-    std::streamoff fileOffset;
+    std::uint64_t fileOffset;
   };
 
-  std::streamsize getRowByteCount(int width) const { return std::streamsize{width} * CV_ELEM_SIZE(type_); }
-
-  void checkFile() const {
-    if (file_) return;
-    throw EngineError(errno == ENOSPC ? ErrorCode::NotEnoughStorage : ErrorCode::WriteFailed,
-                      "Cannot use the temporary file of a rotated image");
-  }
-
-  std::fstream file_;
+  PartialFile file_;
+  std::uint64_t fileByteCount_ = 0;
   int type_;
   std::vector<Piece> pieces_;
 };
@@ -112,9 +107,10 @@ void streamUprightRows(RowReader& reader, int orientation, RowSink& sink,
 
   const JobContext savingContext = context.createSubtask(Stage::Saving, 0.5, 1);
   const cv::Size size = findUprightArea({{}, storedSize}, storedSize, orientation).size();
-  for (int top = 0; top < size.height; top += kBandRowCount) {
+  const int bandRowCount = chooseBandRowCount(size, reader.getType());
+  for (int top = 0; top < size.height; top += bandRowCount) {
     context.checkInterruption();
-    sink.writeRows(image.readBand({0, top, size.width, std::min(kBandRowCount, size.height - top)}));
+    sink.writeRows(image.readBand({0, top, size.width, std::min(bandRowCount, size.height - top)}));
     savingContext.reportProgress(static_cast<double>(top) / size.height);
   }
 }

@@ -157,7 +157,7 @@ RenderedPanorama renderPanorama(const PanoramaRequest& request, const JobContext
   RenderedPanorama result{layout.geometry, getBitDepth(options.type)};
   std::unique_ptr<RowSink> tileWriter;
   if (request.tileDirectory) {
-    result.tilePyramid = planTilePyramid(*request.tileDirectory, layout.geometry);
+    result.tilePyramid = planTilePyramid(*request.tileDirectory, layout.geometry, context);
     tileWriter = createTilePyramidWriter(*result.tilePyramid, options.colorSpace, context);
   }
   const auto writeBand = [&](cv::Mat& band) {

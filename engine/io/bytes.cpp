@@ -53,6 +53,10 @@ std::string_view viewAsText(ByteSpan bytes) {
   return {reinterpret_cast<const char*>(bytes.data()), bytes.size()};
 }
 
+std::span<std::uint8_t> viewPixelBytes(const cv::Mat& image) {
+  return {image.data, image.total() * image.elemSize()};
+}
+
 void appendBytes(Bytes& output, ByteSpan bytes) { output.insert(output.end(), bytes.begin(), bytes.end()); }
 
 void appendFloat(Bytes& output, float value) {

@@ -1,6 +1,7 @@
 #pragma once
 
 #include <cstdint>
+#include <opencv2/core/mat.hpp>
 #include <span>
 #include <string_view>
 #include <vector>
@@ -34,6 +35,8 @@ class ByteReader {
 
 ByteSpan viewAsBytes(std::string_view text);
 std::string_view viewAsText(ByteSpan bytes);
+// `image` is continuous.
+std::span<std::uint8_t> viewPixelBytes(const cv::Mat& image);
 
 void appendBytes(Bytes& output, ByteSpan bytes);
 void appendText(Bytes& output, std::string_view text);

@@ -1,7 +1,5 @@
 #include "io/image_reader.hpp"
 
-#include <opencv2/imgproc.hpp>
-
 #include "core/error.hpp"
 #include "io/byte_source.hpp"
 #include "io/dng/dng_format.hpp"
@@ -26,25 +24,18 @@ void checkReduction(int reduction) {
 
 // Returns reduced rows in the colour space of `info.iccProfile`.
 std::unique_ptr<RowReader> openFormatReader(const std::filesystem::path& path, const ImageInfo& info,
-                                            int reduction, const JobContext& context) {
+                                            const DecodeOptions& options, const JobContext& context) {
   const auto file = std::make_shared<InputFile>(path);
   switch (info.format) {
     case ImageFormat::Jpeg:
-      return openJpegReader(file, reduction, JpegChannels::Color, context);
+      return openJpegReader(file, options, context);
     case ImageFormat::Heic:
-      return addReduction(openHeicReader(file, context), reduction, context);
+      return addReduction(openHeicReader(file, context), options.reduction, context);
     case ImageFormat::Png:
-      return addReduction(openPngReader(file, context), reduction, context);
+      return addReduction(openPngReader(file, context), options.reduction, context);
     default:
-      return addReduction(openTiffReader(path, context), reduction, context);
+      return addReduction(openTiffReader(path, context), options.reduction, context);
   }
-}
-
-cv::Mat readAllRows(RowReader& reader) {
-  checkBufferSize(reader.getSize(), CV_ELEM_SIZE(reader.getType()));
-  cv::Mat image(reader.getSize(), reader.getType());
-  reader.readRows(image);
-  return image;
 }
 
 }  // namespace
@@ -54,7 +45,7 @@ std::unique_ptr<RowReader> openRowReader(const std::filesystem::path& path, cons
   checkReduction(options.reduction);
   const ImageInfo info = readImageInfo(path, context);
   if (info.format == ImageFormat::Dng) return openDngReader(path, options, context);
-  return addColorTransform(openFormatReader(path, info, options.reduction, context), info.iccProfile,
+  return addColorTransform(openFormatReader(path, info, options, context), info.iccProfile,
                            options.colorSpace, context);
 }
 
@@ -64,22 +55,11 @@ std::int64_t estimateReaderBytes(const ImageInfo& info) {
 
 cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,
                         const JobContext& context) {
-  return readAllRows(*openRowReader(path, options, context));
-}
-
-cv::Mat readStoredLuma(const std::filesystem::path& path, int reduction, const JobContext& context) {
-  checkReduction(reduction);
-  const ImageInfo info = readImageInfo(path, context);
-  if (info.format == ImageFormat::Jpeg) {
-    const auto reader =
-        openJpegReader(std::make_shared<InputFile>(path), reduction, JpegChannels::Luma, context);
-    if (reader->getType() == CV_8UC1) return readAllRows(*reader);
-  }
-  cv::Mat luma;
-  cv::cvtColor(readStoredImage(path, {.reduction = reduction, .colorSpace = info.colorSpace}, context), luma,
-               cv::COLOR_RGB2GRAY);
-  luma.convertTo(luma, CV_8U, info.bitDepth == 16 ? 255.0 / 65535 : 1);
-  return luma;
+  const std::unique_ptr<RowReader> reader = openRowReader(path, options, context);
+  checkBufferSize(reader->getSize(), CV_ELEM_SIZE(reader->getType()));
+  cv::Mat image(reader->getSize(), reader->getType());
+  reader->readRows(image);
+  return image;
 }
 
 cv::Mat applyOrientation(const cv::Mat& storedImage, int orientation) {

@@ -17,6 +17,8 @@ struct DecodeOptions {
   ColorSpace colorSpace = ColorSpace::Srgb;
   // Replaces a DNG's as-shot multipliers, so that one panorama has one white balance.
   std::optional<cv::Vec3d> rawWhiteBalance;
+  // False repeats a JPEG's subsampled chroma instead, which is faster and lets it decode in parallel.
+  bool interpolatesChroma = true;
 };
 
 // Streams an image in its stored orientation as RGB of ImageInfo::bitDepth. Used by one thread at a time.
@@ -40,9 +42,6 @@ std::int64_t estimateReaderBytes(const ImageInfo& info);
 // Returns the whole image in its stored orientation.
 cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,
                         const JobContext& context);
-
-// Returns CV_8UC1 luma in the stored orientation, without colour management. A JPEG skips its chroma.
-cv::Mat readStoredLuma(const std::filesystem::path& path, int reduction, const JobContext& context);
 
 // Returns `storedImage` turned upright by its EXIF `orientation`; orientation 1 shares its pixels.
 cv::Mat applyOrientation(const cv::Mat& storedImage, int orientation);

@@ -45,6 +45,14 @@ test('known fault: a panorama larger than the texture limit is shown from its fu
   ]);
 });
 
+test('a pyramid without its full-resolution level keeps the scale of the others', () => {
+  const pyramid = {...SPHERE_739_MP, levels: SPHERE_739_MP.levels.slice(1)};
+
+  expect(getLevelPixelsPerUnit(pyramid, 0)).toEqual(
+    getLevelPixelsPerUnit(SPHERE_739_MP, 1),
+  );
+});
+
 test('a 739 MP sphere needs under 200 MB of textures, even with the tiles of two views', () => {
   fc.assert(
     fc.property(anyView, view => {

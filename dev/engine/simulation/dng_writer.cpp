@@ -122,7 +122,7 @@ void writeDng(const std::filesystem::path& path, const cv::Mat& image, Exif exif
   exif.image[TiffTag::StripOffsets] = createTiffField(TiffType::Long, {std::ssize(serializeExif(exif))});
   OutputFile file(path);
   file.appendBytes(serializeExif(exif));
-  file.appendBytes({mosaic.data, mosaic.total() * mosaic.elemSize()});
+  file.appendBytes(viewPixelBytes(mosaic));
   file.commit();
 }
 

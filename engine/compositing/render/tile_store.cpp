@@ -9,8 +9,6 @@
 namespace cyclora {
 namespace {
 
-std::span<uchar> viewPixels(const cv::Mat& image) { return {image.data, image.total() * image.elemSize()}; }
-
 std::size_t countTileBytes(int type, int rowCount = kTileSizePx) {
   return std::size_t{kTileSizePx} * rowCount * CV_ELEM_SIZE(type);
 }
@@ -25,8 +23,8 @@ TileStore::TileStore(cv::Size imageSize, int depth, const std::filesystem::path&
       tileRows_(gridSize_.height) {}
 
 void TileStore::addLayer(cv::Point tile, int stackIndex, const TileLayer& layer) {
-  Entry entry{stackIndex, file_.storeBlock(viewPixels(layer.color))};
-  if (!layer.weights.empty()) entry.weightsOffset = file_.storeBlock(viewPixels(layer.weights));
+  Entry entry{stackIndex, file_.storeBlock(viewPixelBytes(layer.color))};
+  if (!layer.weights.empty()) entry.weightsOffset = file_.storeBlock(viewPixelBytes(layer.weights));
 
   const std::lock_guard lock(additionMutex_);
   tileRows_[tile.y].resize(gridSize_.width);
@@ -57,7 +55,7 @@ void TileStore::releaseTileRow(int tileRow) {
 
 cv::Mat TileStore::readRows(std::uint64_t offset, int type, cv::Range rows) const {
   cv::Mat image(rows.size(), kTileSizePx, type);
-  file_.readInto(offset + countTileBytes(type, rows.start), viewPixels(image));
+  file_.readInto(offset + countTileBytes(type, rows.start), viewPixelBytes(image));
   return image;
 }
 

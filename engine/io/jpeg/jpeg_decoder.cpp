@@ -72,12 +72,11 @@ ImageInfo JpegDecoder::readMetadata() {
   return info;
 }
 
-void JpegDecoder::selectOutput(int reduction, JpegChannels channels) {
-  if (state_.out_color_space != JCS_CMYK) {
-    state_.out_color_space = channels == JpegChannels::Luma ? JCS_GRAYSCALE : JCS_RGB;
-  }
+void JpegDecoder::selectOutput(const DecodeOptions& options) {
+  if (state_.out_color_space != JCS_CMYK) state_.out_color_space = JCS_RGB;
   state_.scale_num = 1;
-  state_.scale_denom = reduction;
+  state_.scale_denom = options.reduction;
+  state_.do_fancy_upsampling = options.interpolatesChroma;
   errors_.guardCall([&] { jpeg_calc_output_dimensions(&state_); });
 }
 
@@ -86,8 +85,6 @@ void JpegDecoder::selectRestartInterval(ByteSpan entropyData) {
   bytes_in_buffer = entropyData.size();
   nextOffset_ = source_.getSize();
   state_.restart_interval = 0;
-  // Interpolating chroma would read the rows of the next interval.
-  state_.do_fancy_upsampling = FALSE;
 }
 
 void JpegDecoder::startDecoding(const JobContext& context) {

@@ -23,7 +23,7 @@ class JpegDecoder : private jpeg_source_mgr {
   void readHeader();
   // Replaces readHeader(); fills the size, EXIF, XMP and ICC profile.
   ImageInfo readMetadata();
-  void selectOutput(int reduction, JpegChannels channels);
+  void selectOutput(const DecodeOptions& options);
   // Treats `entropyData`, the content of one restart interval, as the top of the image.
   void selectRestartInterval(ByteSpan entropyData);
   // A file with several scans is read completely.

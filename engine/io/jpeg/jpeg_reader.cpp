@@ -12,6 +12,8 @@ namespace {
 
 constexpr std::uint64_t kScanBlockByteCount = 256 << 10;
 constexpr int kIntervalsPerThread = 4;
+// Bounds the decoded intervals in memory.
+constexpr int kMaxIntervalPixelCount = 2 << 20;
 
 class SequentialJpegReader final : public BlockRowReader {
  public:
@@ -46,8 +48,7 @@ struct RestartIntervals {
 class RestartJpegReader final : public BlockRowReader {
  public:
   RestartJpegReader(std::shared_ptr<const ByteSource> file, const JpegDecoder& decoder,
-                    RestartIntervals intervals, int reduction, JpegChannels channels,
-                    const JobContext& context)
+                    RestartIntervals intervals, int reduction, const JobContext& context)
       : BlockRowReader(
             decoder.getOutputSize(), decoder.getOutputType(),
             intervals.rowCount / reduction * kIntervalsPerThread * context.getEnvironment().threadCount,
@@ -55,8 +56,7 @@ class RestartJpegReader final : public BlockRowReader {
         file_(std::move(file)),
         header_(file_->readBytes(0, intervals.offsets.front())),
         intervals_(std::move(intervals)),
-        reduction_(reduction),
-        channels_(channels) {}
+        reduction_(reduction) {}
 
  private:
   void decodeBlocks(int firstRow, cv::Mat& rows) override {
@@ -74,7 +74,8 @@ class RestartJpegReader final : public BlockRowReader {
     JpegDecoder decoder(header);
     decoder.readHeader();
     decoder.selectRestartInterval(entropyData);
-    decoder.selectOutput(reduction_, channels_);
+    // Interpolating chroma would read the rows of the next interval.
+    decoder.selectOutput({.reduction = reduction_, .interpolatesChroma = false});
     decoder.startDecoding(getContext());
     decoder.readRows(output);
   }
@@ -83,7 +84,6 @@ class RestartJpegReader final : public BlockRowReader {
   Bytes header_;
   RestartIntervals intervals_;
   int reduction_;
-  JpegChannels channels_;
 };
 
 // Returns `offset` and the end of each following restart marker, then the end of the first other marker.
@@ -118,6 +118,9 @@ std::optional<RestartIntervals> findRestartIntervals(const ByteSource& file, con
     return std::nullopt;
   }
   const int rowCount = state.restart_interval / unitsPerRow * DCTSIZE * state.max_v_samp_factor;
+  if (countPixels(cv::Size(state.output_width, rowCount / state.scale_denom)) > kMaxIntervalPixelCount) {
+    return std::nullopt;
+  }
   RestartIntervals intervals{rowCount, findIntervalOffsets(file, decoder.getOffset(), context)};
   const bool isComplete = std::ssize(intervals.offsets) == divideRoundingUp(state.image_height, rowCount) + 1;
   return isComplete ? std::optional(std::move(intervals)) : std::nullopt;
@@ -127,15 +130,15 @@ std::optional<RestartIntervals> findRestartIntervals(const ByteSource& file, con
 
 ImageInfo readJpegInfo(const ByteSource& file) { return JpegDecoder(file).readMetadata(); }
 
-std::unique_ptr<RowReader> openJpegReader(std::shared_ptr<const ByteSource> file, int reduction,
-                                          JpegChannels channels, const JobContext& context) {
+std::unique_ptr<RowReader> openJpegReader(std::shared_ptr<const ByteSource> file,
+                                          const DecodeOptions& options, const JobContext& context) {
   auto decoder = std::make_unique<JpegDecoder>(*file);
   decoder->readHeader();
-  decoder->selectOutput(reduction, channels);
+  decoder->selectOutput(options);
   // At full size, chroma is interpolated across the boundaries of restart intervals.
-  if (reduction > 1 || channels == JpegChannels::Luma) {
+  if (options.reduction > 1 || !options.interpolatesChroma) {
     if (std::optional<RestartIntervals> intervals = findRestartIntervals(*file, *decoder, context)) {
-      return std::make_unique<RestartJpegReader>(file, *decoder, std::move(*intervals), reduction, channels,
+      return std::make_unique<RestartJpegReader>(file, *decoder, std::move(*intervals), options.reduction,
                                                  context);
     }
   }

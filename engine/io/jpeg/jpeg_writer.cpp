@@ -1,5 +1,6 @@
-// Each row of coding units is compressed as an image of its own. The file is the header of the first,
-// followed by the entropy-coded data of all, separated by restart markers.
+// Each block of rows is compressed as an image of its own. The file is the header of the first, followed by
+// the entropy-coded data of all, separated by restart markers.
+#include <algorithm>
 #include <array>
 
 #include "io/block_row_writer.hpp"
@@ -11,10 +12,19 @@ namespace {
 
 // Above this quality, chroma subsampling would be the largest loss.
 constexpr int kMaxSubsampledQuality = 95;
+// Setting up an encoder costs as much as compressing several thousand pixels.
+constexpr int kIntervalPixelCount = 512 * 512;
 constexpr std::uint8_t kStartOfFrame = 0xc0;
 constexpr std::uint8_t kStartOfScan = 0xda;
 
 int getSamplingFactor(int quality) { return quality > kMaxSubsampledQuality ? 1 : 2; }
+
+// Returns the height of a restart interval: one or more rows of coding units.
+int chooseIntervalRowCount(const WriteOptions& options) {
+  const int unitSizePx = DCTSIZE * getSamplingFactor(options.quality);
+  const int paddedWidth = divideRoundingUp(options.size.width, unitSizePx) * unitSizePx;
+  return unitSizePx * std::max(kIntervalPixelCount / (paddedWidth * unitSizePx), 1);
+}
 
 // Collects libjpeg's output in `bytes`.
 struct MemoryDestination : jpeg_destination_mgr {
@@ -59,7 +69,9 @@ MetadataSegments buildMetadataSegments(const WriteOptions& options) {
   return segments;
 }
 
-Bytes compressImage(const cv::Mat& image, int quality, const MetadataSegments& metadata) {
+// An `intervalRowCount` of 0 declares no restart interval.
+Bytes compressImage(const cv::Mat& image, int quality, int intervalRowCount,
+                    const MetadataSegments& metadata) {
   std::vector<JSAMPROW> rowPointers(image.rows);
   for (int y = 0; y < image.rows; ++y) rowPointers[y] = const_cast<JSAMPROW>(image.ptr(y));
   JpegErrorManager errors(ErrorCode::WriteFailed);
@@ -77,7 +89,7 @@ Bytes compressImage(const cv::Mat& image, int quality, const MetadataSegments& m
     jpeg_set_defaults(&state);
     jpeg_set_quality(&state, quality, TRUE);
     state.comp_info[0].h_samp_factor = state.comp_info[0].v_samp_factor = getSamplingFactor(quality);
-    state.restart_in_rows = 1;
+    state.restart_in_rows = intervalRowCount / (DCTSIZE * getSamplingFactor(quality));
     jpeg_start_compress(&state, TRUE);
     for (const Bytes& segment : metadata.app1Segments) {
       jpeg_write_marker(&state, JPEG_APP0 + 1, segment.data(), segment.size());
@@ -105,8 +117,8 @@ std::span<std::uint8_t> findSegment(Bytes& jpeg, std::uint8_t markerCode) {
 class JpegWriter final : public BlockRowWriter {
  public:
   JpegWriter(const std::filesystem::path& path, const WriteOptions& options, const JobContext& context)
-      : BlockRowWriter(path, options, DCTSIZE * getSamplingFactor(options.quality),
-                       context.getEnvironment().threadCount, context) {}
+      : BlockRowWriter(path, options, chooseIntervalRowCount(options), context.getEnvironment().threadCount,
+                       context) {}
 
  private:
   void encodeBlocks(int firstRow, const cv::Mat& rows) override {
@@ -117,7 +129,9 @@ class JpegWriter final : public BlockRowWriter {
   }
 
   Bytes encodeFirstInterval(const cv::Mat& block) const {
-    Bytes jpeg = compressImage(block, options_.quality, buildMetadataSegments(options_));
+    // libjpeg-turbo decodes a file without restart intervals faster.
+    const int intervalRowCount = block.rows < options_.size.height ? block.rows : 0;
+    Bytes jpeg = compressImage(block, options_.quality, intervalRowCount, buildMetadataSegments(options_));
     jpeg.resize(jpeg.size() - kMarkerByteCount);
     const std::span<std::uint8_t> height = findSegment(jpeg, kStartOfFrame).subspan(1, 2);
     height[0] = options_.size.height >> 8;
@@ -126,7 +140,7 @@ class JpegWriter final : public BlockRowWriter {
   }
 
   Bytes encodeLaterInterval(const cv::Mat& block, int intervalIndex) const {
-    Bytes jpeg = compressImage(block, options_.quality, {});
+    Bytes jpeg = compressImage(block, options_.quality, 0, {});
     const std::span<std::uint8_t> scanHeader = findSegment(jpeg, kStartOfScan);
     jpeg.resize(jpeg.size() - kMarkerByteCount);
     // The header's last bytes make room for the restart marker.

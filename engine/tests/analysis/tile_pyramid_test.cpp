@@ -28,7 +28,8 @@ cv::Mat createImage(cv::Size size) {
 class TilePyramidTest : public EngineTest {
  protected:
   std::unique_ptr<RowSink> createWriter(cv::Size size, ColorSpace colorSpace = ColorSpace::Srgb) {
-    return createTilePyramidWriter(planTilePyramid(tileDirectory, {.size = size}), colorSpace, context);
+    return createTilePyramidWriter(planTilePyramid(tileDirectory, {.size = size}, context), colorSpace,
+                                   context);
   }
 
   void writePyramid(const cv::Mat& image, ColorSpace colorSpace = ColorSpace::Srgb) {
@@ -66,7 +67,7 @@ class TilePyramidTest : public EngineTest {
 };
 
 TEST_F(TilePyramidTest, HalvesLevelsUntilTheBaseFits) {
-  const TilePyramid pyramid = planTilePyramid(tileDirectory, {.size = {16385, 4001}});
+  const TilePyramid pyramid = planTilePyramid(tileDirectory, {.size = {16385, 4001}}, context);
 
   EXPECT_THAT(pyramid.levels, ElementsAre(cv::Size(16385, 4001), cv::Size(8193, 2001), cv::Size(4097, 1001)));
   EXPECT_EQ(pyramid.baseSize, cv::Size(2049, 501));
@@ -80,6 +81,19 @@ TEST_F(TilePyramidTest, WritesTilesThatReassembleToEachLevel) {
   EXPECT_GT(cv::PSNR(assembleLevel(0, image.size()), image), kMinPsnrDb);
   EXPECT_GT(cv::PSNR(assembleLevel(1, {4151, 551}), shrinkImage(image, {4151, 551})), kMinPsnrDb);
   EXPECT_GT(cv::PSNR(readFile("base.jpg"), shrinkImage(image, {2076, 276})), 27);
+}
+
+TEST_F(TilePyramidTest, OmitsLevelsTooWideForTheMemoryBudget) {
+  const cv::Mat image = createImage({16601, 141});
+  const JobContext smallContext({.memoryBudgetBytes = 32 << 20});
+
+  const TilePyramid pyramid = planTilePyramid(tileDirectory, {.size = image.size()}, smallContext);
+  const auto writer = createTilePyramidWriter(pyramid, ColorSpace::Srgb, smallContext);
+  writer->writeRows(image);
+  writer->finish();
+
+  ASSERT_THAT(pyramid.levels, ElementsAre(cv::Size(4151, 36)));
+  EXPECT_GT(cv::PSNR(assembleLevel(0, {4151, 36}), shrinkImage(image, {4151, 36})), 25);
 }
 
 TEST_F(TilePyramidTest, TilesAStripOfOnePixel) {

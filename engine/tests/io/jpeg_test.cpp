@@ -1,5 +1,3 @@
-#include <opencv2/imgproc.hpp>
-
 #include "io/jpeg/jpeg_errors.hpp"
 #include "tests/io/io_test.hpp"
 
@@ -42,7 +40,7 @@ void setDeclaredSize(Bytes& jpeg, int sidePx) {
 }
 
 TEST_F(JpegTest, ParallelEncodingEqualsSequentialEncoding) {
-  const cv::Mat image = createNoise({75, 203}, CV_8UC3);
+  const cv::Mat image = createNoise({8203, 163}, CV_8UC3);
 
   const cv::Mat expected = readImage(writeBytes("sequential", encodeWithLibjpeg(image)));
 
@@ -56,10 +54,9 @@ TEST_F(JpegTest, ParallelDecodingEqualsSequentialDecoding) {
   for (const unsigned unitCount : {5, 15, 7}) {
     const auto path = writeBytes(
         "restarts", encodeWithLibjpeg(image, [&](auto state) { state->restart_interval = unitCount; }));
-    EXPECT_EQ(measureMaxError(readImage(path, {.reduction = 2}), readImage(sequentialPath, {.reduction = 2})),
-              0);
-    EXPECT_EQ(measureMaxError(readStoredLuma(path, 1, context), readStoredLuma(sequentialPath, 1, context)),
-              0);
+    for (const DecodeOptions& options : {DecodeOptions{.reduction = 2}, {.interpolatesChroma = false}}) {
+      EXPECT_EQ(measureMaxError(readImage(path, options), readImage(sequentialPath, options)), 0);
+    }
   }
 }
 
@@ -96,14 +93,6 @@ TEST_F(JpegTest, ReadsInvertedCmykAsRgb) {
   EXPECT_EQ(readImage(path).at<cv::Vec3b>(8, 8), cv::Vec3b(128, 0, 128));
 }
 
-TEST_F(JpegTest, LumaEqualsTheGreyOfTheColorImage) {
-  const auto path = writeTestImage(createGradient());
-  cv::Mat expected;
-  cv::cvtColor(readImage(path, {.reduction = 2}), expected, cv::COLOR_RGB2GRAY);
-
-  EXPECT_LE(measureMaxError(readStoredLuma(path, 2, context), expected), 1);
-}
-
 TEST_F(JpegTest, AcceptsAFileThatLacksOnlyItsEndMarker) {
   Bytes jpeg = encodeWithLibjpeg(createGradient());
   jpeg.resize(jpeg.size() - 2);
@@ -119,7 +108,8 @@ TEST_F(JpegTest, RefusesAProgressiveFileThatEndsBetweenScans) {
 }
 
 TEST_F(JpegTest, RefusesATruncatedFileWithRestartMarkersWhenReduced) {
-  Bytes jpeg = readFileBytes(writeTestImage(createNoise({96, 64}, CV_8UC3)));
+  Bytes jpeg =
+      encodeWithLibjpeg(createNoise({96, 64}, CV_8UC3), [](auto state) { state->restart_in_rows = 1; });
   jpeg.resize(jpeg.size() - 200);
   const auto path = writeBytes("truncated", jpeg);
 
