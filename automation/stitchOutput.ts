@@ -10,10 +10,8 @@ import {
   type StitchOptions,
 } from '../domain/stitching';
 import {checkFreeSpace, type Files} from '../services/files';
-import {
-  splitProgress,
-  type PipelineContext,
-} from '../services/stitching/context';
+import {runConcurrentSteps} from '../services/stitching/concurrentSteps';
+import type {PipelineContext} from '../services/stitching/context';
 import {
   checkRenderPlan,
   planGroupRender,
@@ -40,6 +38,12 @@ interface OutputSettings {
 }
 
 const NAME_SUFFIX_LENGTH = 4;
+/**
+ * An unscaled panorama of this size has small frames: it leaves about half of
+ * the cores idle and needs little memory, so several are rendered at once.
+ */
+const MAX_SMALL_PIXEL_COUNT = 12e6;
+const SMALL_PANORAMA_CONCURRENCY = 3;
 
 /** The random suffix keeps apart runs that start within the same second. */
 const chooseOutputPath = async (
@@ -104,6 +108,27 @@ const planGroups = async (
   return plans;
 };
 
+const isSmallPanorama = ({
+  encoding,
+  estimate: {geometry},
+}: RenderPlan): boolean =>
+  encoding.maxLongEdge === null &&
+  geometry.widthPx * geometry.heightPx <= MAX_SMALL_PIXEL_COUNT;
+
+const stagePanorama = async (
+  context: PipelineContext,
+  plan: RenderPlan,
+  options: StitchOptions,
+  path: string,
+): Promise<Omit<StitchedPanorama, 'framePaths'>> => {
+  const {geometry, bitDepth} = await renderPlan(context, plan, options, {
+    outputPath: path,
+    tileDirectory: null,
+  });
+  const {widthPx, heightPx, projection, hfovDeg, vfovDeg} = geometry;
+  return {path, widthPx, heightPx, bitDepth, projection, hfovDeg, vfovDeg};
+};
+
 /** Writes one file for each group, or none. */
 export const renderGroups = async (
   context: PipelineContext,
@@ -113,30 +138,21 @@ export const renderGroups = async (
 ): Promise<StitchedPanorama[]> => {
   const {options, stagingDirectory} = settings;
   const plans = await planGroups(context, groups, settings);
-  const groupContexts = splitProgress(
+  const panoramas = await runConcurrentSteps(
     context,
-    groups.map(({frameIds}) => frameIds.length),
+    groups.map(({frameIds}, index) => ({
+      cost: frameIds.length,
+      run: async groupContext => ({
+        ...(await stagePanorama(
+          groupContext,
+          plans[index],
+          options,
+          `${stagingDirectory}/${index}`,
+        )),
+        framePaths: listSourcePaths(frames, frameIds),
+      }),
+    })),
+    plans.every(isSmallPanorama) ? SMALL_PANORAMA_CONCURRENCY : 1,
   );
-  const panoramas: StitchedPanorama[] = [];
-  for (const [index, plan] of plans.entries()) {
-    const path = `${stagingDirectory}/${index}`;
-    const {geometry, bitDepth} = await renderPlan(
-      groupContexts[index],
-      plan,
-      options,
-      {outputPath: path, tileDirectory: null},
-    );
-    const {widthPx, heightPx, projection, hfovDeg, vfovDeg} = geometry;
-    panoramas.push({
-      path,
-      widthPx,
-      heightPx,
-      bitDepth,
-      projection,
-      hfovDeg,
-      vfovDeg,
-      framePaths: listSourcePaths(frames, groups[index].frameIds),
-    });
-  }
   return publishPanoramas(context.files, panoramas, settings);
 };

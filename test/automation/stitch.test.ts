@@ -94,6 +94,32 @@ test('Stitch returns one panorama a group, and the unused frames', async () => {
   expect(unusedFramePaths).toEqual(['/in/3.jpg']);
 });
 
+test.each([
+  ['small panoramas together', 1000, 'jpeg-full', 2],
+  ['large panoramas in turn', 10000, 'jpeg-full', 1],
+  ['scaled panoramas in turn', 1000, 'jpeg-share', 1],
+])(
+  'Stitch renders %s',
+  async (_description, sidePx, presetId, runningCount) => {
+    arrangeGroups(services, [
+      [0, 1],
+      [3, 4],
+    ]);
+    const {handlers} = services.stitcher;
+    const {estimateOutput} = handlers;
+    handlers.estimateOutput = async params => ({
+      ...(await estimateOutput(params)),
+      geometry: {widthPx: sidePx, heightPx: sidePx},
+    });
+    services.stitcher.holdRequests('renderPanorama');
+
+    startTestStitch({presetId});
+    await settlePromises();
+
+    expect(listRequests(services, 'renderPanorama')).toHaveLength(runningCount);
+  },
+);
+
 test('Stitch names an unreadable file with the cause and stitches the rest', async () => {
   const {registerFrames} = services.stitcher.handlers;
   services.stitcher.handlers.registerFrames = async ({
