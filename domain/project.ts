@@ -4,6 +4,7 @@ import {
   type GridTarget,
 } from './capture/model';
 import type {PixelSize, Pose} from './geometry';
+import type {Projection} from './panorama';
 import type {Alignment, Panorama, StitchJob} from './stitching';
 
 export const PROJECT_MODES = [...CAPTURE_MODES, 'imported', 'video'] as const;
@@ -72,6 +73,8 @@ export interface ProjectDocument {
 export interface PanoramaSummary extends PixelSize {
   id: string;
   thumbnailPath: string;
+  /** A stored summary may lack it. */
+  projection?: Projection;
   hfovDeg: number;
   vfovDeg: number;
 }

@@ -91,6 +91,7 @@ export const summarizeProject = ({
     thumbnailPath: getPyramidThumbnailPath(tilePyramid),
     widthPx: geometry.widthPx,
     heightPx: geometry.heightPx,
+    projection: geometry.projection,
     hfovDeg: geometry.hfovDeg,
     vfovDeg: geometry.vfovDeg,
   })),

@@ -67,10 +67,12 @@ const createPreview = async (): Promise<Preview> => {
   };
 };
 
-const Phone: FC<Preview> = ({app, navigation, library}) => {
+const Phone: FC<Preview> = ({app, navigation, library, controls}) => {
   const {request} = useObservable(library.picker);
+  // A screen lists the lenses once, so another phone needs new screens.
+  const {deviceProfile} = useObservable(controls);
   return (
-    <PhoneScreen app={app} navigation={navigation}>
+    <PhoneScreen key={deviceProfile} app={app} navigation={navigation}>
       {request && <LibraryPicker library={library} request={request} />}
     </PhoneScreen>
   );

@@ -37,6 +37,7 @@ const renderGroup =
   ): AppThunk<Promise<Render>> =>
   async (dispatch, getState) => {
     const {projectId} = job;
+    dispatch(progressChanged({projectId, previewPath: null}));
     const {project} = await dispatch(loadProject(projectId));
     const preset =
       selectPreset(getState(), job.presetId) ?? selectDefaultPreset(getState());
@@ -47,27 +48,23 @@ const renderGroup =
       getEncoding(preset),
     );
     const previewPath = getPreviewPath(plan);
-    try {
-      return await createRender(context, plan, job, {
-        project,
-        renderId: createId(),
-        onModelReady: async () => {
-          await context.stitcher.startRequest('renderPreview', {
-            ...plan.view,
-            outputPath: previewPath,
-            maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
-            exposure: 'fused',
-          }).result;
-          dispatch(
-            progressChanged({projectId, previewPath, renderedFraction: 0}),
-          );
-        },
-        onRenderProgress: ({fraction}) =>
-          dispatch(progressChanged({projectId, renderedFraction: fraction})),
-      });
-    } finally {
-      dispatch(progressChanged({projectId, previewPath: null}));
-    }
+    return createRender(context, plan, job, {
+      project,
+      renderId: createId(),
+      onModelReady: async () => {
+        await context.stitcher.startRequest('renderPreview', {
+          ...plan.view,
+          outputPath: previewPath,
+          maxLongEdgePx: PREVIEW_LONG_EDGE_PX,
+          exposure: 'fused',
+        }).result;
+        dispatch(
+          progressChanged({projectId, previewPath, renderedFraction: 0}),
+        );
+      },
+      onRenderProgress: ({fraction}) =>
+        dispatch(progressChanged({projectId, renderedFraction: fraction})),
+    });
   };
 
 /** Runs one job to its stored panorama, or rejects. */

@@ -89,6 +89,23 @@ test('a stitched project shows its date, frame count, size and span', async () =
   expect(screen.getByText('360°')).toBeOnTheScreen();
 });
 
+test('a planar panorama shows no angle', async () => {
+  const panorama = {
+    id: 'flat',
+    thumbnailPath: 'flat.jpg',
+    widthPx: 2000,
+    heightPx: 1000,
+    projection: 'planar',
+    hfovDeg: 105,
+  };
+
+  await renderSummaries([
+    buildSummary({status: 'stitched', panoramas: [panorama]}),
+  ]);
+
+  expect(screen.queryByText('105°')).toBeNull();
+});
+
 test.each([
   ['draft', 'Needs photos'],
   ['capturing', 'Unfinished'],

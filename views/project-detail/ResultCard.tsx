@@ -40,7 +40,7 @@ export const ResultCard: FC<ResultCardProps> = ({
       params: {source: {kind: 'project', ...ids}},
     });
   const labels = [
-    ...(project.mode === 'planar' ? [] : [formatFieldOfView(geometry)]),
+    ...(geometry.projection === 'planar' ? [] : [formatFieldOfView(geometry)]),
     ...(panorama.isHdr ? [translateProject('hdr')] : []),
   ];
   const facts = [

@@ -31,9 +31,10 @@ const ProjectThumbnail: FC<{project: ProjectSummary}> = ({
   const translate = useTranslate(messages);
   const {formatNumber} = useFormatters();
   const labels = isHdr ? [translate('hdr')] : [];
+  const isFlat = mode === 'planar' || panoramas.at(0)?.projection === 'planar';
   if (panoramas.length > 1) {
     labels.unshift(translate('panoramaCount', {count: panoramas.length}));
-  } else if (panoramas.length === 1 && mode !== 'planar') {
+  } else if (panoramas.length === 1 && !isFlat) {
     labels.unshift(`${formatNumber(panoramas[0].hfovDeg)}°`);
   }
   const panoramaPaths = panoramas

@@ -5,11 +5,11 @@ import type {Point, Rect} from '../../../domain/geometry';
 import type {Viewport} from '../../../domain/rect';
 
 /** The live window is narrow enough that the neighbouring dots show beside it. */
-const WINDOW_WIDTH_FRACTION = 0.63;
+const WINDOW_WIDTH_FRACTION = 0.61;
 const HEADER_HEIGHT = 64;
 const FOOTER_HEIGHT = 84;
 const HINT_HEIGHT = 72;
-const SIDE_MARGIN = 8;
+const SIDE_MARGIN = 12;
 
 /** In points. */
 export interface OverlayLayout {
