@@ -39,3 +39,8 @@ foreach(SOURCE ${ENGINE_SOURCES})
   set_source_files_properties(${SOURCE} PROPERTIES UNITY_GROUP ${AREA})
 endforeach()
 set_source_files_properties(compositing/pixels/bicubic.cpp PROPERTIES SKIP_UNITY_BUILD_INCLUSION ON)
+
+option(CYCLORA_FUZZ "Add the libFuzzer targets; needs Clang" OFF)
+if(CYCLORA_FUZZ)
+  add_subdirectory(tests/fuzz ${CMAKE_BINARY_DIR}/fuzz)
+endif()

@@ -60,9 +60,4 @@ find_package(ZLIB REQUIRED)
 pkg_check_modules(LittleCms REQUIRED IMPORTED_TARGET lcms2)
 target_link_libraries(io_tests PRIVATE JPEG::JPEG ZLIB::ZLIB PkgConfig::LittleCms)
 
-option(CYCLORA_FUZZ "Instrument the engine and add the libFuzzer targets; needs Clang" OFF)
-if(CYCLORA_FUZZ)
-  add_subdirectory(${ENGINE_DIRECTORY}/tests/fuzz fuzz)
-endif()
-
 add_subdirectory(../phone/binding binding)
