@@ -61,7 +61,7 @@ cv::Matx33d getPointToPixelTransform(const AlignmentPyramid& pyramid, std::size_
 std::vector<Sample> selectSamples(const cv::Mat1f& level, const cv::Matx33f& pointToPixel) {
   const int stride = cvCeil(std::sqrt(static_cast<double>(level.total()) / kMaxSampleCount));
   const float pixelsPerWidth = pointToPixel(0, 0);
-  const cv::Point2f centre(pointToPixel(0, 2), pointToPixel(1, 2));
+  const cv::Point2f center(pointToPixel(0, 2), pointToPixel(1, 2));
   std::vector<Sample> samples;
   for (int y = kBorderPx; y < level.rows - kBorderPx; y += stride) {
     for (int x = kBorderPx; x < level.cols - kBorderPx; x += stride) {
@@ -69,7 +69,7 @@ std::vector<Sample> selectSamples(const cv::Mat1f& level, const cv::Matx33f& poi
                                  (level(y + 1, x) - level(y - 1, x)) / 2);
       if (gradient.dot(gradient) < kMinGradient * kMinGradient) continue;
       samples.push_back(
-          {(cv::Point2f(cv::Point(x, y)) - centre) / pixelsPerWidth, level(y, x), gradient * pixelsPerWidth});
+          {(cv::Point2f(cv::Point(x, y)) - center) / pixelsPerWidth, level(y, x), gradient * pixelsPerWidth});
     }
   }
   return samples;

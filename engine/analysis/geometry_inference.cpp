@@ -32,14 +32,14 @@ std::optional<double> getRectilinearFocalLength(const CameraSettings& camera) {
 }
 
 // Pixels are square, except that an equirectangular image is squeezed between the poles.
-PanoramaGeometry createGeometry(Projection projection, cv::Size size, double width, double centreY = 0) {
+PanoramaGeometry createGeometry(Projection projection, cv::Size size, double width, double centerY = 0) {
   if (projection != Projection::Planar && width > kMinFullTurnFraction * 2 * kPi) width = 2 * kPi;
   double height = width / getAspect(size);
   if (projection == Projection::Equirectangular) {
     height = std::min(height, kPi);
-    centreY = std::clamp(centreY, (height - kPi) / 2, (kPi - height) / 2);
+    centerY = std::clamp(centerY, (height - kPi) / 2, (kPi - height) / 2);
   }
-  return {projection, size, {-width / 2, centreY - height / 2, width, height}};
+  return {projection, size, {-width / 2, centerY - height / 2, width, height}};
 }
 
 PanoramaGeometry createPlane(cv::Size size, double focalLength35Mm) {
@@ -65,15 +65,15 @@ PanoramaGeometry guessGeometry(cv::Size size, const CameraSettings& camera) {
 }
 
 // Returns the distance of the stated area's centre below the horizon, in the pixels of `gpano`.
-double findCentreOffsetPx(Projection projection, const GPano& gpano, double fullWidthPx, double heightPx) {
+double findCenterOffsetPx(Projection projection, const GPano& gpano, double fullWidthPx, double heightPx) {
   if (!gpano.croppedTopPx || !std::isfinite(*gpano.croppedTopPx)) return 0;
-  const double centrePx = *gpano.croppedTopPx + heightPx / 2;
+  const double centerPx = *gpano.croppedTopPx + heightPx / 2;
   const double fullHeightPx = keepPositive(gpano.fullHeightPx).value_or(fullWidthPx / 2);
-  const double centreFromMiddlePx = centrePx - fullHeightPx / 2;
-  if (projection == Projection::Equirectangular) return centreFromMiddlePx;
+  const double centerFromMiddlePx = centerPx - fullHeightPx / 2;
+  if (projection == Projection::Equirectangular) return centerFromMiddlePx;
   // Some apps measure a cylinder's top from the top of the full image too, instead of from the horizon.
   const bool isMeasuredFromTop = *gpano.croppedTopPx >= 0 && *gpano.croppedTopPx + heightPx <= fullHeightPx;
-  return isMeasuredFromTop ? centreFromMiddlePx : centrePx;
+  return isMeasuredFromTop ? centerFromMiddlePx : centerPx;
 }
 
 PanoramaGeometry repairGeometry(Projection projection, cv::Size size, const GPano& gpano,
@@ -84,7 +84,7 @@ PanoramaGeometry repairGeometry(Projection projection, cv::Size size, const GPan
   if (size.height == cvRound(heightPx)) widthPx = std::min<double>(widthPx, size.width);
   const double radiansPerPixel = 2 * kPi / fullWidthPx;
   return createGeometry(projection, size, widthPx * radiansPerPixel,
-                        findCentreOffsetPx(projection, gpano, fullWidthPx, heightPx) * radiansPerPixel);
+                        findCenterOffsetPx(projection, gpano, fullWidthPx, heightPx) * radiansPerPixel);
 }
 
 }  // namespace

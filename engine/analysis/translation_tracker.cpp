@@ -14,9 +14,9 @@ namespace cyclora {
 
 using Complex = std::complex<double>;
 
-// The similarity that maps a frame's points to the surface, or to another frame: centre + axis * point.
+// The similarity that maps a frame's points to the surface, or to another frame: center + axis * point.
 struct FramePlacement {
-  Complex centre = 0;
+  Complex center = 0;
   Complex axis = 1;
 };
 
@@ -34,16 +34,16 @@ constexpr std::size_t kRecoveryKeyframeCount = 4;
 constexpr double kMaxScaleRatio = 1.6;
 
 FramePlacement composePlacements(const FramePlacement& outer, const FramePlacement& inner) {
-  return {outer.centre + outer.axis * inner.centre, outer.axis * inner.axis};
+  return {outer.center + outer.axis * inner.center, outer.axis * inner.axis};
 }
 
 FramePlacement invertPlacement(const FramePlacement& placement) {
-  return {-placement.centre / placement.axis, 1.0 / placement.axis};
+  return {-placement.center / placement.axis, 1.0 / placement.axis};
 }
 
 cv::Matx33d convertToHomography(const FramePlacement& placement) {
-  const auto& [centre, axis] = placement;
-  return {axis.real(), -axis.imag(), centre.real(), axis.imag(), axis.real(), centre.imag(), 0, 0, 1};
+  const auto& [center, axis] = placement;
+  return {axis.real(), -axis.imag(), center.real(), axis.imag(), axis.real(), center.imag(), 0, 0, 1};
 }
 
 // Locates a frame in another one, given the homography between them, as if both faced the surface squarely.
@@ -51,21 +51,21 @@ cv::Matx33d convertToHomography(const FramePlacement& placement) {
 // along it. Taking that for a change of distance would make the scale drift with every keyframe.
 FramePlacement removeTilt(const cv::Matx33d& homography) {
   const cv::Matx33d h = homography * (1 / homography(2, 2));
-  const Complex centre(h(0, 2), h(1, 2));
+  const Complex center(h(0, 2), h(1, 2));
   const cv::Matx22d jacobian(h(0, 0) - h(0, 2) * h(2, 0), h(0, 1) - h(0, 2) * h(2, 1),
                              h(1, 0) - h(1, 2) * h(2, 0), h(1, 1) - h(1, 2) * h(2, 1));
-  const Complex across = std::polar(1.0, std::arg(centre)) * Complex(0, 1);
+  const Complex across = std::polar(1.0, std::arg(center)) * Complex(0, 1);
   const cv::Vec2d acrossRow = jacobian.t() * cv::Vec2d(across.real(), across.imag());
   const Complex axis = across * Complex(acrossRow[0], -acrossRow[1]);
   const double w = cv::determinant(jacobian) / std::norm(axis);
-  return {centre / w, axis / w};
+  return {center / w, axis / w};
 }
 
 // Averages the estimates of both directions, in which lens distortion has opposite effects.
 FramePlacement locateInKeyframe(const cv::Matx33d& keyframeToFrame) {
   const FramePlacement forward = removeTilt(keyframeToFrame.inv());
   const FramePlacement backward = invertPlacement(removeTilt(keyframeToFrame));
-  return {(forward.centre + backward.centre) / 2.0, (forward.axis + backward.axis) / 2.0};
+  return {(forward.center + backward.center) / 2.0, (forward.axis + backward.axis) / 2.0};
 }
 
 cv::Mat createWorkingImage(const LumaFrame& frame) {
@@ -100,10 +100,10 @@ class TranslationTracker::Implementation {
   TranslationSample trackFrame(const LumaFrame& frame) {
     const std::optional<FramePlacement> placement =
         isUsable(frame) ? trackImage(createWorkingImage(frame)) : std::nullopt;
-    velocity_ = placement && isTracking_ ? placement->centre - placement_.centre : 0;
+    velocity_ = placement && isTracking_ ? placement->center - placement_.center : 0;
     isTracking_ = placement.has_value();
     placement_ = placement.value_or(placement_);
-    return {isTracking_, placement_.centre.real(), placement_.centre.imag(), 1 / std::abs(placement_.axis)};
+    return {isTracking_, placement_.center.real(), placement_.center.imag(), 1 / std::abs(placement_.axis)};
   }
 
  private:
@@ -120,7 +120,7 @@ class TranslationTracker::Implementation {
       addKeyframe({}, image, pyramid);
       return keyframes_.empty() ? std::nullopt : std::optional(FramePlacement());
     }
-    const FramePlacement prediction{placement_.centre + velocity_, placement_.axis};
+    const FramePlacement prediction{placement_.center + velocity_, placement_.axis};
     std::optional<FramePlacement> placement =
         alignFrame(pyramid, findNearestKeyframe(prediction), prediction);
     if (!placement) placement = searchKeyframes(image, pyramid);
@@ -162,7 +162,7 @@ class TranslationTracker::Implementation {
   // The largest of the shifts in frame widths and heights, and the change of scale and angle.
   double measureDistance(const Keyframe& keyframe, const FramePlacement& placement) const {
     const FramePlacement relative = composePlacements(invertPlacement(keyframe.placement), placement);
-    return std::max({std::abs(relative.centre.real()), std::abs(relative.centre.imag()) / heightInWidths_,
+    return std::max({std::abs(relative.center.real()), std::abs(relative.center.imag()) / heightInWidths_,
                      std::abs(relative.axis - 1.0)});
   }
 

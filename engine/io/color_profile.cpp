@@ -113,8 +113,8 @@ ColorTransform::ColorTransform(ByteSpan iccProfile, int type, ColorSpace target)
   if (type == CV_8UC4) {
     handle_ = createTransform(source, TYPE_CMYK_8_REV, target, rgbFormat);
   } else if (source && cmsGetColorSpace(source.get()) == cmsSigGrayData) {
-    const cmsUInt32Number greyFormat = CV_MAT_DEPTH(type) == CV_8U ? TYPE_GRAY_8 : TYPE_GRAY_16;
-    handle_ = createTransform(source, greyFormat | EXTRA_SH(2), target, rgbFormat);
+    const cmsUInt32Number grayFormat = CV_MAT_DEPTH(type) == CV_8U ? TYPE_GRAY_8 : TYPE_GRAY_16;
+    handle_ = createTransform(source, grayFormat | EXTRA_SH(2), target, rgbFormat);
   } else if (const cv::Mat3f colors = convertProbeColors(source, target); !colors.empty()) {
     if (cv::norm(colors, getProbeColors(), cv::NORM_INF) <= kMaxIdentityError) return;
     handle_ = createTransform(source, rgbFormat, target, rgbFormat);
