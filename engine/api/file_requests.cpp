@@ -5,6 +5,7 @@
 #include "api/json_conversion.hpp"
 #include "api/request_handlers.hpp"
 #include "core/parallel.hpp"
+#include "io/input_errors.hpp"
 
 namespace cyclora {
 
@@ -33,19 +34,13 @@ json serializeInspection(const ImageInspection& inspection) {
   return summary;
 }
 
-// Returns true if the other files of the request can still succeed.
-bool concernsOneFile(ErrorCode code) {
-  return code != ErrorCode::Cancelled && code != ErrorCode::NotEnoughStorage &&
-         code != ErrorCode::WriteFailed;
-}
-
 json inspectFile(const json& file, const JobContext& context) {
   try {
     const ImageInspection inspection = inspectImage(context.resolvePath(file.at("path")),
                                                     context.resolvePath(file.at("thumbnailPath")), context);
     return {{"image", serializeInspection(inspection)}, {"error", nullptr}};
   } catch (const EngineError& error) {
-    if (!concernsOneFile(error.getCode())) throw;
+    if (!isCausedByFile(error.getCode())) throw;
     return {{"image", nullptr}, {"error", serializeError(error)}};
   }
 }

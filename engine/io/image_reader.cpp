@@ -4,7 +4,6 @@
 #include "io/byte_source.hpp"
 #include "io/dng/dng_format.hpp"
 #include "io/heic/heic_format.hpp"
-#include "io/image_limits.hpp"
 #include "io/jpeg/jpeg_format.hpp"
 #include "io/png/png_format.hpp"
 #include "io/row_readers.hpp"
@@ -56,8 +55,8 @@ std::int64_t estimateReaderBytes(const ImageInfo& info) {
 cv::Mat readStoredImage(const std::filesystem::path& path, const DecodeOptions& options,
                         const JobContext& context) {
   const std::unique_ptr<RowReader> reader = openRowReader(path, options, context);
-  checkBufferSize(reader->getSize(), CV_ELEM_SIZE(reader->getType()));
-  cv::Mat image(reader->getSize(), reader->getType());
+  cv::Mat image;
+  allocateImage(image, reader->getSize(), reader->getType());
   reader->readRows(image);
   return image;
 }

@@ -143,7 +143,7 @@ void BlockRowReader::readRows(cv::Mat& band) {
       decodeNextRows(band.rowRange(y, y + blockCount * blockRowCount_));
       y += blockCount * blockRowCount_;
     } else {
-      block_.create(blockRowCount_, size_.width, type_);
+      allocateImage(block_, {size_.width, blockRowCount_}, type_);
       pendingRows_ = block_.rowRange(0, std::min(blockRowCount_, size_.height - decodedRowCount_));
       decodeNextRows(pendingRows_);
     }
@@ -154,6 +154,15 @@ void BlockRowReader::decodeNextRows(cv::Mat rows) {
   context_.checkInterruption();
   decodeBlocks(decodedRowCount_, rows);
   decodedRowCount_ += rows.rows;
+}
+
+void allocateImage(cv::Mat& image, cv::Size size, int type) {
+  checkBufferSize(size, CV_ELEM_SIZE(type));
+  try {
+    image.create(size, type);
+  } catch (const cv::Exception& error) {
+    throw EngineError(ErrorCode::ImageTooLarge, error.err);
+  }
 }
 
 cv::Size getReducedSize(cv::Size size, int reduction) {

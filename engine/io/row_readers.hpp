@@ -35,6 +35,8 @@ class BlockRowReader : public RowReader {
   cv::Mat pendingRows_;
 };
 
+// cv::Mat::create for a size that a file declares. Throws ImageTooLarge if memory does not suffice.
+void allocateImage(cv::Mat& image, cv::Size size, int type);
 cv::Size getReducedSize(cv::Size size, int reduction);
 // Averages squares of `reduction` pixels a side into the allocated `output`.
 void reducePixels(const cv::Mat& input, int reduction, cv::Mat& output);

@@ -6,6 +6,7 @@
 
 #include "core/parallel.hpp"
 #include "io/image_limits.hpp"
+#include "io/input_errors.hpp"
 #include "registration/gray_pyramid.hpp"
 #include "registration/image_circle.hpp"
 #include "registration/proxy.hpp"
@@ -80,11 +81,6 @@ int countDecoderThreads(const SourceFrames& frames, const EngineEnvironment& env
   }
   return std::max(1,
                   static_cast<int>(environment.memoryBudgetBytes / (maxReaderBytes + kProxyBytesPerThread)));
-}
-
-bool isCausedByFile(ErrorCode code) {
-  return code == ErrorCode::FileNotFound || code == ErrorCode::EmptyFile || code == ErrorCode::DamagedFile ||
-         code == ErrorCode::UnsupportedFormat || code == ErrorCode::ImageTooLarge;
 }
 
 }  // namespace

@@ -24,6 +24,7 @@ void JpegErrorManager::handleMessage(j_common_ptr codec, int /*level*/) {
 EngineError JpegErrorManager::createError() const {
   switch (msg_code) {
     case JERR_IMAGE_TOO_BIG:
+    case JERR_OUT_OF_MEMORY:
       return {ErrorCode::ImageTooLarge, message_};
     case JERR_BAD_PRECISION:
     case JERR_SOF_UNSUPPORTED:

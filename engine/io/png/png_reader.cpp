@@ -142,7 +142,7 @@ class PngReader final : public BlockRowReader {
  private:
   void decodeBlocks(int /*firstRow*/, cv::Mat& rows) override {
     if (decodedType_ == getType()) return decoder_->readRows(rows, getContext());
-    rgbaRows_.create(rows.size(), decodedType_);
+    allocateImage(rgbaRows_, rows.size(), decodedType_);
     decoder_->readRows(rgbaRows_, getContext());
     blendOverBlack(rgbaRows_, rows);
   }

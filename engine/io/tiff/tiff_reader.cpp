@@ -21,9 +21,9 @@ bool hasPlainSamples(const TiffDirectory& image) {
   const int bitCount = getInteger(image, TiffTag::BitsPerSample, 1);
   const int sampleCount = getInteger(image, TiffTag::SamplesPerPixel, 1);
   const int photometric = getInteger(image, TiffTag::PhotometricInterpretation, -1);
-  const bool isGrey = photometric == PHOTOMETRIC_MINISBLACK && sampleCount == 1;
+  const bool isGray = photometric == PHOTOMETRIC_MINISBLACK && sampleCount == 1;
   const bool isRgb = photometric == PHOTOMETRIC_RGB && (sampleCount == 3 || sampleCount == 4);
-  return (isGrey || isRgb) && (bitCount == 8 || bitCount == 16) &&
+  return (isGray || isRgb) && (bitCount == 8 || bitCount == 16) &&
          getInteger(image, TiffTag::PlanarConfiguration, PLANARCONFIG_CONTIG) == PLANARCONFIG_CONTIG;
 }
 
@@ -103,12 +103,11 @@ class PlainTiffReader final : public BlockRowReader {
         hasStraightAlpha_(getNumber(image, TiffTag::ExtraSamples) == EXTRASAMPLE_UNASSALPHA) {
     const cv::Size size = isTiled_ ? file_->getBlockSize() : cv::Size(getSize().width, 1);
     const int type = CV_MAKETYPE(getType(), getInteger(image, TiffTag::SamplesPerPixel, 1));
-    checkBufferSize(size, CV_ELEM_SIZE(type));
     const tmsize_t byteCount = (isTiled_ ? TIFFTileSize : TIFFScanlineSize)(file_->getHandle());
     if (byteCount != countPixels(size) * CV_ELEM_SIZE(type)) {
       throw EngineError(ErrorCode::DamagedFile, "TIFF block size does not match its sample layout");
     }
-    samples_.create(size, type);
+    allocateImage(samples_, size, type);
   }
 
  private:
@@ -153,7 +152,8 @@ class ConvertingTiffReader final : public BlockRowReader {
 
  private:
   void decodeBlocks(int firstRow, cv::Mat& rows) override {
-    cv::Mat premultipliedRows(rows.size(), CV_8UC4);
+    cv::Mat premultipliedRows;
+    allocateImage(premultipliedRows, rows.size(), CV_8UC4);
     converter_.row_offset = firstRow;
     file_->checkSuccess(
         TIFFRGBAImageGet(&converter_, premultipliedRows.ptr<std::uint32_t>(), rows.cols, rows.rows));

@@ -70,5 +70,14 @@ TEST_F(HeicTest, RefusesAGridWithAMissingTile) {
   EXPECT_EQ(catchReadError(writeBytes("damaged", bytes)), ErrorCode::DamagedFile);
 }
 
+TEST_F(HeicTest, RefusesAbsurdDimensionsFromTheHeaderAlone) {
+  Bytes bytes = context.getEnvironment().codecs->encodeHeic(createGradient({512, 512}), 90);
+  const std::size_t widthOffset = viewAsText(bytes).find("ispe") + 8;
+  bytes[widthOffset + 2] = bytes[widthOffset + 6] = 0xf0;
+  const auto path = writeBytes("absurd", bytes);
+
+  EXPECT_EQ(catchErrorCode([&] { readImageInfo(path, context); }), ErrorCode::ImageTooLarge);
+}
+
 }  // namespace
 }  // namespace cyclora

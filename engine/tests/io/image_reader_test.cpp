@@ -3,6 +3,7 @@
 #include <opencv2/imgproc.hpp>
 
 #include "io/image_limits.hpp"
+#include "io/row_readers.hpp"
 #include "tests/io/dng_builder.hpp"
 #include "tests/io/io_test.hpp"
 
@@ -10,6 +11,16 @@ namespace cyclora {
 namespace {
 
 using ImageReaderTest = IoTest;
+
+// Fails as OpenCV's own allocator does without memory.
+struct FailingAllocator : cv::MatAllocator {
+  cv::UMatData* allocate(int, const int*, int, void*, std::size_t*, cv::AccessFlag,
+                         cv::UMatUsageFlags) const override {
+    CV_Error(cv::Error::StsNoMem, "Failed to allocate");
+  }
+  bool allocate(cv::UMatData*, cv::AccessFlag, cv::UMatUsageFlags) const override { return false; }
+  void deallocate(cv::UMatData*) const override {}
+};
 
 TEST_F(ImageReaderTest, AppliesEachOrientationAsExifDefinesIt) {
   const cv::Mat1b stored = (cv::Mat1b(2, 3) << 1, 2, 3, 4, 5, 6);
@@ -58,6 +69,18 @@ TEST_F(ImageReaderTest, RefusesDimensionsBeyondTheLimits) {
   EXPECT_EQ(catchErrorCode([] { createImageSize(kMaxImageSidePx + 1, 1); }), ErrorCode::ImageTooLarge);
   EXPECT_EQ(catchErrorCode([] { createImageSize(kMaxImageSidePx, kMaxImageSidePx); }),
             ErrorCode::ImageTooLarge);
+}
+
+TEST_F(ImageReaderTest, FailedAllocationMeansThatTheImageIsTooLarge) {
+  FailingAllocator allocator;
+  cv::Mat image;
+  cv::MatAllocator* defaultAllocator = cv::Mat::getDefaultAllocator();
+
+  cv::Mat::setDefaultAllocator(&allocator);
+  const auto code = catchErrorCode([&] { allocateImage(image, {64, 64}, CV_8UC3); });
+  cv::Mat::setDefaultAllocator(defaultAllocator);
+
+  EXPECT_EQ(code, ErrorCode::ImageTooLarge);
 }
 
 TEST_F(ImageReaderTest, RefusesToReadPastTheLastRow) {

@@ -126,5 +126,18 @@ TEST_F(JpegTest, RefusesAbsurdDimensionsFromTheHeaderAlone) {
   }
 }
 
+TEST_F(JpegTest, IgnoresAGainMapOrVideoAfterTheImage) {
+  const auto addRestarts = [](auto state) { state->restart_in_rows = 1; };
+  Bytes jpeg = encodeWithLibjpeg(createGradient(), addRestarts);
+  const auto cleanPath = writeBytes("clean", jpeg);
+
+  appendBytes(jpeg, encodeWithLibjpeg(createNoise({96, 64}, CV_8UC3), addRestarts));
+  const auto path = writeBytes("extended", jpeg);
+
+  for (const DecodeOptions& options : {DecodeOptions{}, {.reduction = 2}}) {
+    EXPECT_EQ(measureMaxError(readImage(path, options), readImage(cleanPath, options)), 0);
+  }
+}
+
 }  // namespace
 }  // namespace cyclora

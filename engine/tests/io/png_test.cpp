@@ -1,3 +1,5 @@
+#include <zlib.h>
+
 #include "tests/io/io_test.hpp"
 
 namespace cyclora {
@@ -8,6 +10,19 @@ using PngTest = IoTest;
 std::string decodeWithFfmpeg(const std::filesystem::path& path, const std::string& pixelFormat) {
   return runProgram(
       {"ffmpeg", "-loglevel", "error", "-i", path, "-f", "rawvideo", "-pix_fmt", pixelFormat, "pipe:1"});
+}
+
+// Replaces the header chunk with one of a square, interlaced 8-bit RGBA image.
+Bytes declareInterlacedSize(const Bytes& png, int sidePx) {
+  constexpr int kTypeOffset = 12;
+  Bytes file(png.begin(), png.begin() + kTypeOffset);
+  appendText(file, "IHDR");
+  appendUnsigned(file, sidePx, 4);
+  appendUnsigned(file, sidePx, 4);
+  appendBytes(file, Bytes{8, 6, 0, 0, 1});
+  appendUnsigned(file, crc32(0, &file[kTypeOffset], file.size() - kTypeOffset), 4);
+  appendBytes(file, ByteSpan(png).subspan(file.size()));
+  return file;
 }
 
 TEST_F(PngTest, IsLosslessForEveryType) {
@@ -49,6 +64,14 @@ TEST_F(PngTest, ReadsPaletteAndGreyAsRgb) {
     const auto path = writeWithFfmpeg(pixelFormat + ".png", white, {"-pix_fmt", pixelFormat});
     EXPECT_LE(measureMaxError(readImage(path), white), 3) << pixelFormat;
   }
+}
+
+TEST_F(PngTest, RefusesAbsurdDimensionsFromTheHeaderAlone) {
+  const Bytes png = readFileBytes(writeTestImage(createGradient(), {.format = OutputFormat::Png}));
+
+  const auto path = writeBytes("absurd", declareInterlacedSize(png, 60'000));
+
+  EXPECT_EQ(catchErrorCode([&] { readImageInfo(path, context); }), ErrorCode::ImageTooLarge);
 }
 
 }  // namespace

@@ -123,5 +123,11 @@ TEST_F(TiffTest, ReadsSixteenBitGreyAsRgb) {
   EXPECT_LT(measureMaxError(image, grey), 1);
 }
 
+TEST_F(TiffTest, RefusesAbsurdDimensionsFromTheHeaderAlone) {
+  const auto path = writeBytes("absurd", buildTiffHeader(kGigapixelSphere));
+
+  EXPECT_EQ(catchErrorCode([&] { readImageInfo(path, context); }), ErrorCode::ImageTooLarge);
+}
+
 }  // namespace
 }  // namespace cyclora
