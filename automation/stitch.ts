@@ -6,13 +6,13 @@ import {
   getEncoding,
   type Alignment,
 } from '../domain/stitching';
-import {errorMessages, stageMessages} from '../i18n/messages';
-import type {EngineProgress} from '../services/engine/protocol';
+import {errorMessages} from '../i18n/messages';
 import {TEMPORARY_DIRECTORY} from '../services/files';
 import {
   splitProgress,
   throttleProgress,
   type PipelineContext,
+  type ProgressListener,
 } from '../services/stitching/context';
 import {alignFrames, STEP_COSTS} from '../services/stitching/pipeline';
 import {
@@ -51,11 +51,6 @@ export interface StitchRequest {
   presetId?: string;
   deghost?: boolean;
   autoCrop?: boolean;
-}
-
-export interface StitchProgress extends EngineProgress {
-  /** `stage` in the user's words. */
-  stageName: string;
 }
 
 export interface SkippedFile {
@@ -198,19 +193,14 @@ const runStitch = async (
 export const startStitch = (
   app: App,
   request: StitchRequest,
-  onProgress: (progress: StitchProgress) => void,
+  onProgress: ProgressListener,
 ): CancellableTask<StitchResult> => {
   const {files, stitcher, backgroundTime} = app.services;
   const control = createTaskControl(stitcher);
   const context: PipelineContext = {
     files,
     stitcher: control.stitcher,
-    onProgress: throttleProgress(progress =>
-      onProgress({
-        ...progress,
-        stageName: translateMessage(app, stageMessages[progress.stage]),
-      }),
-    ),
+    onProgress: throttleProgress(onProgress),
   };
 
   const runWithLock = async (): Promise<StitchResult> => {

@@ -1,10 +1,14 @@
 import {Platform} from 'react-native';
-import {convertToAutomationError} from '../../automation/errors';
+import {
+  convertToAutomationError,
+  translateMessage,
+} from '../../automation/errors';
 import {getExportPresets} from '../../automation/presets';
 import {getSetting, setSetting} from '../../automation/settings';
 import {startStitch, type StitchResult} from '../../automation/stitch';
 import {AppError} from '../../domain/errors';
 import {getFileName} from '../../domain/fileNames';
+import {stageMessages} from '../../i18n/messages';
 import type {AutomationCall} from '../../modules/cyclora-native/src';
 import type {App} from '../../store/launchApp';
 import {selectSetting} from '../../store/settings';
@@ -59,7 +63,11 @@ const answerStitch = async (
         files: inputPaths.map(uri => ({uri})),
         outputDirectory: directory,
       },
-      ({fraction, stageName}) => call.reportProgress(fraction, stageName),
+      ({fraction, stage}) =>
+        call.reportProgress(
+          fraction,
+          translateMessage(app, stageMessages[stage]),
+        ),
     );
     call.setCancelListener(task.cancel);
     const result = await task.result;
