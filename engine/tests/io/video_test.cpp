@@ -16,6 +16,13 @@ class VideoTest : public IoTest {
     return directory / name;
   }
 
+  // The same video as H.264, with B-frames and a keyframe every 25 frames.
+  std::filesystem::path writeH264Video() const {
+    runProgram({"ffmpeg", "-loglevel", "error", "-i", writeVideo(), "-c:v", "libx264", "-g", "25",
+                "-movflags", "faststart", directory / "video.mp4"});
+    return directory / "video.mp4";
+  }
+
   std::vector<cv::Mat3b> readFrames(const std::filesystem::path& path, const VideoOptions& options) const {
     std::vector<cv::Mat3b> frames;
     const auto reader = codecs.openVideo(path, options);
@@ -51,6 +58,25 @@ TEST_F(VideoTest, DeliversOnlyTheChosenFrames) {
   }
 
   EXPECT_EQ(indices, expectedIndices);
+}
+
+TEST_F(VideoTest, SeekingDeliversTheSameFramesAsDecodingAll) {
+  const std::vector<int> indices = {49, 100, 110, 199};
+  const auto path = writeH264Video();
+  const std::vector<cv::Mat3b> allFrames = readFrames(path, {.size = {64, 32}});
+
+  const std::vector<cv::Mat3b> frames = readFrames(path, {{64, 32}, indices});
+
+  for (std::size_t index = 0; index < indices.size(); ++index) {
+    EXPECT_EQ(measureMaxError(frames.at(index), allFrames.at(indices[index])), 0) << indices[index];
+  }
+}
+
+TEST_F(VideoTest, RefusesATruncatedVideo) {
+  const auto path = writeH264Video();
+  std::filesystem::resize_file(path, std::filesystem::file_size(path) - 500);
+
+  EXPECT_EQ(catchErrorCode([&] { readFrames(path, {.size = {64, 32}}); }), ErrorCode::DamagedFile);
 }
 
 TEST_F(VideoTest, AppliesRotationMetadata) {
