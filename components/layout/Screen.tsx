@@ -1,9 +1,23 @@
-import {useState, type FC, type PropsWithChildren, type ReactNode} from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
+  type FC,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, SPACING} from '../../helpers/theme';
 
 const CONTENT_BOTTOM_PADDING = SPACING.l;
+
+const RevealEndContext = createContext(() => {});
+
+/** Returns a function after whose call the screen scrolls to its end, once its content has changed in size. */
+export const useRevealEnd = (): (() => void) => useContext(RevealEndContext);
 
 interface ScreenProps extends PropsWithChildren {
   /** A `TitleBar` or `TopBar`. */
@@ -27,6 +41,20 @@ export const Screen: FC<ScreenProps> = ({
   const [contentHeight, setContentHeight] = useState(0);
   const isContentClipped =
     contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
+
+  const scrollView = useRef<ScrollView>(null);
+  const isRevealPending = useRef(false);
+  const revealEnd = useCallback(() => {
+    isRevealPending.current = true;
+  }, []);
+  const handleContentSizeChange = (_width: number, height: number): void => {
+    setContentHeight(height);
+    if (isRevealPending.current) {
+      isRevealPending.current = false;
+      scrollView.current?.scrollToEnd();
+    }
+  };
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View
@@ -42,13 +70,14 @@ export const Screen: FC<ScreenProps> = ({
         {header}
         {isScrollable ? (
           <ScrollView
+            ref={scrollView}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             onLayout={({nativeEvent}) =>
               setViewportHeight(nativeEvent.layout.height)
             }
-            onContentSizeChange={(_width, height) => setContentHeight(height)}>
-            {children}
+            onContentSizeChange={handleContentSizeChange}>
+            <RevealEndContext value={revealEnd}>{children}</RevealEndContext>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>

@@ -48,7 +48,6 @@ export const README_SCENARIOS: Scenario[] = [
       await waitForLiveView(phone);
       await takeScreenshot('readme-1-setup');
       await phone.tap('12\u00a0MP');
-      await phone.tap('HDR');
       await aimPhone(phone, {yawDeg: -36, pitchDeg: 0});
       await startFirstCapture(phone);
       await captureTargets(phone, 1);

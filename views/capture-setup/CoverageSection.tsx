@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {FormSection} from '../../components/forms/FormSection';
 import {SegmentedRow} from '../../components/forms/SegmentedRow';
 import {SliderRow} from '../../components/forms/SliderRow';
+import {useRevealEnd} from '../../components/layout/Screen';
 import {computeGridStep, type GridOptics} from '../../domain/capture/optics';
 import {
   ARC_SPAN_RANGE,
@@ -27,6 +28,14 @@ export const CoverageSection: FC<{optics: GridOptics | null}> = ({optics}) => {
   const changeCoverage = (change: Partial<Coverage>): void => {
     dispatch(coverageChanged(change));
   };
+  // The sliders of a band or an arc appear below the visible part of the form.
+  const revealEnd = useRevealEnd();
+  const changeKind = (kind: Coverage['kind']): void => {
+    if (kind !== coverage.kind) {
+      revealEnd();
+      changeCoverage({kind});
+    }
+  };
   const maxRowCount = optics ? getMaxRowCount(optics) : 1;
   const rowCount = Math.min(coverage.rowCount, maxRowCount);
   const heightDeg = optics
@@ -42,7 +51,7 @@ export const CoverageSection: FC<{optics: GridOptics | null}> = ({optics}) => {
           label: translateKind(value),
         }))}
         value={coverage.kind}
-        onChange={kind => changeCoverage({kind})}
+        onChange={changeKind}
       />
       {coverage.kind === 'arc' && (
         <SliderRow
