@@ -46,6 +46,20 @@ json serializeCamera(const FrameCamera& camera) {
   return result;
 }
 
+void checkField(bool isValid, const std::string& fieldName) {
+  if (!isValid) throw EngineError(ErrorCode::DamagedFile, "alignment has an invalid " + fieldName);
+}
+
+cv::Mat2f parseGrid(const Bytes& bytes, int rowCount) {
+  constexpr int kMinNodesPerSide = 3;
+  checkField(rowCount >= kMinNodesPerSide, "gridRowCount");
+  cv::Mat2f grid(rowCount, static_cast<int>(bytes.size() / sizeof(cv::Vec2f) / rowCount));
+  checkField(grid.cols >= kMinNodesPerSide && grid.total() * sizeof(cv::Vec2f) == bytes.size(), "grid");
+  std::memcpy(grid.data, bytes.data(), bytes.size());
+  checkField(cv::checkRange(grid), "grid");
+  return grid;
+}
+
 FrameCamera parseCamera(const json& value) {
   FrameCamera camera{.size = {value.at("width").get<int>(), value.at("height").get<int>()},
                      .worldToCamera = parseMatrix<cv::Matx33d>(value.at("worldToCamera")),
@@ -54,12 +68,9 @@ FrameCamera parseCamera(const json& value) {
                      .distortion = parseMatrix<cv::Vec2d>(value.at("distortion")),
                      .axisOffsetPx = parseMatrix<cv::Vec2d>(value.at("axisOffsetPx")),
                      .imageCircleRadiusPx = parseOptionalNumber(value, "imageCircleRadiusPx")};
-  if (value.contains("grid")) {
-    const Bytes& bytes = value["grid"].get_binary();
-    const int rowCount = value.at("gridRowCount");
-    camera.parallaxGrid.create(rowCount, static_cast<int>(bytes.size() / sizeof(cv::Vec2f)) / rowCount);
-    std::memcpy(camera.parallaxGrid.data, bytes.data(), camera.parallaxGrid.total() * sizeof(cv::Vec2f));
-  }
+  checkField(!camera.size.empty() && camera.focalPx > 0 && cv::checkRange(camera.worldToCamera), "camera");
+  if (value.contains("grid"))
+    camera.parallaxGrid = parseGrid(value["grid"].get_binary(), value.at("gridRowCount"));
   return camera;
 }
 
@@ -96,7 +107,9 @@ Alignment parseAlignment(const json& value, const std::filesystem::path& modelDi
   for (const json& frames : value.at("stacks")) {
     FrameStack& stack = alignment.stacks.emplace_back();
     for (const json& frame : frames) stack.frames.push_back(parseFrame(frame, modelDirectory, context));
+    checkField(!stack.frames.empty(), "stack");
   }
+  checkField(alignment.pixelsPerUnit > 0, "pixelsPerUnit");
   return alignment;
 }
 
@@ -125,16 +138,18 @@ void saveAlignment(const std::filesystem::path& modelDirectory, const Alignment&
 Alignment loadAlignment(const std::filesystem::path& modelDirectory, const JobContext& context) {
   std::ifstream file(modelDirectory / kFileName, std::ios::binary);
   if (!file) throw EngineError(ErrorCode::FileNotFound, "no alignment in " + modelDirectory.string());
-  const json value = json::from_cbor(file, /*strict=*/true, /*allow_exceptions=*/false);
-  if (!value.is_object()) {
-    throw EngineError(ErrorCode::DamagedFile, "alignment is damaged in " + modelDirectory.string());
+  try {
+    const json value = json::from_cbor(file);
+    if (value.at("formatVersion").get<int>() != kFormatVersion) {
+      throw EngineError(ErrorCode::UnsupportedFormat, "alignment in " + modelDirectory.string() +
+                                                          " does not have formatVersion " +
+                                                          std::to_string(kFormatVersion));
+    }
+    return parseAlignment(value, modelDirectory, context);
+  } catch (const json::exception& error) {
+    throw EngineError(ErrorCode::DamagedFile,
+                      "alignment in " + modelDirectory.string() + " is damaged: " + error.what());
   }
-  if (value.value("formatVersion", 0) != kFormatVersion) {
-    throw EngineError(ErrorCode::UnsupportedFormat, "alignment in " + modelDirectory.string() +
-                                                        " does not have formatVersion " +
-                                                        std::to_string(kFormatVersion));
-  }
-  return parseAlignment(value, modelDirectory, context);
 }
 
 }  // namespace cyclora

@@ -3,10 +3,10 @@
 #include <algorithm>
 #include <cmath>
 #include <cstdint>
-#include <fstream>
 #include <opencv2/imgproc.hpp>
 
 #include "core/error.hpp"
+#include "io/byte_source.hpp"
 #include "io/output_file.hpp"
 
 namespace cyclora {
@@ -24,8 +24,14 @@ struct ProxyHeader {
   std::int64_t type = 0;
 };
 
-std::streamsize countBytes(const cv::Mat& image) {
-  return static_cast<std::streamsize>(image.total() * image.elemSize());
+bool isValidHeader(const ProxyHeader& header, std::uint64_t pixelByteCount) {
+  if (header.width <= 0 || header.height <= 0 || (header.type != CV_8UC3 && header.type != CV_16UC3))
+    return false;
+  const auto rowByteCount = static_cast<std::uint64_t>(header.width) * CV_ELEM_SIZE(header.type);
+  return pixelByteCount % rowByteCount == 0 &&
+         pixelByteCount / rowByteCount == static_cast<std::uint64_t>(header.height) &&
+         header.grid.reduction >= 1 &&
+         std::isfinite(header.grid.reduction + header.grid.origin.x + header.grid.origin.y);
 }
 
 // Collects the rows of a stored image, halved until its longer side is at most `maxSidePx`.
@@ -119,20 +125,18 @@ void saveProxy(const std::filesystem::path& path, const Proxy& proxy) {
   const ProxyHeader header{proxy.grid, image.cols, image.rows, image.type()};
   OutputFile file(path, Durability::Cached);
   file.appendBytes({reinterpret_cast<const std::uint8_t*>(&header), sizeof(header)});
-  file.appendBytes({image.data, static_cast<std::size_t>(countBytes(image))});
+  file.appendBytes({image.data, image.total() * image.elemSize()});
   file.commit();
 }
 
 Proxy loadProxy(const std::filesystem::path& path) {
-  std::ifstream file(path, std::ios::binary);
-  if (!file) throw EngineError(ErrorCode::FileNotFound, "cannot open proxy " + path.string());
+  const InputFile file(path);
   ProxyHeader header;
-  cv::Mat image;
-  if (file.read(reinterpret_cast<char*>(&header), sizeof(header))) {
-    image.create(header.height, header.width, static_cast<int>(header.type));
-    file.read(image.ptr<char>(), countBytes(image));
-  }
-  if (!file) throw EngineError(ErrorCode::DamagedFile, "proxy is truncated: " + path.string());
+  file.readInto(0, {reinterpret_cast<std::uint8_t*>(&header), sizeof(header)});
+  if (!isValidHeader(header, file.getSize() - sizeof(header)))
+    throw EngineError(ErrorCode::DamagedFile, "proxy header does not describe the file: " + path.string());
+  const cv::Mat image(header.height, header.width, static_cast<int>(header.type));
+  file.readInto(sizeof(header), {image.data, image.total() * image.elemSize()});
   return {image, header.grid};
 }
 

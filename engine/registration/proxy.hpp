@@ -42,7 +42,7 @@ Proxy shrinkProxy(Proxy proxy, int maxSidePx);
 // Interpolates linearly, so `proxy` must be blurred already if `scale` is below 1.
 Proxy scaleProxy(const Proxy& proxy, double scale);
 
-// Proxies are stored uncompressed, so that loading one costs no more than copying it.
+// Colour proxies are stored uncompressed, so that loading one costs no more than copying it.
 void saveProxy(const std::filesystem::path& path, const Proxy& proxy);
 Proxy loadProxy(const std::filesystem::path& path);
 

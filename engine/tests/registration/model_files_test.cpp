@@ -1,3 +1,4 @@
+#include <fstream>
 #include <opencv2/imgproc.hpp>
 
 #include "io/image_writer.hpp"
@@ -46,7 +47,8 @@ TEST_F(ModelFilesTest, LoadsTheCameraThatWasSaved) {
 }
 
 TEST_F(ModelFilesTest, FindsTheFramesAfterTheDataDirectoryMoves) {
-  saveAlignment(directory, {.stacks = {{{{.path = directory / "frame.jpg"}}}}}, context);
+  const AlignedFrame frame{.path = directory / "frame.jpg", .camera = {.size = {40, 30}}};
+  saveAlignment(directory, {.stacks = {{{frame}}}}, context);
   const JobContext movedContext({.dataDirectory = directory / "moved"});
   EXPECT_EQ(loadAlignment(directory, movedContext).stacks.at(0).frames.at(0).path,
             directory / "moved" / "frame.jpg");
@@ -56,6 +58,32 @@ TEST_F(ModelFilesTest, ReportsATruncatedAlignmentAsDamaged) {
   saveAlignment(directory, {}, context);
   std::filesystem::resize_file(directory / "alignment.cbor", 10);
   EXPECT_EQ(catchErrorCode([&] { loadAlignment(directory, context); }), ErrorCode::DamagedFile);
+}
+
+TEST_F(ModelFilesTest, ReportsAnAlignmentWithoutItsFieldsAsDamaged) {
+  // The CBOR of {"formatVersion": 1}.
+  std::ofstream(directory / "alignment.cbor") << "\xa1\x6d"
+                                                 "formatVersion\x01";
+  EXPECT_EQ(catchErrorCode([&] { loadAlignment(directory, context); }), ErrorCode::DamagedFile);
+}
+
+TEST_F(ModelFilesTest, ReportsAParallaxGridWithTooFewRowsAsDamaged) {
+  const FrameCamera camera{.size = {40, 30}, .parallaxGrid = cv::Mat2f::zeros(1, 9)};
+  saveAlignment(directory, {.stacks = {{{{.camera = camera}}}}}, context);
+  EXPECT_EQ(catchErrorCode([&] { loadAlignment(directory, context); }), ErrorCode::DamagedFile);
+}
+
+TEST_F(ModelFilesTest, ReportsAProxyThatIsShorterThanItsHeaderStatesAsDamaged) {
+  const std::filesystem::path path = directory / "frame.proxy";
+  saveProxy(path, {cv::Mat::zeros(30, 40, CV_8UC3)});
+  std::filesystem::resize_file(path, 100);
+  EXPECT_EQ(catchErrorCode([&] { loadProxy(path); }), ErrorCode::DamagedFile);
+}
+
+TEST_F(ModelFilesTest, ReportsAProxyOfOtherBytesAsDamaged) {
+  const std::filesystem::path path = directory / "frame.proxy";
+  std::ofstream(path) << std::string(200, 'x');
+  EXPECT_EQ(catchErrorCode([&] { loadProxy(path); }), ErrorCode::DamagedFile);
 }
 
 TEST_F(ModelFilesTest, MapsAProxyOfOddSizeExactlyInEveryOrientation) {
