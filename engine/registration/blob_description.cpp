@@ -17,11 +17,11 @@ constexpr float kAngleBinRad = 2 * std::numbers::pi_v<float> / kAngleBinCount;
 constexpr float kAngleWindowSigmaPx = 3;
 
 constexpr int kCellsPerSide = 4;
-constexpr int kDirectionCount = 8;
+constexpr int kDirectionCount = 4;
 constexpr float kSampleSpacingPx = 1.25F;
 constexpr float kDescriptorWindowSigmaPx = 8;
 // Relative to the descriptor's length, so that no single edge dominates it.
-constexpr float kMaxBinShare = 0.2F;
+constexpr float kMaxBinShare = 0.3F;
 constexpr float kDescriptorLevelScale = 512;
 
 using AngleHistogram = std::array<float, kAngleBinCount>;
@@ -84,20 +84,17 @@ Descriptor describePatch(const BorderedPatch& patch) {
     const CellWeights rowSums = cellWeights.lazyProduct(amounts.matrix());
     histograms.middleRows<kCellsPerSide>(kCellsPerSide * direction++) = rowSums.lazyProduct(columnWeights);
   };
-  // A gradient is the sum of a step along the nearest axis and one along the nearest diagonal.
   const Patch x = patch.getGradientX();
   const Patch y = patch.getGradientY();
   for (const float sign : {1.0F, -1.0F}) {
-    addDirection((sign * x - y.abs()).max(0));
-    addDirection((sign * y - x.abs()).max(0));
-    addDirection(std::numbers::sqrt2_v<float> * (sign * x).min(y).max(0));
-    addDirection(std::numbers::sqrt2_v<float> * (sign * x).min(-y).max(0));
+    addDirection((sign * x).max(0));
+    addDirection((sign * y).max(0));
   }
 
   histograms = histograms.cwiseMin(kMaxBinShare * histograms.norm());
   histograms = (kDescriptorLevelScale * (histograms / (histograms.sum() + 1e-6F)).cwiseSqrt()).cwiseMin(255);
   Descriptor descriptor;
-  std::copy_n(histograms.data(), kDescriptorLength, descriptor.val);
+  std::copy_n(histograms.data(), kDescriptorLength, descriptor.begin());
   return descriptor;
 }
 

@@ -57,26 +57,50 @@ Linearized<9, 2 * kPoseSize> linearizeHomography(const View& source, const doubl
   });
 }
 
-// A pixel under a lens, as functions of the lens's parameters.
+// A pixel under a lens.
 struct LensPoint {
   // From the optical axis, in half diagonals.
-  Linearized<2, kLensSize> offset;
+  Eigen::Vector2d offset;
   // The factor from the offset to the undistorted point at a focal length of 1.
   double scale;
+  // The derivatives of the scale's logarithm by the lens's parameters.
   Jacobian<1, kLensSize> logScaleJacobian;
 };
 
-LensPoint linearizeLensPoint(cv::Point2d pixel, cv::Size size, const double* lens, double focalLength) {
-  const cv::Point2d centered = (pixel - getFrameCenter(size)) / getHalfDiagonalPx(size);
-  const Eigen::Vector2d offset(centered.x - lens[3], centered.y - lens[4]);
-  const double squaredRadius = offset.squaredNorm();
-  const double undistortion = 1 + squaredRadius * (lens[1] + squaredRadius * lens[2]);
-  LensPoint point{.offset = {offset, Jacobian<2, kLensSize>::Zero()}, .scale = undistortion / focalLength};
-  point.offset.jacobian.rightCols<2>() = -Eigen::Matrix2d::Identity();
-  point.logScaleJacobian << -undistortion, squaredRadius, squaredRadius * squaredRadius,
-      -2 * (lens[1] + 2 * squaredRadius * lens[2]) * offset.transpose();
-  point.logScaleJacobian /= undistortion;
-  return point;
+class FrameLens {
+ public:
+  FrameLens(cv::Size size, const double* lens)
+      : unitsPerPixel_(1 / getHalfDiagonalPx(size)),
+        axis_(getFrameCenter(size) * unitsPerPixel_ + cv::Point2d(lens[3], lens[4])),
+        inverseFocalLength_(std::exp(-lens[0])),
+        k1_(lens[1]),
+        k2_(lens[2]) {}
+
+  LensPoint linearizePixel(cv::Point2d pixel) const {
+    const cv::Point2d offset = pixel * unitsPerPixel_ - axis_;
+    const double squaredRadius = offset.dot(offset);
+    const double undistortion = 1 + squaredRadius * (k1_ + squaredRadius * k2_);
+    const double byK1 = squaredRadius / undistortion;
+    const cv::Point2d byAxis = offset * (-2 * (k1_ + 2 * squaredRadius * k2_) / undistortion);
+    return {{offset.x, offset.y},
+            undistortion * inverseFocalLength_,
+            {-1, byK1, byK1 * squaredRadius, byAxis.x, byAxis.y}};
+  }
+
+ private:
+  double unitsPerPixel_;
+  cv::Point2d axis_;
+  double inverseFocalLength_;
+  double k1_;
+  double k2_;
+};
+
+// Applies the chain rule to a value that depends on a lens through a LensPoint's scale and offset.
+Jacobian<2, kLensSize> differentiateByLens(const LensPoint& point, const Eigen::Vector2d& byLogScale,
+                                           const Jacobian<2, 2>& byOffset) {
+  Jacobian<2, kLensSize> jacobian = byLogScale * point.logScaleJacobian;
+  jacobian.rightCols<2>() -= byOffset;
+  return jacobian;
 }
 
 Linearized<3, 2> linearizeRayCast(const Eigen::Vector2d& point, LensType lensType) {
@@ -98,14 +122,6 @@ Linearized<2, 3> linearizeProjection(const Eigen::Vector3d& ray, LensType lensTy
   });
 }
 
-// Returns the vector along `error` whose squared length is the Cauchy loss of `error`.
-Linearized<2, 2> linearizeCauchyResidual(const Eigen::Vector2d& error) {
-  const double squared = error.squaredNorm() + 1e-6;
-  const double factor = std::sqrt(std::log(1 + squared) / squared);
-  const double factorSlope = (1 / (1 + squared) - factor * factor) / (factor * squared);
-  return {factor * error, factor * Eigen::Matrix2d::Identity() + factorSlope * error * error.transpose()};
-}
-
 // Ceres asks for no Jacobian of a constant block.
 template <int BlockSize>
 void writeJacobianRows(const Jacobian<2, BlockSize>& rows, double* jacobian, int matchIndex) {
@@ -122,45 +138,47 @@ PairCost::PairCost(const CameraSolution& solution, const FramePair& pair, double
       targetLensType_(solution.lenses[target_.lensIndex].type),
       lossScalePx_(lossScalePx),
       noisePx_(noisePx) {
-  set_num_residuals(2 * static_cast<int>(pair.matches.size()));
+  set_num_residuals(2 * static_cast<int>(pair.matches.size()) + 1);
   *mutable_parameter_block_sizes() = {kPoseSize, kPoseSize, kLensSize};
   if (source_.lensIndex != target_.lensIndex) mutable_parameter_block_sizes()->push_back(kLensSize);
 }
 
 bool PairCost::Evaluate(const double* const* parameters, double* residuals, double** jacobians) const {
   const bool sharesLens = source_.lensIndex == target_.lensIndex;
-  const double* sourceLens = parameters[2];
-  const double* targetLens = parameters[sharesLens ? 2 : 3];
-  const double sourceFocalLength = std::exp(sourceLens[0]);
-  const double targetFocalLength = std::exp(targetLens[0]);
+  const FrameLens sourceLens(source_.size, parameters[2]);
+  const FrameLens targetLens(target_.size, parameters[sharesLens ? 2 : 3]);
   const auto homography = linearizeHomography(source_, parameters[0], target_, parameters[1]);
   const Eigen::Matrix3d matrix = homography.value.reshaped(3, 3);
+  const double residualScale = lossScalePx_ / noisePx_;
+  const int matchCount = static_cast<int>(pair_.matches.size());
+  double remainingLoss = 0;
 
-  for (int index = 0; index < std::ssize(pair_.matches); ++index) {
+  for (int index = 0; index < matchCount; ++index) {
     const PointMatch& match = pair_.matches[index];
-    const LensPoint source = linearizeLensPoint(match.source, source_.size, sourceLens, sourceFocalLength);
-    const LensPoint target = linearizeLensPoint(match.target, target_.size, targetLens, targetFocalLength);
-    const auto ray = linearizeRayCast(source.scale * source.offset.value, sourceLensType_);
+    const LensPoint source = sourceLens.linearizePixel(match.source);
+    const LensPoint target = targetLens.linearizePixel(match.target);
+    const auto ray = linearizeRayCast(source.scale * source.offset, sourceLensType_);
     const auto projection = linearizeProjection(matrix * ray.value, targetLensType_);
     // Dividing by the target's scale keeps the error in frame pixels, so that no lens lowers it by shrinking.
     const Eigen::Vector2d predicted = projection.value / target.scale;
     const Jacobian<2, 2> weight =
         Jacobian<2, 2>(cv::Matx22d(match.weight).val) * (kReferenceHalfDiagonalPx / lossScalePx_);
-    const auto residual = linearizeCauchyResidual(weight * (predicted - target.offset.value));
-    Eigen::Vector2d::Map(residuals + 2 * index) = residual.value * (lossScalePx_ / noisePx_);
+    const Eigen::Vector2d error = weight * (predicted - target.offset);
+    const double inlierWeight = 1 / (1 + error.squaredNorm());
+    const double errorScale = std::sqrt(inlierWeight) * residualScale;
+    Eigen::Vector2d::Map(residuals + 2 * index) = errorScale * error;
+    remainingLoss -= std::log(inlierWeight) + inlierWeight * error.squaredNorm();
     if (!jacobians) continue;
 
-    const Jacobian<2, 2> byError = residual.jacobian * weight * (lossScalePx_ / noisePx_);
+    const Jacobian<2, 2> byError = errorScale * weight;
     const Jacobian<2, 3> byTargetRay = byError * projection.jacobian / target.scale;
     const Jacobian<3, 2 * kPoseSize> targetRayByPoses = ray.value[0] * homography.jacobian.topRows<3>() +
                                                         ray.value[1] * homography.jacobian.middleRows<3>(3) +
                                                         ray.value[2] * homography.jacobian.bottomRows<3>();
     const Jacobian<2, 2 * kPoseSize> byPoses = byTargetRay * targetRayByPoses;
-    const Jacobian<2, kLensSize> bySourceLens =
-        byTargetRay * matrix * ray.jacobian * source.scale *
-        (source.offset.jacobian + source.offset.value * source.logScaleJacobian);
-    const Jacobian<2, kLensSize> byTargetLens =
-        -byError * (target.offset.jacobian + predicted * target.logScaleJacobian);
+    const Jacobian<2, 2> bySourceOffset = byTargetRay * matrix * ray.jacobian * source.scale;
+    const auto bySourceLens = differentiateByLens(source, bySourceOffset * source.offset, bySourceOffset);
+    const auto byTargetLens = differentiateByLens(target, -byError * predicted, -byError);
     writeJacobianRows<kPoseSize>(byPoses.leftCols<kPoseSize>(), jacobians[0], index);
     writeJacobianRows<kPoseSize>(byPoses.rightCols<kPoseSize>(), jacobians[1], index);
     if (sharesLens) {
@@ -169,6 +187,12 @@ bool PairCost::Evaluate(const double* const* parameters, double* residuals, doub
       writeJacobianRows(bySourceLens, jacobians[2], index);
       writeJacobianRows(byTargetLens, jacobians[3], index);
     }
+  }
+
+  residuals[2 * matchCount] = residualScale * std::sqrt(std::max(remainingLoss, 0.0));
+  for (std::size_t block = 0; jacobians && block < parameter_block_sizes().size(); ++block) {
+    const int blockSize = parameter_block_sizes()[block];
+    if (jacobians[block]) std::fill_n(jacobians[block] + 2 * matchCount * blockSize, blockSize, 0.0);
   }
   return true;
 }

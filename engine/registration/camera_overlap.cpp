@@ -58,8 +58,11 @@ std::vector<int> selectLowest(std::vector<std::pair<double, int>> rankedIndices,
 std::vector<int> findNearbyFrames(const Footprint& footprint, const std::vector<Footprint>& footprints) {
   std::vector<std::pair<double, int>> nearbyFrames;
   for (const Footprint& other : footprints) {
-    const double separation =
-        measureAngle(footprint.axis, other.axis) / (footprint.radiusRad + other.radiusRad);
+    const double reachRad = footprint.radiusRad + other.radiusRad;
+    // The chord is shorter than the angle, and far cheaper to compute for all pairs.
+    const cv::Vec3d chord = footprint.axis - other.axis;
+    if (chord.dot(chord) >= reachRad * reachRad) continue;
+    const double separation = measureAngle(footprint.axis, other.axis) / reachRad;
     if (other.frameIndex != footprint.frameIndex && separation < 1)
       nearbyFrames.emplace_back(separation, other.frameIndex);
   }

@@ -94,14 +94,15 @@ std::map<int, std::vector<int>> rankByVotes(const PairVotes& votes, const std::v
 
 }  // namespace
 
-std::map<int, std::vector<int>> rankSimilarFrames(const std::map<int, FrameFeatures>& features,
+std::map<int, std::vector<int>> rankSimilarFrames(const FeatureStore& features,
                                                   const std::vector<int>& frameIndices,
                                                   const JobContext& context) {
+  std::map<int, std::vector<Feature>> featuresByFrame;
   std::vector<IndexEntry> brightEntries;
   std::vector<IndexEntry> darkEntries;
   for (const int frameIndex : frameIndices) {
-    const std::span<const Feature> items = features.at(frameIndex).items;
-    for (const Feature& feature : items.first(std::min(items.size(), kMaxIndexedCount / frameIndices.size())))
+    featuresByFrame[frameIndex] = features.loadFeatures(frameIndex, kMaxIndexedCount / frameIndices.size());
+    for (const Feature& feature : featuresByFrame[frameIndex])
       (feature.isBright ? brightEntries : darkEntries).push_back({&feature.descriptor, frameIndex, 0});
   }
   std::vector<PairVotes> treeVotes(kTreeCount);

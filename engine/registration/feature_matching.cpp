@@ -5,14 +5,17 @@
 #include <cmath>
 
 #include "registration/overlap_agreement.hpp"
+#include "registration/sampling.hpp"
 
 namespace cyclora {
 namespace {
 
 constexpr double kMaxDistanceRatio = 0.82;
 // A second neighbour as near as a true match marks a repeated pattern, however near the first is.
-constexpr int kMinSecondDistance = 900;
+constexpr int kMinSecondDistance = 500;
+constexpr double kThumbnailPixelCount = 16e3;
 constexpr std::size_t kMinInlierCount = 6;
+constexpr std::size_t kMaxKeptInlierCount = 40;
 constexpr std::size_t kMinFisheyeSeedCount = 10;
 // Matches within this multiple of the inlier tolerance are put down to parallax.
 constexpr double kParallaxToleranceScale = 10;
@@ -78,28 +81,33 @@ double getRequiredAgreement(std::size_t inlierCount) {
 
 }  // namespace
 
-FeatureMatching matchFeatures(const FrameFeatures& source, const FrameFeatures& target) {
-  const std::vector<PointMatch> matches = matchDescriptors(source.items, target.items);
+FeatureMatching matchFeatures(const SourceFrame& source, const std::vector<Feature>& sourceFeatures,
+                              const SourceFrame& target, const std::vector<Feature>& targetFeatures) {
+  const std::vector<PointMatch> matches = matchDescriptors(sourceFeatures, targetFeatures);
   if (matches.size() < kMinInlierCount) return {};
+  const Proxy sourceThumbnail = resamplePyramid(mapGrayPyramid(source.grayPyramidPath), kThumbnailPixelCount);
+  const Proxy targetThumbnail = resamplePyramid(mapGrayPyramid(target.grayPyramidPath), kThumbnailPixelCount);
   FeatureMatching best;
   const auto tryTransform = [&](const PairTransform& transform) {
-    FeatureMatching matching{selectInliers(matches, transform, target.frameSize)};
+    FeatureMatching matching{selectInliers(matches, transform, target.size)};
     if (best.isVerified && matching.inliers.size() <= best.inliers.size()) return;
     if (matching.inliers.size() >= kMinInlierCount) {
-      matching.agreement = measureOverlapAgreement(
-          source.grayThumbnail, target.grayThumbnail, transform,
-          selectInliers(matches, transform, target.frameSize, kParallaxToleranceScale));
+      matching.agreement =
+          measureOverlapAgreement(sourceThumbnail, targetThumbnail, transform,
+                                  selectInliers(matches, transform, target.size, kParallaxToleranceScale));
       matching.isVerified = matching.agreement >= getRequiredAgreement(matching.inliers.size());
     }
     if (matching.isVerified || (!best.isVerified && matching.inliers.size() > best.inliers.size()))
       best = std::move(matching);
   };
 
-  const PairSizes sizes{source.frameSize, target.frameSize};
+  const PairSizes sizes{source.size, target.size};
   for (const PairTransform& transform : fitPlanarTransforms(matches, sizes)) tryTransform(transform);
   if (best.agreement < kWeakPairAgreement && best.inliers.size() >= kMinFisheyeSeedCount) {
     tryTransform(fitFisheyeTransform(matches, best.inliers, sizes));
   }
+  best.inlierCount = best.inliers.size();
+  best.inliers = sampleEvenly(best.inliers, kMaxKeptInlierCount);
   return best;
 }
 

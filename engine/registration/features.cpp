@@ -1,39 +1,45 @@
 #include "registration/features.hpp"
 
+#include <algorithm>
+#include <cmath>
+
 #include "registration/blob_detection.hpp"
-#include "registration/gray_pyramid.hpp"
 
 namespace cyclora {
 namespace {
 
 struct DetectorSettings {
   double pixelCount;
-  std::size_t maxFeatureCount;
+  std::size_t maxBlobCount;
 };
 
 constexpr DetectorSettings kQuickSettings{100e3, 600};
-constexpr DetectorSettings kThoroughSettings{400e3, 2000};
-constexpr double kThumbnailPixelCount = 16e3;
-constexpr int kMinTexturedFeatureCount = 80;
+constexpr DetectorSettings kThoroughSettings{500e3, 4500};
+// A wide overlap matches without weak blobs, so they are kept only within this share of a side from the
+// border.
+constexpr double kBorderShare = 0.12;
+constexpr std::size_t kStrongBlobCount = 800;
+constexpr double kContrastPixelCount = 16e3;
+
+bool isNearBorder(cv::Point2f pixel, cv::Size size) {
+  return std::max(std::abs(pixel.x / size.width - 0.5), std::abs(pixel.y / size.height - 0.5)) >
+         0.5 - kBorderShare;
+}
 
 }  // namespace
 
-FrameFeatures detectFeatures(const SourceFrame& frame, FeatureEffort effort) {
+std::vector<Feature> detectFeatures(const GrayPyramid& pyramid, FeatureEffort effort) {
   const DetectorSettings& settings = effort == FeatureEffort::Quick ? kQuickSettings : kThoroughSettings;
-  const GrayPyramid pyramid = mapGrayPyramid(frame.grayPyramidPath);
-  FrameFeatures features{.frameSize = frame.size,
-                         .grayThumbnail = resamplePyramid(pyramid, kThumbnailPixelCount)};
   const ScaleSpace scaleSpace = buildScaleSpace(resamplePyramid(pyramid, settings.pixelCount));
-  const std::vector<Blob> blobs = detectBlobs(scaleSpace, features.grayThumbnail, settings.maxFeatureCount);
-  features.items.reserve(blobs.size());
-  for (const Blob& blob : blobs) {
+  std::vector<Feature> features;
+  for (const Blob& blob :
+       detectBlobs(scaleSpace, resamplePyramid(pyramid, kContrastPixelCount), settings.maxBlobCount)) {
     const Proxy& level = scaleSpace[blob.level];
-    features.items.push_back(
+    if (features.size() >= kStrongBlobCount && !isNearBorder(blob.center, level.image.size())) continue;
+    features.push_back(
         {level.grid.convertToFrame(blob.center), blob.isBright, describeBlob(level.image, blob.center)});
   }
   return features;
 }
-
-bool hasTexture(const FrameFeatures& features) { return features.items.size() >= kMinTexturedFeatureCount; }
 
 }  // namespace cyclora

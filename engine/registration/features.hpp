@@ -4,12 +4,11 @@
 #include <vector>
 
 #include "registration/blob_description.hpp"
-#include "registration/proxy.hpp"
-#include "registration/source_frame.hpp"
+#include "registration/gray_pyramid.hpp"
 
 namespace cyclora {
 
-// Thorough costs about four times as much, and is for frames that Quick left unconnected.
+// Thorough costs about five times as much, and is for frames that Quick left unconnected.
 enum class FeatureEffort { Quick, Thorough };
 
 struct Feature {
@@ -20,16 +19,7 @@ struct Feature {
   Descriptor descriptor;
 };
 
-struct FrameFeatures {
-  cv::Size frameSize;
-  // The strongest first.
-  std::vector<Feature> items;
-  Proxy grayThumbnail;
-};
-
-FrameFeatures detectFeatures(const SourceFrame& frame, FeatureEffort effort);
-
-// Returns false for sky, plain walls and black frames.
-bool hasTexture(const FrameFeatures& features);
+// Returns the strongest first.
+std::vector<Feature> detectFeatures(const GrayPyramid& pyramid, FeatureEffort effort);
 
 }  // namespace cyclora

@@ -65,7 +65,7 @@ Proxy resamplePyramid(const GrayPyramid& pyramid, double pixelCount) {
 
 void saveGrayPyramid(const std::filesystem::path& path, const GrayPyramid& pyramid) {
   const PyramidHeader header{pyramid.grid, pyramid.levels[0].cols, pyramid.levels[0].rows};
-  OutputFile file(path);
+  OutputFile file(path, Durability::Cached);
   file.appendBytes({reinterpret_cast<const std::uint8_t*>(&header), sizeof(header)});
   for (const cv::Mat1b& level : pyramid.levels) file.appendBytes({level.data, level.total()});
   file.commit();

@@ -24,7 +24,7 @@ constexpr double kKnownFocalPenalty = 1;
 constexpr double kUnknownFocalPenalty = 0.05;
 constexpr double kFeatureNoisePx = 0.7;
 constexpr double kOrthographicFocalScale = 20;
-constexpr double kMinPerspectiveGain = 0.5;
+constexpr double kMinPerspectiveGain = 0.33;
 // Parallax also changes the scale between frames, so only a larger change counts as a zoom.
 constexpr double kMaxKnownLogZoom = 0.2;
 constexpr double kMaxUnknownLogZoom = 0.07;

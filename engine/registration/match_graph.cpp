@@ -6,14 +6,13 @@
 #include "registration/camera_solution.hpp"
 #include "registration/descriptor_index.hpp"
 #include "registration/disjoint_sets.hpp"
-#include "registration/sampling.hpp"
 
 namespace cyclora {
 namespace {
 
 constexpr std::size_t kPosedNeighborCount = 6;
 constexpr std::size_t kSimilarNeighborCount = 6;
-constexpr std::size_t kMaxStoredMatchCount = 40;
+constexpr std::size_t kMinTexturedFeatureCount = 80;
 // Thorough features are detected in this many frames and a share of the rest, so that a set of unrelated
 // photos stays fast.
 constexpr std::size_t kBaseRetryFrameCount = 20;
@@ -55,8 +54,8 @@ DisjointSets connectSets(const SourceFrames& frames, const std::vector<int>& fra
 
 void MatchGraph::connectFrames(const std::vector<int>& frameIndices, bool usesIndex,
                                const JobContext& context) {
-  addFeatures(features_, {frameIndices.begin(), frameIndices.end()}, FeatureEffort::Quick,
-              context.createSubtask(Stage::Matching, 0, kDetectionProgressShare));
+  quickFeatures_.addFrames({frameIndices.begin(), frameIndices.end()},
+                           context.createSubtask(Stage::Matching, 0, kDetectionProgressShare));
   const std::vector<int> posedIndices = selectPosedFrames(frames_, frameIndices);
   std::set<IndexPair> candidates = predictPairs(frames_, posedIndices);
   if (usesIndex || posedIndices.size() < frameIndices.size()) {
@@ -64,7 +63,7 @@ void MatchGraph::connectFrames(const std::vector<int>& frameIndices, bool usesIn
     candidates.merge(listAdjacentPairs(frameIndices));
   }
   std::erase_if(candidates, [&](const IndexPair& pair) { return matchings_.contains(pair); });
-  matchPairs(features_, {candidates.begin(), candidates.end()},
+  matchPairs(quickFeatures_, {candidates.begin(), candidates.end()},
              context.createSubtask(Stage::Matching, kDetectionProgressShare, 1));
 }
 
@@ -98,10 +97,9 @@ void MatchGraph::matchThoroughly(std::vector<IndexPair> pairs, const JobContext&
   });
   std::set<int> frameIndices;
   for (const auto& [first, second] : pairs) frameIndices.insert({first, second});
-  FeatureTable features;
-  addFeatures(features, frameIndices, FeatureEffort::Thorough,
-              context.createSubtask(Stage::Matching, 0, kDetectionProgressShare));
-  matchPairs(features, pairs, context.createSubtask(Stage::Matching, kDetectionProgressShare, 1));
+  thoroughFeatures_.addFrames(frameIndices,
+                              context.createSubtask(Stage::Matching, 0, kDetectionProgressShare));
+  matchPairs(thoroughFeatures_, pairs, context.createSubtask(Stage::Matching, kDetectionProgressShare, 1));
 }
 
 std::vector<FramePair> MatchGraph::getPairs(const std::vector<int>& frameIndices) const {
@@ -111,29 +109,23 @@ std::vector<FramePair> MatchGraph::getPairs(const std::vector<int>& frameIndices
   std::vector<FramePair> pairs;
   for (const auto& [indices, matching] : matchings_) {
     if (!matching.isVerified || !isListed(indices.first) || !isListed(indices.second)) continue;
-    pairs.push_back({indices.first, indices.second, sampleEvenly(matching.inliers, kMaxStoredMatchCount),
-                     std::sqrt(matching.inliers.size()) * matching.agreement});
+    pairs.push_back({indices.first, indices.second, matching.inliers,
+                     std::sqrt(matching.inlierCount) * matching.agreement});
   }
   return pairs;
 }
 
-void MatchGraph::addFeatures(FeatureTable& table, const std::set<int>& frameIndices, FeatureEffort effort,
-                             const JobContext& context) const {
-  std::vector<int> newIndices;
-  for (const int frameIndex : frameIndices) {
-    if (table.try_emplace(frameIndex).second) newIndices.push_back(frameIndex);
-  }
-  const auto detectItem = [&](int item) {
-    table.at(newIndices[item]) = detectFeatures(frames_[newIndices[item]], effort);
-  };
-  runInParallel(context, static_cast<int>(newIndices.size()), detectItem, {.reportsProgress = true});
+bool MatchGraph::isTextured(int frameIndex) const {
+  return quickFeatures_.getFeatureCount(frameIndex) >= kMinTexturedFeatureCount;
 }
 
-void MatchGraph::matchPairs(const FeatureTable& table, const std::vector<IndexPair>& pairs,
+void MatchGraph::matchPairs(const FeatureStore& features, const std::vector<IndexPair>& pairs,
                             const JobContext& context) {
   for (const IndexPair& pair : pairs) matchings_.try_emplace(pair);
   const auto matchItem = [&](int item) {
-    matchings_.at(pairs[item]) = matchFeatures(table.at(pairs[item].first), table.at(pairs[item].second));
+    const auto [first, second] = pairs[item];
+    matchings_.at(pairs[item]) = matchFeatures(frames_[first], features.loadFeatures(first), frames_[second],
+                                               features.loadFeatures(second));
   };
   runInParallel(context, static_cast<int>(pairs.size()), matchItem, {.reportsProgress = true});
 }
@@ -141,7 +133,7 @@ void MatchGraph::matchPairs(const FeatureTable& table, const std::vector<IndexPa
 std::set<IndexPair> MatchGraph::selectSimilarPairs(const std::vector<int>& frameIndices,
                                                    const JobContext& context) {
   const bool isSmallSet = frameIndices.size() <= kSimilarNeighborCount + 1;
-  if (!isSmallSet) similarFrames_ = rankSimilarFrames(features_, frameIndices, context);
+  if (!isSmallSet) similarFrames_ = rankSimilarFrames(quickFeatures_, frameIndices, context);
   std::set<IndexPair> pairs;
   for (const int frameIndex : frameIndices) {
     const std::vector<int>& others = isSmallSet ? frameIndices : similarFrames_.at(frameIndex);
@@ -155,7 +147,7 @@ std::set<IndexPair> MatchGraph::selectSimilarPairs(const std::vector<int>& frame
 
 std::vector<IndexPair> MatchGraph::rankBridges(const std::vector<int>& frameIndices) const {
   std::map<IndexPair, double> scores;
-  for (const auto& [pair, matching] : matchings_) scores[pair] = static_cast<double>(matching.inliers.size());
+  for (const auto& [pair, matching] : matchings_) scores[pair] = static_cast<double>(matching.inlierCount);
   for (const IndexPair& pair : listAdjacentPairs(frameIndices)) scores[pair] += kAdjacentBridgeBonus;
   for (const auto& [frameIndex, others] : similarFrames_) {
     for (std::size_t rank = 0; rank < others.size(); ++rank) {

@@ -5,7 +5,7 @@
 #include <vector>
 
 #include "registration/feature_matching.hpp"
-#include "registration/source_frame.hpp"
+#include "registration/feature_store.hpp"
 
 namespace cyclora {
 
@@ -13,7 +13,10 @@ namespace cyclora {
 // pairs.
 class MatchGraph {
  public:
-  explicit MatchGraph(const SourceFrames& frames) : frames_(frames) {}
+  explicit MatchGraph(const SourceFrames& frames)
+      : frames_(frames),
+        quickFeatures_(frames, FeatureEffort::Quick),
+        thoroughFeatures_(frames, FeatureEffort::Thorough) {}
 
   // Matches the pairs that the capture poses predict and, if `usesIndex` or a frame has no pose, the pairs
   // that a descriptor index and the input order suggest.
@@ -28,20 +31,18 @@ class MatchGraph {
   // Returns the verified pairs among `frameIndices`, which ascend.
   std::vector<FramePair> getPairs(const std::vector<int>& frameIndices) const;
 
-  // `frameIndex` must have been passed to connectFrames.
-  bool isTextured(int frameIndex) const { return hasTexture(features_.at(frameIndex)); }
+  // Returns false for sky, plain walls and black frames. `frameIndex` must have been passed to connectFrames.
+  bool isTextured(int frameIndex) const;
 
  private:
-  using FeatureTable = std::map<int, FrameFeatures>;
-
-  void addFeatures(FeatureTable& table, const std::set<int>& frameIndices, FeatureEffort effort,
-                   const JobContext& context) const;
-  void matchPairs(const FeatureTable& table, const std::vector<IndexPair>& pairs, const JobContext& context);
+  void matchPairs(const FeatureStore& features, const std::vector<IndexPair>& pairs,
+                  const JobContext& context);
   std::set<IndexPair> selectSimilarPairs(const std::vector<int>& frameIndices, const JobContext& context);
   std::vector<IndexPair> rankBridges(const std::vector<int>& frameIndices) const;
 
   const SourceFrames& frames_;
-  FeatureTable features_;
+  FeatureStore quickFeatures_;
+  FeatureStore thoroughFeatures_;
   std::map<int, std::vector<int>> similarFrames_;
   std::map<IndexPair, FeatureMatching> matchings_;
 };

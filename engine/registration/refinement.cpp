@@ -62,8 +62,8 @@ class OverlapMatcher {
     const PatchMatchingOptions options{std::clamp(anchorBudget / (2 * overlaps_.size() + 1),
                                                   kMinAnchorsPerDirection, kMaxAnchorsPerDirection),
                                        kSearchRadiusPx};
-    runInParallel(context, static_cast<int>(overlaps_.size()),
-                  [&](int item) { measureOverlap(overlaps_[item], cameras, options); },
+    runInParallel(context, 2 * static_cast<int>(overlaps_.size()),
+                  [&](int item) { measureDirection(overlaps_[item / 2], item % 2, cameras, options); },
                   {.reportsProgress = true});
     std::vector<FramePair> pairs;
     for (const MeasuredOverlap& overlap : overlaps_) appendPairs(overlap, pairs);
@@ -89,16 +89,16 @@ class OverlapMatcher {
     return overlaps;
   }
 
-  void measureOverlap(MeasuredOverlap& overlap, const FrameCameras& cameras,
-                      const PatchMatchingOptions& options) const {
-    const auto [firstIndex, secondIndex] = overlap.frameIndices;
-    if (anchors_.at(firstIndex).empty() || anchors_.at(secondIndex).empty()) return;
-    const GrayPyramid firstPyramid = mapGrayPyramid(frames_[firstIndex].grayPyramidPath);
-    const GrayPyramid secondPyramid = mapGrayPyramid(frames_[secondIndex].grayPyramidPath);
-    const PatchFrame first{firstPyramid, cameras.at(firstIndex)};
-    const PatchFrame second{secondPyramid, cameras.at(secondIndex)};
-    overlap.directions = {matchPatches(first, second, anchors_.at(firstIndex), options),
-                          matchPatches(second, first, anchors_.at(secondIndex), options)};
+  void measureDirection(MeasuredOverlap& overlap, int direction, const FrameCameras& cameras,
+                        const PatchMatchingOptions& options) const {
+    auto [sourceIndex, targetIndex] = overlap.frameIndices;
+    if (direction == 1) std::swap(sourceIndex, targetIndex);
+    if (anchors_.at(sourceIndex).empty() || anchors_.at(targetIndex).empty()) return;
+    const GrayPyramid source = mapGrayPyramid(frames_[sourceIndex].grayPyramidPath);
+    const GrayPyramid target = mapGrayPyramid(frames_[targetIndex].grayPyramidPath);
+    overlap.directions[direction] =
+        matchPatches({source, cameras.at(sourceIndex)}, {target, cameras.at(targetIndex)},
+                     anchors_.at(sourceIndex), options);
   }
 
   void appendPairs(const MeasuredOverlap& overlap, std::vector<FramePair>& pairs) const {
