@@ -1,7 +1,6 @@
 #include "analysis/file_tiling.hpp"
 
 #include "analysis/geometry_inference.hpp"
-#include "analysis/pending_directory.hpp"
 #include "analysis/upright_rows.hpp"
 #include "io/gpano.hpp"
 #include "io/image_reader.hpp"
@@ -19,9 +18,7 @@ TilePyramid buildTilePyramid(const std::filesystem::path& path, const std::files
   // The tiles subsample chroma again.
   const auto reader = openRowReader(path, {.interpolatesChroma = false}, context);
   const auto writer = createTilePyramidWriter(pyramid, ColorSpace::Srgb, context);
-  // Never committed, so it is removed in every case.
-  const PendingDirectory spillDirectory(outputDirectory);
-  streamUprightRows(*reader, info.orientation, *writer, spillDirectory.getPath(), context);
+  streamUprightRows(*reader, info.orientation, *writer, pyramid.directory, context);
   writer->finish();
   return pyramid;
 }

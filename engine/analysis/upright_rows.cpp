@@ -94,12 +94,12 @@ cv::Rect findUprightArea(const cv::Rect& storedArea, cv::Size storedSize, int or
 }  // namespace
 
 void streamUprightRows(RowReader& reader, int orientation, RowSink& sink,
-                       const std::filesystem::path& spillDirectory, const JobContext& context) {
+                       const std::filesystem::path& spillPath, const JobContext& context) {
   if (orientation == 1) {
     return forEachBand(reader, context, [&](const cv::Mat& band, int /*top*/) { sink.writeRows(band); });
   }
   const cv::Size storedSize = reader.getSize();
-  SpilledImage image(spillDirectory / "upright.raw", reader.getType());
+  SpilledImage image(spillPath, reader.getType());
   forEachBand(reader, context.createSubtask(Stage::Reading, 0, 0.5), [&](const cv::Mat& band, int top) {
     image.writePiece(applyOrientation(band, orientation),
                      findUprightArea({{0, top}, band.size()}, storedSize, orientation).tl());

@@ -36,6 +36,7 @@ void BlockRowWriter::writeRows(const cv::Mat& band) {
       band.rows > remainingImageRowCount) {
     throw EngineError(ErrorCode::Internal, "band does not match the writer's width, type or remaining rows");
   }
+  // A small image that arrives whole needs no buffer.
   if (band.rows == options_.size.height && band.rows <= minRowCount_) return encodeNextRows(band);
   const int rowByteCount = band.cols * CV_ELEM_SIZE(options_.type);
   const int maxStepRowCount = std::max(kMaxStepByteCount / rowByteCount / minRowCount_, 1) * minRowCount_;

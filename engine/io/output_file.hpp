@@ -22,7 +22,6 @@ class OutputFile {
   explicit OutputFile(std::filesystem::path path, Durability durability = Durability::Synchronized)
       : file_(std::move(path)), durability_(durability) {}
 
-  const std::filesystem::path& getTemporaryPath() const { return file_.getTemporaryPath(); }
   std::uint64_t getSize() const { return size_; }
   void appendBytes(ByteSpan bytes);
   void writeBytes(std::uint64_t offset, ByteSpan bytes);

@@ -17,7 +17,6 @@ class PartialFile {
   PartialFile(const PartialFile&) = delete;
   PartialFile& operator=(const PartialFile&) = delete;
 
-  const std::filesystem::path& getTemporaryPath() const { return temporaryPath_; }
   void writeBytes(std::uint64_t offset, ByteSpan bytes) const;
   void readInto(std::uint64_t offset, std::span<std::uint8_t> output) const;
   // Waits until the content has reached the disk.

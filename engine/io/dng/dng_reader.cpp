@@ -9,6 +9,7 @@
 #include "io/dng/raw_samples.hpp"
 #include "io/image_limits.hpp"
 #include "io/metadata/exif.hpp"
+#include "io/overlapping_band_reader.hpp"
 #include "io/row_readers.hpp"
 #include "io/system_codecs.hpp"
 
@@ -42,8 +43,8 @@ class DngReader final : public BlockRowReader {
     const int height = samples_->getSize().height;
     const int margin = developer_.getMarginRowCount();
     const int windowTop = std::max(firstSampleRow - margin, 0);
-    const cv::Mat window =
-        advanceWindow({windowTop, std::min(firstSampleRow + rows.rows * reduction_ + margin, height)});
+    const cv::Mat window = sampleBands_.readBand(
+        {windowTop, std::min(firstSampleRow + rows.rows * reduction_ + margin, height)});
     runInParallel(getContext(), divideRoundingUp(rows.rows * reduction_, kTaskRowCount), [&](int index) {
       const int top = firstSampleRow + index * kTaskRowCount;
       const int rowCount = std::min(kTaskRowCount, height - top);
@@ -53,29 +54,10 @@ class DngReader final : public BlockRowReader {
     });
   }
 
-  // Returns the samples of `rows`, which may overlap the previous window by two margins.
-  cv::Mat advanceWindow(cv::Range rows) {
-    cv::Mat window(rows.size(), samples_->getSize().width, samples_->getType());
-    const int keptRowCount = readRowCount_ - rows.start;
-    if (keptRowCount > 0) {
-      lastRows_.rowRange(lastRows_.rows - keptRowCount, lastRows_.rows)
-          .copyTo(window.rowRange(0, keptRowCount));
-    }
-    if (keptRowCount < window.rows) {
-      cv::Mat newRows = window.rowRange(keptRowCount, window.rows);
-      samples_->readRows(newRows);
-    }
-    readRowCount_ = rows.end;
-    window.rowRange(std::max(window.rows - 2 * developer_.getMarginRowCount(), 0), window.rows)
-        .copyTo(lastRows_);
-    return window;
-  }
-
   std::unique_ptr<RowReader> samples_;
+  OverlappingBandReader sampleBands_{*samples_};
   RawDeveloper developer_;
   int reduction_;
-  int readRowCount_ = 0;
-  cv::Mat lastRows_;
 };
 
 // Orientations 6 and 8 undo each other, and the others undo themselves.
