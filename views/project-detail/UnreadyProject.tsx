@@ -3,13 +3,14 @@ import {Button} from '../../components/Button';
 import {Screen} from '../../components/layout/Screen';
 import {StateMessage} from '../../components/layout/StateMessage';
 import {Notice} from '../../components/Notice';
+import {MIN_TARGET_COUNT} from '../../domain/capture/plan';
 import {isCaptured} from '../../domain/capture/targets';
 import type {ProjectDocument} from '../../domain/project';
 import {useShowErrorToast} from '../../helpers/errorToast';
 import {useTranslate} from '../../helpers/locale';
 import {useNavigator} from '../../helpers/navigation';
-import {useAppDispatch} from '../../store/hooks';
 import {finishCapture} from '../../store/capture/captureProject';
+import {useAppDispatch} from '../../store/hooks';
 import {useFrameSections} from '../project-frames/useFrameSections';
 import {FrameGridPreview} from './FrameGridPreview';
 import {messages} from './messages';
@@ -80,7 +81,7 @@ export const UnfinishedCapture: FC<UnreadyProjectProps> = ({
               navigator.push({name: 'capture', params: {projectId}})
             }
           />
-          {capturedCount >= 2 && (
+          {capturedCount >= MIN_TARGET_COUNT && (
             <Button
               label={translate('finishCapture')}
               variant="secondary"
