@@ -10,7 +10,7 @@ export const messages = defineMessages('projectDetail', {
   missingBody: 'Anything you exported is still in your photo library.',
   damagedTitle: "This project can't be opened",
   damagedBody:
-    'The project file is damaged. Cyclora can rebuild it from the frames, which you then stitch again.',
+    'The project file is damaged. Cyclora can rebuild it from the frames and panoramas on this phone.',
   rebuild: 'Rebuild from frames',
   rebuilding: 'Rebuilding…',
   newerVersionBody:
