@@ -1,9 +1,12 @@
-// Each stitch keeps its temporary files in `runs/<process id>-<suffix>`, so that a later run can remove those of a killed one.
+// Each stitch keeps its temporary files in `runs/stitch-<host name>-<process id>-<suffix>`, so that a later run can remove those of a killed one.
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import {throwWriteError} from '../node/writeError';
 
 const RUNS_DIRECTORY = 'runs';
+/** A process id means nothing on another host, such as a container that shares the data directory. */
+const NAME_PREFIX = `stitch-${os.hostname()}-`;
 /** Holds the path of the run's output directory. */
 const OUTPUT_RECORD_NAME = 'output-directory.txt';
 
@@ -17,7 +20,9 @@ export const createRunDirectory = (dataDirectory: string): string => {
   const runsDirectory = path.join(dataDirectory, RUNS_DIRECTORY);
   try {
     fs.mkdirSync(runsDirectory, {recursive: true});
-    return fs.mkdtempSync(path.join(runsDirectory, `${process.pid}-`));
+    return fs.mkdtempSync(
+      path.join(runsDirectory, `${NAME_PREFIX}${process.pid}-`),
+    );
   } catch (error) {
     return throwWriteError(error as NodeJS.ErrnoException);
   }
@@ -61,13 +66,17 @@ const hasProcessEnded = (processId: number): boolean => {
   }
 };
 
+/** False for any name that `createRunDirectory` has not chosen on this host. */
+const isAbandonedRun = (name: string): boolean => {
+  const match = name.match(/^(.*-)(\d+)-\w{6}$/);
+  return match?.[1] === NAME_PREFIX && hasProcessEnded(Number(match[2]));
+};
+
 export const removeAbandonedRuns = (dataDirectory: string): void => {
   const runsDirectory = path.join(dataDirectory, RUNS_DIRECTORY);
-  for (const name of fs.readdirSync(runsDirectory)) {
+  for (const name of fs.readdirSync(runsDirectory).filter(isAbandonedRun)) {
     try {
-      if (hasProcessEnded(Number.parseInt(name, 10))) {
-        removeRunDirectory(path.join(runsDirectory, name));
-      }
+      removeRunDirectory(path.join(runsDirectory, name));
     } catch (error) {
       // Another run may be removing it too; this run does not depend on it.
       console.warn(`Could not remove the files of run ${name}: ${error}`);

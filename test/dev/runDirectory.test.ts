@@ -25,12 +25,16 @@ const stageOutput = async runDirectory => {
   return stagingDirectory;
 };
 
-const createAbandonedRun = () => {
-  const endedProcessId = spawnSync('true').pid;
-  const runDirectory = path.join(dataDirectory, `runs/${endedProcessId}-abc`);
-  fs.mkdirSync(runDirectory, {recursive: true});
-  return runDirectory;
+const ENDED_PROCESS_ID = spawnSync('true').pid;
+
+const createRunsEntry = name => {
+  const directory = path.join(dataDirectory, 'runs', name);
+  fs.mkdirSync(directory, {recursive: true});
+  return directory;
 };
+
+const createAbandonedRun = (hostName = os.hostname()) =>
+  createRunsEntry(`stitch-${hostName}-${ENDED_PROCESS_ID}-aB3dE6`);
 
 test('the directories of a run whose process has ended are removed', async () => {
   const runDirectory = createAbandonedRun();
@@ -58,4 +62,20 @@ test('the directories of a run in progress stay', async () => {
   removeAbandonedRuns(dataDirectory);
 
   expect(directories.filter(fs.existsSync)).toEqual(directories);
+});
+
+test('the directory of a run on another host stays', () => {
+  const runDirectory = createAbandonedRun('another-host');
+
+  removeAbandonedRuns(dataDirectory);
+
+  expect(fs.existsSync(runDirectory)).toBe(true);
+});
+
+test("a user's directory stays although its name starts with a number", () => {
+  const directory = createRunsEntry(`${ENDED_PROCESS_ID}-photos`);
+
+  removeAbandonedRuns(dataDirectory);
+
+  expect(fs.existsSync(directory)).toBe(true);
 });
