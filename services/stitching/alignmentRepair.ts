@@ -1,5 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {AppError, getErrorCode, isFileErrorCode} from '../../domain/errors';
+import {AppError, getErrorCode, type ErrorCode} from '../../domain/errors';
 import {getParentPath, isInsideDirectory} from '../../domain/fileNames';
 import type {ProjectDocument} from '../../domain/project';
 import {getProjectPaths} from '../../domain/projectPaths';
@@ -11,7 +11,10 @@ import {STEP_COSTS} from './pipeline';
 
 type ModelFiles = Pick<Panorama, 'modelDirectory' | 'framePaths'>;
 
-/** Registers the model's frames again and replaces its directory, unless a frame is unreadable. */
+/** The engine reports these for a lost or damaged alignment or proxy. A new alignment cures no other file error. */
+const REPAIRABLE_ERROR_CODES: ErrorCode[] = ['fileNotFound', 'damagedFile'];
+
+/** Registers the model's frames again, and replaces its directory only if all of them form one group. */
 const replaceAlignment = async (
   context: PipelineContext,
   document: ProjectDocument,
@@ -29,26 +32,26 @@ const replaceAlignment = async (
       const {code, message} = unreadableFrames[0].error;
       throw new AppError(code, message);
     }
-    const [largestGroup] = [...groups].sort(
-      (first, second) => second.frameIds.length - first.frameIds.length,
+    const group = groups.find(
+      ({frameIds}) => frameIds.length === framePaths.length,
     );
-    if (!largestGroup) {
+    if (!group) {
       throw new AppError(
-        'noOverlap',
-        `The frames of ${modelDirectory} form no group`,
+        'damagedFile',
+        `Cannot repair ${modelDirectory}: no group has all of its ${framePaths.length} frames`,
       );
     }
     await files.remove(modelDirectory);
     await files.makeDirectory(getParentPath(modelDirectory));
-    await files.move(largestGroup.modelDirectory, modelDirectory);
+    await files.move(group.modelDirectory, modelDirectory);
   } finally {
     await files.remove(outputDirectory);
   }
 };
 
 /**
- * Runs `work`, and runs it once more on a new alignment if it cannot read a
- * file. The same frames give nearly the same coordinates, so edits stay valid.
+ * Runs `work`, and runs it once more on a new alignment if a file is lost or
+ * damaged. The same frames give nearly the same coordinates, so edits stay valid.
  */
 export const runWithAlignmentRepair = async <Result>(
   context: PipelineContext,
@@ -61,7 +64,7 @@ export const runWithAlignmentRepair = async <Result>(
   } catch (error) {
     const {alignmentsDirectory} = getProjectPaths(document.project.id);
     if (
-      !isFileErrorCode(getErrorCode(error)) ||
+      !REPAIRABLE_ERROR_CODES.includes(getErrorCode(error)) ||
       !isInsideDirectory(model.modelDirectory, alignmentsDirectory)
     ) {
       throw error;

@@ -14,15 +14,13 @@ import {
 
 const TILTED = {...NO_EDIT, horizonDeg: 2};
 
-const failOnce = ({stitcher}, requestType) =>
+const failOnce = ({stitcher}, requestType, errorCode = 'damagedFile') =>
   jest
     .spyOn(stitcher.handlers, requestType)
-    .mockRejectedValueOnce(new AppError('damagedFile', 'alignment is damaged'));
+    .mockRejectedValueOnce(new AppError(errorCode, `${requestType} failed`));
 
-const saveOnDamagedAlignment = project => {
-  const {store, services, projectId, panoramaId, getPanorama} = project;
-  failOnce(services, 'estimateOutput');
-  return store.dispatch(
+const saveEdit = ({store, projectId, panoramaId, getPanorama}) =>
+  store.dispatch(
     replacePanoramaRender({
       projectId,
       panoramaId,
@@ -32,6 +30,17 @@ const saveOnDamagedAlignment = project => {
       onProgress: () => {},
     }),
   );
+
+const saveOnDamagedAlignment = project => {
+  failOnce(project.services, 'estimateOutput');
+  return saveEdit(project);
+};
+
+/** Passes each result of `registerFrames` through `changeResult`. */
+const changeRegistration = ({stitcher: {handlers}}, changeResult) => {
+  const {registerFrames} = handlers;
+  handlers.registerFrames = async params =>
+    changeResult(await registerFrames(params));
 };
 
 const listRegisteredPaths = ({services}) =>
@@ -73,11 +82,10 @@ test("a repair registers the panorama's frames, also those excluded or replaced 
 test('an unreadable frame fails the repair, which changes no file', async () => {
   const project = await stitchTestPanorama();
   const {services} = project;
-  const {registerFrames} = services.stitcher.handlers;
-  services.stitcher.handlers.registerFrames = async params => ({
-    ...(await registerFrames(params)),
+  changeRegistration(services, registration => ({
+    ...registration,
     unreadableFrames: [{frameId: 'a', error: {code: 'emptyFile'}}],
-  });
+  }));
   const contents = new Map(services.files.contents);
 
   await expect(saveOnDamagedAlignment(project).result).rejects.toMatchObject({
@@ -85,6 +93,33 @@ test('an unreadable frame fails the repair, which changes no file', async () => 
   });
 
   expect(services.files.contents).toEqual(contents);
+});
+
+test('a repair that would leave out a frame fails, and changes no file', async () => {
+  const project = await stitchTestPanorama();
+  const {services} = project;
+  changeRegistration(services, ({groups: [group], ...registration}) => ({
+    ...registration,
+    groups: [{...group, frameIds: group.frameIds.slice(1)}],
+  }));
+  const contents = new Map(services.files.contents);
+
+  await expect(saveOnDamagedAlignment(project).result).rejects.toMatchObject({
+    code: 'damagedFile',
+  });
+
+  expect(services.files.contents).toEqual(contents);
+});
+
+test('a render that lacks the memory for a frame keeps the alignment', async () => {
+  const project = await stitchTestPanorama();
+  failOnce(project.services, 'renderPanorama', 'imageTooLarge');
+
+  await expect(saveEdit(project).result).rejects.toMatchObject({
+    code: 'imageTooLarge',
+  });
+
+  expect(listRegisteredPaths(project)).toEqual([]);
 });
 
 test('a model directory outside the project is never replaced', async () => {
