@@ -4,7 +4,7 @@ import type {ProjectDocument} from '../domain/project';
 import {getProjectPaths, listReferencedPaths} from '../domain/projectPaths';
 import type {Files} from './files';
 
-/** See `engine/io/output_file.hpp`. */
+/** See `engine/io/partial_file.hpp`. */
 const PARTIAL_FILE_SUFFIX = '.partial';
 
 /** Removes the project's files that `previous` refers to and `current` does not. */

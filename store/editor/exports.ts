@@ -9,11 +9,8 @@ import {
 } from '../../services/files';
 import type {Services} from '../../services/services';
 import type {RenderPlan} from '../../services/stitching/pipeline';
-import {
-  startSequence,
-  type CancellableTask,
-  type Sequence,
-} from '../../services/stitching/taskControl';
+import {startSequence, type Sequence} from '../../services/stitching/sequence';
+import type {CancellableTask} from '../../services/stitching/taskControl';
 import {requirePhotoAccess} from '../photoAccess';
 import {createId, loadProject, updateProject} from '../projects/documents';
 import {

@@ -25,11 +25,8 @@ import {
   throttleProgress,
   type ProgressListener,
 } from '../../services/stitching/context';
-import {
-  startSequence,
-  type CancellableTask,
-  type Sequence,
-} from '../../services/stitching/taskControl';
+import {startSequence, type Sequence} from '../../services/stitching/sequence';
+import type {CancellableTask} from '../../services/stitching/taskControl';
 import {createId} from '../projects/documents';
 import {enqueueModelTask} from '../stitching/panoramaRenders';
 import type {AppThunk} from '../types';
