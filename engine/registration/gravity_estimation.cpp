@@ -19,14 +19,14 @@ constexpr double kMaxSidewaysMeanLength = 0.35;
 constexpr double kMinSidewaysAxisLength = 0.95;
 
 constexpr std::size_t kMaxLineFrameCount = 8;
-constexpr double kLinePixelCount = 260e3;
-constexpr double kMinLineLengthPx = 28;
+constexpr double kLinePixelCount = 130e3;
+constexpr double kMinLineLengthPx = 20;
 constexpr double kLineDeviationRad = convertToRadians(0.7);
 // Lines of one object lean together, so the support of one line is capped.
 constexpr double kMaxLineWeight = 3;
 constexpr double kMaxLineLeanRad = convertToRadians(35);
 // In long lines. Fewer meet by chance in a scene without verticals.
-constexpr double kMinLineSupport = 1.5;
+constexpr double kMinLineSupport = 1;
 constexpr int kHypothesisCount = 400;
 constexpr int kGravityRoundCount = 8;
 
