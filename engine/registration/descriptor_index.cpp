@@ -66,8 +66,10 @@ void splitNode(std::span<IndexEntry> node, cv::RNG& random) {
       [](const IndexEntry& left, const IndexEntry& right) { return left.splitKey < right.splitKey; });
 }
 
-void addTreeVotes(std::vector<IndexEntry> entries, cv::RNG& random, PairVotes& votes) {
+void addTreeVotes(std::vector<IndexEntry> entries, cv::RNG& random, PairVotes& votes,
+                  const JobContext& context) {
   for (std::vector<std::span<IndexEntry>> nodes{entries}; !nodes.empty();) {
+    context.checkInterruption();
     const std::span<IndexEntry> node = nodes.back();
     nodes.pop_back();
     if (node.size() <= kMaxLeafSize) {
@@ -108,8 +110,8 @@ std::map<int, std::vector<int>> rankSimilarFrames(const FeatureStore& features,
   std::vector<PairVotes> treeVotes(kTreeCount);
   runInParallel(context, kTreeCount, [&](int treeIndex) {
     cv::RNG random(treeIndex + 1);
-    addTreeVotes(brightEntries, random, treeVotes[treeIndex]);
-    addTreeVotes(darkEntries, random, treeVotes[treeIndex]);
+    addTreeVotes(brightEntries, random, treeVotes[treeIndex], context);
+    addTreeVotes(darkEntries, random, treeVotes[treeIndex], context);
   });
   PairVotes votes;
   for (const PairVotes& addedVotes : treeVotes) {

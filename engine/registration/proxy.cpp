@@ -34,51 +34,67 @@ bool isValidHeader(const ProxyHeader& header, std::uint64_t pixelByteCount) {
          std::isfinite(header.grid.reduction + header.grid.origin.x + header.grid.origin.y);
 }
 
-// Collects the rows of a stored image, halved until its longer side is at most `maxSidePx`.
+cv::Matx23d getStoredToUprightTransform(cv::Size storedSize, int orientation) {
+  cv::Matx23d transform;
+  cv::invertAffineTransform(getUprightToStoredTransform(storedSize, orientation), transform);
+  return transform;
+}
+
+// Collects the rows of a stored image upright, halved until the longer side is at most `maxSidePx`.
 class ProxyBuilder {
  public:
   ProxyBuilder(const ImageInfo& info, int decodeReduction, int maxSidePx, int type)
-      : info_(info), reduction_(decodeReduction) {
-    // The last row and column can cover partial squares, which an orientation would move to the origin.
-    cv::Size size(std::max(1, info.storedSize.width / reduction_),
-                  std::max(1, info.storedSize.height / reduction_));
-    while (std::max(size.width, size.height) > maxSidePx && std::min(size.width, size.height) >= 2) {
-      size /= 2;
+      : orientation_(info.orientation),
+        // The last row and column can cover partial squares, which an orientation would move to the origin.
+        storedSize_(std::max(1, info.storedSize.width / decodeReduction),
+                    std::max(1, info.storedSize.height / decodeReduction)) {
+    while (std::max(storedSize_.width, storedSize_.height) > maxSidePx &&
+           std::min(storedSize_.width, storedSize_.height) >= 2) {
+      storedSize_ /= 2;
       factor_ *= 2;
     }
-    reduction_ *= factor_;
-    storedImage_.create(size, type);
+    proxy_ = {cv::Mat(findUprightArea({{}, storedSize_}).size(), type),
+              buildGrid(info, decodeReduction * factor_)};
   }
 
   // The decoded pixels along the side of a proxy pixel.
   int getFactor() const { return factor_; }
+  const Proxy& getProxy() const { return proxy_; }
 
   // `firstRow` is a multiple of getFactor().
   void addRows(int firstRow, const cv::Mat& rows) {
-    const int top = firstRow / factor_;
-    const cv::Size size(storedImage_.cols, std::min(rows.rows / factor_, storedImage_.rows - top));
-    if (size.empty()) return;
-    cv::resize(rows(cv::Rect({}, size * factor_)), storedImage_.rowRange(top, top + size.height), size, 0, 0,
-               cv::INTER_AREA);
-  }
-
-  Proxy buildProxy() const {
-    const cv::Vec2d storedProxyPixel =
-        getUprightToStoredTransform(storedImage_.size(), info_.orientation) * cv::Vec3d(0, 0, 1);
-    const cv::Vec2d storedPixel = storedProxyPixel * reduction_ + cv::Vec2d::all((reduction_ - 1) / 2.0);
-    cv::Matx23d storedToUpright;
-    cv::invertAffineTransform(getUprightToStoredTransform(info_.storedSize, info_.orientation),
-                              storedToUpright);
-    const cv::Vec2d origin = storedToUpright * cv::Vec3d(storedPixel[0], storedPixel[1], 1);
-    return {applyOrientation(storedImage_, info_.orientation),
-            {static_cast<double>(reduction_), cv::Point2d(origin)}};
+    const cv::Rect area =
+        cv::Rect(0, firstRow / factor_, storedSize_.width, rows.rows / factor_) & cv::Rect({}, storedSize_);
+    if (area.empty()) return;
+    cv::resize(rows(cv::Rect({}, area.size() * factor_)), reducedRows_, area.size(), 0, 0, cv::INTER_AREA);
+    applyOrientation(reducedRows_, orientation_).copyTo(proxy_.image(findUprightArea(area)));
   }
 
  private:
-  const ImageInfo& info_;
-  int reduction_;
+  cv::Rect findUprightArea(const cv::Rect& storedArea) const {
+    const cv::Matx23d transform = getStoredToUprightTransform(storedSize_, orientation_);
+    const auto convertToUpright = [&](cv::Point pixel) {
+      return cv::Point(cv::Vec2i(transform * cv::Vec3d(pixel.x, pixel.y, 1)));
+    };
+    const cv::Rect betweenCenters(convertToUpright(storedArea.tl()),
+                                  convertToUpright(storedArea.br() - cv::Point(1, 1)));
+    return betweenCenters + cv::Size(1, 1);
+  }
+
+  ProxyGrid buildGrid(const ImageInfo& info, int reduction) const {
+    const cv::Vec2d storedProxyPixel =
+        getUprightToStoredTransform(storedSize_, orientation_) * cv::Vec3d(0, 0, 1);
+    const cv::Vec2d storedPixel = storedProxyPixel * reduction + cv::Vec2d::all((reduction - 1) / 2.0);
+    const cv::Vec2d origin = getStoredToUprightTransform(info.storedSize, orientation_) *
+                             cv::Vec3d(storedPixel[0], storedPixel[1], 1);
+    return {static_cast<double>(reduction), cv::Point2d(origin)};
+  }
+
+  int orientation_;
+  cv::Size storedSize_;
   int factor_ = 1;
-  cv::Mat storedImage_;
+  cv::Mat reducedRows_;
+  Proxy proxy_;
 };
 
 }  // namespace
@@ -99,7 +115,7 @@ FrameProxies decodeProxies(const std::filesystem::path& path, const ImageInfo& i
     if (grayBand.depth() == CV_16U) grayBand.convertTo(grayBand, CV_8U, 1.0 / 257);
     gray.addRows(top, grayBand);
   }
-  return {color.buildProxy(), gray.buildProxy()};
+  return {color.getProxy(), gray.getProxy()};
 }
 
 Proxy shrinkProxy(Proxy proxy, int maxSidePx) {

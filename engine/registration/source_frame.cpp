@@ -19,7 +19,7 @@ constexpr int kMaxReduction = 8;
 constexpr double kImageCirclePixelCount = 32e3;
 constexpr int kQuantileSpacingPx = 4;
 constexpr int kQuantileCount = 32;
-// The largest proxies with their upright copies, and the gray pyramid.
+// The largest proxies and the gray pyramid.
 constexpr std::int64_t kProxyBytesPerThread = 24 << 20;
 
 int chooseReduction(cv::Size size) {
