@@ -69,7 +69,8 @@ float readNearestValue(const Proxy& values, cv::Point2d framePixel) {
                                 std::clamp(cvRound(pixel.x), 0, values.image.cols - 1));
 }
 
-// Returns the pixels that exceed `minValue` and their eight neighbours.
+// Returns the pixels that exceed `minValue` and their eight neighbours. Flagging a row without branches lets
+// compilers vectorise the comparisons.
 std::vector<cv::Point> findLocalMaxima(const cv::Mat1f& values, float minValue) {
   std::vector<cv::Point> maxima;
   const int endX = values.cols - kBlobMarginPx;

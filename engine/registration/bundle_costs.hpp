@@ -34,7 +34,9 @@ Matrix3<T> buildWorldRotation(const T* pose) {
 // The reprojection errors of one pair, in the differentiable form of frame_camera.cpp's lens model.
 // One block holds all matches, so that the pair's homography is built once; the Cauchy loss is therefore
 // applied here, by reweighting each error. A last residual without derivatives brings the sum of squares up
-// to that loss. The parameter blocks are the source's pose, the target's pose, the source's lens and, if it
+// to that loss.
+//
+// The parameter blocks are the source's pose, the target's pose, the source's lens and, if it
 // is another one, the target's lens.
 class PairCost : public ceres::CostFunction {
  public:

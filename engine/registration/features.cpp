@@ -15,8 +15,8 @@ struct DetectorSettings {
 
 constexpr DetectorSettings kQuickSettings{100e3, 600};
 constexpr DetectorSettings kThoroughSettings{500e3, 4500};
-// A wide overlap matches without weak blobs, so they are kept only within this share of a side from the
-// border.
+// A wide overlap matches by the strongest blobs alone. The others are kept only within this share of a side
+// from the border, where narrow overlaps lie.
 constexpr double kBorderShare = 0.12;
 constexpr std::size_t kStrongBlobCount = 800;
 constexpr double kContrastPixelCount = 16e3;
