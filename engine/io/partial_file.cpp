@@ -8,10 +8,12 @@
 #include <random>
 #include <string>
 #include <system_error>
+#include <thread>
 #include <utility>
 
 #include "core/error.hpp"
 #include "io/byte_source.hpp"
+#include "io/file_synchronization.hpp"
 
 namespace cyclora {
 namespace {
@@ -23,6 +25,16 @@ std::string createTemporaryName() {
   return "." + name + ".partial";
 }
 
+// Closing an unlinked file frees its blocks, which can take a second a gigabyte and would delay a
+// cancellation.
+void closeInBackground(int descriptor) {
+  try {
+    std::thread([descriptor] { close(descriptor); }).detach();
+  } catch (const std::exception&) {
+    close(descriptor);
+  }
+}
+
 }  // namespace
 
 PartialFile::PartialFile(std::filesystem::path path)
@@ -32,8 +44,8 @@ PartialFile::PartialFile(std::filesystem::path path)
 }
 
 PartialFile::~PartialFile() {
-  if (descriptor_ >= 0) close(descriptor_);
   unlink(temporaryPath_.c_str());
+  if (descriptor_ >= 0) closeInBackground(descriptor_);
 }
 
 void PartialFile::writeBytes(std::uint64_t offset, ByteSpan bytes) const {
@@ -51,12 +63,7 @@ void PartialFile::readInto(std::uint64_t offset, std::span<std::uint8_t> output)
 }
 
 void PartialFile::synchronize() const {
-#ifdef __APPLE__
-  // After Apple's fsync, the drive may still store a later rename before the content.
-  if (fcntl(descriptor_, F_BARRIERFSYNC) != 0) throwSystemError();
-#else
-  if (fsync(descriptor_) != 0) throwSystemError();
-#endif
+  if (!synchronizeFile(descriptor_)) throwSystemError();
 }
 
 void PartialFile::commit() {
