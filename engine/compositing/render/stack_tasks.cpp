@@ -7,6 +7,9 @@
 namespace cyclora {
 namespace {
 
+// A thread that renders a stack shares its core with those that write bands.
+constexpr double kMinCoreShare = 0.5;
+
 // Returns the tiles that the bounding box of each polygon of the footprint touches.
 std::vector<cv::Rect> listTileAreas(const Footprint& footprint, const OutputLayout& layout,
                                     cv::Size gridSize) {
@@ -49,7 +52,7 @@ std::vector<StackTask> planStackTasks(const OutputLayout& layout, cv::Size gridS
   // As a share of the whole time: when the stack's first row is due, less what one thread needs for the
   // stack. So a large stack, such as that of the lower pole, does not start last.
   const auto estimateStartTime = [&](const StackTask& task) {
-    return static_cast<double>(task.firstRow) / rowCount - task.workShare * threadCount;
+    return static_cast<double>(task.firstRow) / rowCount - task.workShare * threadCount / kMinCoreShare;
   };
   std::stable_sort(tasks.begin(), tasks.end(), [&](const StackTask& left, const StackTask& right) {
     return estimateStartTime(left) < estimateStartTime(right);
