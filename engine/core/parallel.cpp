@@ -30,7 +30,8 @@ void runInParallel(const JobContext& context, int itemCount, const std::function
   std::exception_ptr firstError;
 
   const auto processItems = [&] {
-    const bool wasParallelWorker = std::exchange(isParallelWorker, isParallelWorker || threadCount > 1);
+    const bool wasParallelWorker = std::exchange(
+        isParallelWorker, isParallelWorker || (threadCount > 1 && !options.allowsNestedThreads));
     try {
       for (int index = nextIndex++; index < itemCount; index = nextIndex++) {
         context.checkInterruption();

@@ -15,11 +15,13 @@ struct ParallelOptions {
   // Starts all items at once if they are fewer than two a thread. Five long items on four threads
   // would otherwise end with three cores idle for as long as one item takes.
   bool hasLongItems = false;
+  // Lets a call from inside an item use all threads, for items that are partly serial.
+  bool allowsNestedThreads = false;
 };
 
 // Calls `processItem(index)` for 0 <= index < itemCount, starting items in ascending order.
 // Checks for interruption before each item, and rethrows the first exception once all threads have stopped.
-// A call from inside `processItem` runs on the calling thread alone.
+// By default, a call from inside `processItem` runs on the calling thread alone.
 void runInParallel(const JobContext& context, int itemCount, const std::function<void(int)>& processItem,
                    const ParallelOptions& options = {});
 

@@ -145,6 +145,28 @@ RegisteredGroup finishGroup(const SourceFrames& frames, const std::vector<IndexS
   return group;
 }
 
+struct SolvedGroup {
+  std::vector<IndexStack> stacks;
+  CameraSolution solution;
+  std::filesystem::path modelDirectory;
+  // Has the group's share of the progress.
+  JobContext context;
+};
+
+// Finishing a small group is half serial, so two at a time fill the cores.
+std::vector<RegisteredGroup> finishGroups(const SourceFrames& frames, std::vector<SolvedGroup>& solvedGroups,
+                                          const JobContext& context) {
+  std::vector<RegisteredGroup> groups(solvedGroups.size());
+  const auto finishGroupAt = [&](int index) {
+    SolvedGroup& solved = solvedGroups[index];
+    groups[index] =
+        finishGroup(frames, solved.stacks, solved.solution, solved.modelDirectory, solved.context);
+  };
+  runInParallel(context, static_cast<int>(groups.size()), finishGroupAt,
+                {.maxThreadCount = 2, .allowsNestedThreads = true});
+  return groups;
+}
+
 }  // namespace
 
 Registration registerFrames(const RegistrationRequest& request, const JobContext& context) {
@@ -164,6 +186,7 @@ Registration registerFrames(const RegistrationRequest& request, const JobContext
                   context.createSubtask(Stage::Aligning, kRetryEnd, kRetryEnd));
 
   Registration registration{.unreadableFrames = reading.unreadableFrames};
+  std::vector<SolvedGroup> solvedGroups;
   double progress = kRetryEnd;
   for (CameraSolution& solution : solutions) {
     const std::vector<IndexStack> groupStacks = selectStacks(stacks, solution);
@@ -173,12 +196,13 @@ Registration registerFrames(const RegistrationRequest& request, const JobContext
       continue;
     }
     const double groupEnd = progress + (1 - kRetryEnd) * groupStacks.size() / stacks.size();
-    const std::filesystem::path modelDirectory = cleanup.createEmptyDirectory(
-        request.outputDirectory / ("group-" + std::to_string(registration.groups.size())));
-    registration.groups.push_back(
-        finishGroup(frames, groupStacks, solution, modelDirectory,
-                    context.createSubtask(Stage::Aligning, std::exchange(progress, groupEnd), groupEnd)));
+    solvedGroups.push_back(
+        {groupStacks, std::move(solution),
+         cleanup.createEmptyDirectory(request.outputDirectory /
+                                      ("group-" + std::to_string(solvedGroups.size()))),
+         context.createSubtask(Stage::Aligning, std::exchange(progress, groupEnd), groupEnd)});
   }
+  registration.groups = finishGroups(frames, solvedGroups, context);
   for (const RegisteredGroup& group : registration.groups) cleanup.keepDirectory(group.modelDirectory);
   return registration;
 }

@@ -2,6 +2,8 @@
 
 #include <atomic>
 #include <future>
+#include <latch>
+#include <thread>
 #include <vector>
 
 #include "core/parallel.hpp"
@@ -21,6 +23,26 @@ TEST_F(JobTest, ParallelRunProcessesEachItemOnce) {
 TEST_F(JobTest, ParallelRunRethrowsAnItemsError) {
   const auto throwError = [](int) { throw EngineError(ErrorCode::DamagedFile, "item failed"); };
   EXPECT_EQ(catchErrorCode([&] { runInParallel(context, 8, throwError); }), ErrorCode::DamagedFile);
+}
+
+TEST_F(JobTest, NestedRunStaysOnItsThread) {
+  std::atomic<int> otherThreadItemCount = 0;
+  runInParallel(context, 2, [&](int) {
+    const std::thread::id outerThread = std::this_thread::get_id();
+    runInParallel(context, 100,
+                  [&](int) { otherThreadItemCount += std::this_thread::get_id() != outerThread; });
+  });
+  EXPECT_EQ(otherThreadItemCount, 0);
+}
+
+TEST_F(JobTest, AllowedNestedRunsProcessAllTheirItemsAtOnce) {
+  const JobContext twoThreadContext({.threadCount = 2});
+  std::latch allItemsStarted(4);
+  const auto runNestedItems = [&](int) {
+    runInParallel(twoThreadContext, 2, [&](int) { allItemsStarted.arrive_and_wait(); });
+  };
+  runInParallel(twoThreadContext, 2, runNestedItems, {.allowsNestedThreads = true});
+  EXPECT_TRUE(allItemsStarted.try_wait());
 }
 
 TEST_F(JobTest, CancellingReleasesAPausedJob) {
