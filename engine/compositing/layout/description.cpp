@@ -73,7 +73,8 @@ std::vector<EmptyRegion> findEmptyRegions(const OutputLayout& layout) {
       EmptyRegion& region = regions[regionIndices[labels(row, start)]];
       region.directionSum += (end - start) * solidAngleSr * layout.mapping.convertToDirection(middle);
       region.solidAngleSr += (end - start) * solidAngleSr;
-      region.touchesBorder |= !interior.contains({start, row}) || !interior.contains({end - 1, row});
+      region.touchesBorder |=
+          !interior.contains(cv::Point(start, row)) || !interior.contains(cv::Point(end - 1, row));
     }
   }
   std::erase_if(regions, [](const EmptyRegion& region) { return region.solidAngleSr == 0; });
