@@ -4,7 +4,6 @@
 #include <bit>
 #include <functional>
 #include <future>
-#include <opencv2/imgproc.hpp>
 #include <vector>
 
 #include "io/partial_file.hpp"
@@ -82,14 +81,6 @@ class SpilledImage {
   int type_;
   std::vector<Piece> pieces_;
 };
-
-cv::Rect findUprightArea(const cv::Rect& storedArea, cv::Size storedSize, int orientation) {
-  cv::Matx23d toUpright;
-  cv::invertAffineTransform(getUprightToStoredTransform(storedSize, orientation), toUpright);
-  const cv::Point first = cv::Point2d(toUpright * cv::Vec3d(storedArea.x, storedArea.y, 1));
-  const cv::Point last = cv::Point2d(toUpright * cv::Vec3d(storedArea.br().x - 1, storedArea.br().y - 1, 1));
-  return cv::Rect(first, last) + cv::Size(1, 1);
-}
 
 }  // namespace
 

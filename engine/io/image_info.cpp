@@ -1,6 +1,7 @@
 #include "io/image_info.hpp"
 
 #include <array>
+#include <opencv2/imgproc.hpp>
 
 #include "core/error.hpp"
 #include "io/byte_source.hpp"
@@ -83,6 +84,19 @@ cv::Matx23d getUprightToStoredTransform(cv::Size storedSize, int orientation) {
       {0, -1, right, 1, 0, 0},
   }};
   return transforms.at(orientation - 1);
+}
+
+cv::Matx23d getStoredToUprightTransform(cv::Size storedSize, int orientation) {
+  cv::Matx23d transform;
+  cv::invertAffineTransform(getUprightToStoredTransform(storedSize, orientation), transform);
+  return transform;
+}
+
+cv::Rect findUprightArea(const cv::Rect& storedArea, cv::Size storedSize, int orientation) {
+  const cv::Matx23d toUpright = getStoredToUprightTransform(storedSize, orientation);
+  const cv::Point first = cv::Point2d(toUpright * cv::Vec3d(storedArea.x, storedArea.y, 1));
+  const cv::Point last = cv::Point2d(toUpright * cv::Vec3d(storedArea.br().x - 1, storedArea.br().y - 1, 1));
+  return cv::Rect(first, last) + cv::Size(1, 1);
 }
 
 }  // namespace cyclora

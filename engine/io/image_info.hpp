@@ -60,5 +60,9 @@ ImageInfo readImageInfo(const std::filesystem::path& path, const JobContext& con
 cv::Size getUprightSize(const ImageInfo& info);
 // Returns the affine map from upright to stored pixel coordinates; pixel centres are integers.
 cv::Matx23d getUprightToStoredTransform(cv::Size storedSize, int orientation);
+cv::Matx23d getStoredToUprightTransform(cv::Size storedSize, int orientation);
+
+// Returns the pixels of the upright image that show `storedArea`.
+cv::Rect findUprightArea(const cv::Rect& storedArea, cv::Size storedSize, int orientation);
 
 }  // namespace cyclora

@@ -67,7 +67,7 @@ void saveGrayPyramid(const std::filesystem::path& path, const GrayPyramid& pyram
   const PyramidHeader header{pyramid.grid, pyramid.levels[0].cols, pyramid.levels[0].rows};
   OutputFile file(path, Durability::Cached);
   file.appendBytes({reinterpret_cast<const std::uint8_t*>(&header), sizeof(header)});
-  for (const cv::Mat1b& level : pyramid.levels) file.appendBytes({level.data, level.total()});
+  for (const cv::Mat1b& level : pyramid.levels) file.appendBytes(viewPixelBytes(level));
   file.commit();
 }
 

@@ -34,12 +34,6 @@ bool isValidHeader(const ProxyHeader& header, std::uint64_t pixelByteCount) {
          std::isfinite(header.grid.reduction + header.grid.origin.x + header.grid.origin.y);
 }
 
-cv::Matx23d getStoredToUprightTransform(cv::Size storedSize, int orientation) {
-  cv::Matx23d transform;
-  cv::invertAffineTransform(getUprightToStoredTransform(storedSize, orientation), transform);
-  return transform;
-}
-
 // Collects the rows of a stored image upright, halved until the longer side is at most `maxSidePx`.
 class ProxyBuilder {
  public:
@@ -53,7 +47,7 @@ class ProxyBuilder {
       storedSize_ /= 2;
       factor_ *= 2;
     }
-    proxy_ = {cv::Mat(findUprightArea({{}, storedSize_}).size(), type),
+    proxy_ = {cv::Mat(findUprightArea({{}, storedSize_}, storedSize_, orientation_).size(), type),
               buildGrid(info, decodeReduction * factor_)};
   }
 
@@ -67,20 +61,11 @@ class ProxyBuilder {
         cv::Rect(0, firstRow / factor_, storedSize_.width, rows.rows / factor_) & cv::Rect({}, storedSize_);
     if (area.empty()) return;
     cv::resize(rows(cv::Rect({}, area.size() * factor_)), reducedRows_, area.size(), 0, 0, cv::INTER_AREA);
-    applyOrientation(reducedRows_, orientation_).copyTo(proxy_.image(findUprightArea(area)));
+    applyOrientation(reducedRows_, orientation_)
+        .copyTo(proxy_.image(findUprightArea(area, storedSize_, orientation_)));
   }
 
  private:
-  cv::Rect findUprightArea(const cv::Rect& storedArea) const {
-    const cv::Matx23d transform = getStoredToUprightTransform(storedSize_, orientation_);
-    const auto convertToUpright = [&](cv::Point pixel) {
-      return cv::Point(cv::Vec2i(transform * cv::Vec3d(pixel.x, pixel.y, 1)));
-    };
-    const cv::Rect betweenCenters(convertToUpright(storedArea.tl()),
-                                  convertToUpright(storedArea.br() - cv::Point(1, 1)));
-    return betweenCenters + cv::Size(1, 1);
-  }
-
   ProxyGrid buildGrid(const ImageInfo& info, int reduction) const {
     const cv::Vec2d storedProxyPixel =
         getUprightToStoredTransform(storedSize_, orientation_) * cv::Vec3d(0, 0, 1);
@@ -141,7 +126,7 @@ void saveProxy(const std::filesystem::path& path, const Proxy& proxy) {
   const ProxyHeader header{proxy.grid, image.cols, image.rows, image.type()};
   OutputFile file(path, Durability::Cached);
   file.appendBytes({reinterpret_cast<const std::uint8_t*>(&header), sizeof(header)});
-  file.appendBytes({image.data, image.total() * image.elemSize()});
+  file.appendBytes(viewPixelBytes(image));
   file.commit();
 }
 
@@ -152,7 +137,7 @@ Proxy loadProxy(const std::filesystem::path& path) {
   if (!isValidHeader(header, file.getSize() - sizeof(header)))
     throw EngineError(ErrorCode::DamagedFile, "proxy header does not describe the file: " + path.string());
   const cv::Mat image(header.height, header.width, static_cast<int>(header.type));
-  file.readInto(sizeof(header), {image.data, image.total() * image.elemSize()});
+  file.readInto(sizeof(header), viewPixelBytes(image));
   return {image, header.grid};
 }
 
